@@ -1,0 +1,9 @@
+package httpapi_test
+
+import (
+	"testing"
+
+	"tentpole/internal/testutil"
+)
+
+func TestMain(m *testing.M) { testutil.RunWithDatabase(m) }

@@ -1,0 +1,681 @@
+# Generated from server/openapi/*.yaml by "npm run generate". Do not edit.
+openapi: 3.0.3
+info:
+  title: Tentpole API
+  version: 1.0.0
+  description: "Each operation declares x-permission: \"public\",
+    \"authenticated\", or a list of permissions of which the caller needs one. A
+    record outside the caller's scope answers 404."
+security:
+  - bearerAuth: []
+paths:
+  /healthz:
+    get:
+      operationId: getLiveness
+      summary: Answers while the process runs.
+      x-permission: public
+      responses:
+        "200":
+          description: Alive.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Answers 200 while PostgreSQL is reachable, and 503 otherwise.
+      x-permission: public
+      responses:
+        "200":
+          description: Ready.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /projects:
+    get:
+      operationId: listProjects
+      summary: Lists the caller's projects, latest first.
+      x-permission: authenticated
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of projects.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProjectPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createProject
+      summary: Creates a project of at most 366 days.
+      x-permission:
+        - projects.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProjectInput"
+      responses:
+        "201":
+          description: The project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}:
+    get:
+      operationId: getProject
+      summary: Returns a project with the records that its screens refer to, archived
+        ones included.
+      x-permission: authenticated
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProjectDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/login:
+    post:
+      operationId: login
+      summary: Starts a session.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+                - password
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 320
+                  x-oapi-codegen-extra-tags:
+                    validate: notblank,min=1,max=320
+                password:
+                  type: string
+                  maxLength: 1000
+                  x-oapi-codegen-extra-tags:
+                    validate: max=1000
+                use_cookie:
+                  type: boolean
+                  description: Return the refresh token as an HttpOnly cookie, not in the body.
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      summary: Rotates the refresh token. The used token stays valid until its
+        successor is used.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenInput"
+      responses:
+        "200":
+          description: The session.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/logout:
+    post:
+      operationId: logout
+      summary: Ends the session of a refresh token.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RefreshTokenInput"
+      responses:
+        "204":
+          description: The session has ended.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Returns the signed-in user with their current permissions.
+      x-permission: authenticated
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrentUser"
+        default:
+          $ref: "#/components/responses/Error"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
+  parameters:
+    IdPath:
+      name: id
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    ProjectIdQuery:
+      name: project_id
+      in: query
+      required: true
+      schema:
+        type: string
+        format: uuid
+      x-oapi-codegen-extra-tags:
+        validate: required
+    Search:
+      name: search
+      in: query
+      schema:
+        type: string
+        maxLength: 200
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,max=200
+    Cursor:
+      name: cursor
+      in: query
+      description: The next_cursor of the previous page.
+      schema:
+        type: string
+        maxLength: 4000
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,max=4000
+    Limit:
+      name: limit
+      in: query
+      schema:
+        type: integer
+        minimum: 1
+        maximum: 1000
+        default: 100
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,min=1,max=1000
+  responses:
+    Error:
+      description: A refusal or a failure.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Error"
+  schemas:
+    Error:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: Stable and machine-readable.
+        message:
+          type: string
+          description: Written for the app's user.
+        fields:
+          type: object
+          description: A message for each refused field.
+          additionalProperties:
+            type: string
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    Day:
+      type: string
+      format: date
+      description: A calendar date in the project's time zone.
+      x-go-type: localtime.Date
+      x-go-type-import:
+        path: tentpole/internal/localtime
+    Name:
+      type: string
+      minLength: 1
+      maxLength: 200
+    Note:
+      type: string
+      maxLength: 2000
+    Reason:
+      type: string
+      minLength: 1
+      maxLength: 2000
+    AppRole:
+      type: string
+      enum:
+        - admin
+        - planner
+        - company_manager
+        - hours_checker
+        - lead
+        - crew
+        - kiosk
+    Health:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+    ProjectInput:
+      type: object
+      required:
+        - name
+        - time_zone
+        - start_date
+        - end_date
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        time_zone:
+          type: string
+          x-validate: timezone
+          description: An IANA zone name.
+          x-oapi-codegen-extra-tags:
+            validate: timezone
+        start_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        end_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        day_end_time:
+          type: string
+          format: time-of-day
+          default: 06:00
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,timeofday
+        minimum_rest_minutes:
+          type: integer
+          minimum: 0
+          maximum: 1380
+          default: 660
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1380
+    Project:
+      type: object
+      required:
+        - id
+        - name
+        - time_zone
+        - start_date
+        - end_date
+        - day_end_time
+        - minimum_rest_minutes
+        - is_practice
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        time_zone:
+          type: string
+        start_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        end_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        day_end_time:
+          type: string
+          format: time-of-day
+          x-oapi-codegen-extra-tags:
+            validate: timeofday
+        minimum_rest_minutes:
+          type: integer
+        map_image_key:
+          type: string
+        is_practice:
+          type: boolean
+    ProjectPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Project"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    ProjectDetail:
+      type: object
+      required:
+        - project
+        - days
+        - companies
+        - job_roles
+        - posts
+        - shows
+        - membership
+      properties:
+        project:
+          allOf:
+            - $ref: "#/components/schemas/Project"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProjectDay"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        companies:
+          type: array
+          items:
+            $ref: "#/components/schemas/Company"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        job_roles:
+          type: array
+          items:
+            $ref: "#/components/schemas/JobRole"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        posts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Post"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        shows:
+          type: array
+          items:
+            $ref: "#/components/schemas/Show"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        membership:
+          allOf:
+            - $ref: "#/components/schemas/OwnMembership"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    OwnMembership:
+      type: object
+      required:
+        - can_clock_all_companies
+        - post_ids
+      properties:
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        can_clock_all_companies:
+          type: boolean
+        post_ids:
+          type: array
+          description: The posts of a lead or kiosk. Empty means every post.
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: dive,required
+            gorm: serializer:json
+    ProjectDay:
+      type: object
+      required:
+        - day
+        - phase
+      properties:
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        phase:
+          allOf:
+            - $ref: "#/components/schemas/DayPhase"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=setup show teardown
+    DayPhase:
+      type: string
+      enum:
+        - setup
+        - show
+        - teardown
+    Company:
+      type: object
+      required:
+        - id
+        - project_id
+        - name
+        - is_archived
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        is_archived:
+          type: boolean
+    JobRole:
+      type: object
+      required:
+        - id
+        - project_id
+        - name
+        - color
+        - is_archived
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        color:
+          type: string
+        is_archived:
+          type: boolean
+    Post:
+      type: object
+      required:
+        - id
+        - project_id
+        - name
+        - type
+        - is_archived
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        type:
+          allOf:
+            - $ref: "#/components/schemas/PostType"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=bar gate stage other
+        map_x:
+          type: number
+          format: double
+        map_y:
+          type: number
+          format: double
+        is_archived:
+          type: boolean
+    PostType:
+      type: string
+      enum:
+        - bar
+        - gate
+        - stage
+        - other
+    Show:
+      type: object
+      required:
+        - id
+        - project_id
+        - day
+        - name
+        - starts_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        name:
+          type: string
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    RefreshTokenInput:
+      type: object
+      properties:
+        refresh_token:
+          type: string
+          description: Absent when the cookie carries it.
+    Session:
+      type: object
+      required:
+        - access_token
+        - user
+      properties:
+        access_token:
+          type: string
+          description: Valid for 15 minutes.
+        refresh_token:
+          type: string
+          description: Valid for 60 days. Absent with a cookie.
+        user:
+          allOf:
+            - $ref: "#/components/schemas/CurrentUser"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    CurrentUser:
+      type: object
+      required:
+        - id
+        - org_id
+        - organization_name
+        - display_name
+        - app_role
+        - permissions
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        org_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        organization_name:
+          type: string
+        display_name:
+          type: string
+        email:
+          type: string
+        badge_code:
+          type: string
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        permissions:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
