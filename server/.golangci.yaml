@@ -1,7 +1,18 @@
 version: '2'
 linters:
   default: standard
-  enable: [bodyclose, errorlint, misspell, revive, rowserrcheck, sqlclosecheck, unconvert, unparam, usestdlibvars]
+  enable:
+    [
+      bodyclose,
+      errorlint,
+      misspell,
+      revive,
+      rowserrcheck,
+      sqlclosecheck,
+      unconvert,
+      unparam,
+      usestdlibvars,
+    ]
   settings:
     misspell:
       ignore-rules: [cancelled]

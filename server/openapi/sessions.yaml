@@ -28,7 +28,8 @@ paths:
       x-permission: public
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/RefreshTokenInput' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/RefreshTokenInput' } } }
       responses:
         '200':
           description: The session.
@@ -40,7 +41,8 @@ paths:
       x-permission: public
       requestBody:
         required: true
-        content: { application/json: { schema: { $ref: '#/components/schemas/RefreshTokenInput' } } }
+        content:
+          { application/json: { schema: { $ref: '#/components/schemas/RefreshTokenInput' } } }
       responses:
         '204': { description: The session has ended. }
   /me:

@@ -1,0 +1,58 @@
+const path = require('node:path');
+
+// Absolute paths let dev/app.config.js re-export this file.
+const resolvePath = (relativePath) => path.join(__dirname, relativePath);
+
+module.exports = {
+  name: 'Tentpole',
+  slug: 'tentpole',
+  scheme: 'tentpole',
+  version: require('./package.json').version,
+  userInterfaceStyle: 'automatic',
+  icon: resolvePath('assets/icon.png'),
+  ios: { bundleIdentifier: 'app.tentpole.crew', supportsTablet: true },
+  android: {
+    package: 'app.tentpole.crew',
+    // A restored backup would resend another device's outbox under its device id.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolvePath('assets/adaptive-icon.png'),
+      backgroundColor: '#1976D2',
+    },
+  },
+  web: { favicon: 'assets/favicon.png', output: 'single' },
+  experiments: { baseUrl: '/app' },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    'expo-sharing',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: resolvePath('assets/splash-icon.png'),
+        imageWidth: 96,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0E1319' },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Tentpole uses the camera for clock photos and to scan badges.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Tentpole uses the picture you choose as the site map.',
+        microphonePermission: false,
+      },
+    ],
+    ['expo-notifications', { icon: resolvePath('assets/notification-icon.png'), color: '#1976D2' }],
+    resolvePath('plugins/withAsyncStorageSize.js'),
+  ],
+};

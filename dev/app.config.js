@@ -1,0 +1,3 @@
+const config = require('../app.config');
+
+module.exports = { ...config, web: { ...config.web, favicon: `../${config.web.favicon}` } };

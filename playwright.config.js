@@ -1,0 +1,30 @@
+const { defineConfig } = require('@playwright/test');
+const { BASE_URL, findChromium } = require('./e2e/support/environment');
+
+module.exports = defineConfig({
+  globalSetup: './e2e/support/startServer.js',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: 2,
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: BASE_URL,
+    viewport: { width: 390, height: 844 },
+    // The device zone differs from the project zone in every test.
+    timezoneId: 'America/New_York',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e', testMatch: '*.spec.js' },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      testMatch: '*.screenshots.js',
+      timeout: 300_000,
+    },
+  ],
+});

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, tones } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** An icon and a word on the fill of a `tone`. `isPlain` drops the fill; `isPill` suits headers. */
+export function Badge({ tone = 'neutral', icon, label, isPlain, isPill, style }) {
+  const colors = useColors();
+  const { fill, text } = tones[tone];
+  const filledStyle = [styles.filled, { backgroundColor: colors[fill] }, isPill && styles.pill];
+  return (
+    <View style={[styles.badge, !isPlain && filledStyle, style]}>
+      {icon && <Icon name={icon} size={isPill ? 16 : 14} color={text} />}
+      <Text variant="caption" weight="semibold" color={text} tabular numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  filled: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderRadius: radii.chip },
+  pill: { gap: 6, paddingHorizontal: 10, paddingVertical: 7, borderRadius: radii.round },
+});

@@ -1,0 +1,91 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radii, sizes, spacing } from '../constants/theme';
+import { useColors } from '../hooks/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const MODES = {
+  filled: { fill: 'primary', text: 'onPrimary' },
+  tonal: { fill: 'primaryContainer', text: 'onPrimaryContainer' },
+  outlined: { fill: 'surface', text: 'primaryText', border: 'outline' },
+  text: { text: 'primaryText' },
+};
+const DESTRUCTIVE_MODES = {
+  filled: { fill: 'error', text: 'surface' },
+  tonal: { fill: 'errorContainer', text: 'onErrorContainer' },
+  outlined: { fill: 'surface', text: 'error', border: 'outline' },
+  text: { text: 'error' },
+};
+const HEIGHTS = { compact: 40, regular: 52, large: 56 };
+
+/** `mode` is a key of MODES and `size` of HEIGHTS. `grow` shares the width of a Row. */
+export function Button({
+  label,
+  icon,
+  onPress,
+  mode = 'filled',
+  size = 'regular',
+  isDestructive,
+  isLoading,
+  isDisabled,
+  grow,
+  style,
+  ...props
+}) {
+  const colors = useColors();
+  const enabledLook = (isDestructive ? DESTRUCTIVE_MODES : MODES)[mode];
+  const look = isDisabled
+    ? { fill: enabledLook.fill && 'surfaceVariant', text: 'onSurfaceVariant' }
+    : enabledLook;
+  const isCompact = size === 'compact';
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      {...props}
+      disabled={Boolean(isDisabled || isLoading)}
+      onPress={() => onPress()}
+      hitSlop={Math.max(0, (sizes.touchTarget - HEIGHTS[size]) / 2)}
+      style={[
+        styles.button,
+        { minHeight: HEIGHTS[size], backgroundColor: colors[look.fill] },
+        look.border && { borderWidth: 1, borderColor: colors[look.border] },
+        isCompact && styles.compact,
+        mode === 'text' && styles.text,
+        grow && styles.grow,
+        style,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator aria-hidden size={20} color={colors[look.text]} />
+      ) : (
+        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={look.text} />
+      )}
+      <Text
+        variant={isCompact ? 'body' : 'title'}
+        weight="semibold"
+        color={look.text}
+        align="center"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
+  compact: { gap: 6, paddingHorizontal: spacing.row, borderRadius: radii.input },
+  text: { paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dialog, Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing } from '../constants/theme';
+import { FeedbackContext } from '../hooks/useFeedback';
+import { t } from '../i18n';
+import { Button } from './Button';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+// Keeps a snackbar clear of the tab bar and of footer buttons.
+const SNACKBAR_OFFSET = 76;
+
+/** Renders the snackbar and the confirmation dialog of useFeedback above every screen and sheet. */
+export function FeedbackProvider({ children }) {
+  const insets = useSafeAreaInsets();
+  const [snackbar, setSnackbar] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
+  const feedback = useMemo(
+    () => ({
+      showSnackbar: (message, options) =>
+        setSnackbar((previous) => ({ ...options, message, key: (previous?.key ?? 0) + 1 })),
+      askConfirmation: (options) =>
+        new Promise((resolve) => setConfirmation({ ...options, resolve })),
+    }),
+    [],
+  );
+
+  function answerConfirmation(isConfirmed) {
+    confirmation.resolve(isConfirmed);
+    setConfirmation(null);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {confirmation && <ConfirmationDialog {...confirmation} onAnswer={answerConfirmation} />}
+      {snackbar && (
+        <Snackbar
+          key={snackbar.key}
+          visible
+          duration={snackbar.actionLabel ? Snackbar.DURATION_MEDIUM : Snackbar.DURATION_SHORT}
+          onDismiss={() => setSnackbar(null)}
+          action={
+            snackbar.actionLabel && {
+              label: snackbar.actionLabel,
+              onPress: () => snackbar.onAction(),
+            }
+          }
+          // A snackbar without an action lets presses through to the controls that it covers.
+          pointerEvents={snackbar.actionLabel ? 'box-none' : 'none'}
+          wrapperStyle={[
+            styles.snackbarWrapper,
+            { paddingBottom: insets.bottom + SNACKBAR_OFFSET },
+          ]}
+          style={styles.snackbar}
+        >
+          {snackbar.message}
+        </Snackbar>
+      )}
+    </FeedbackContext>
+  );
+}
+
+function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}) {
+  return (
+    <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
+      <Column role="alertdialog" aria-label={title} style={styles.dialogContent}>
+        <Text role="heading" aria-level={2} variant="headline">
+          {title}
+        </Text>
+        {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+        <Row wrap style={styles.dialogActions}>
+          <Button
+            mode="outlined"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={() => onAnswer(false)}
+            grow
+          />
+          <Button
+            label={confirmLabel}
+            isDestructive={isDestructive}
+            onPress={() => onAnswer(true)}
+            grow
+          />
+        </Row>
+      </Column>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  snackbarWrapper: { alignSelf: 'center', maxWidth: sizes.sheetWidth },
+  snackbar: { borderRadius: radii.input },
+  dialog: { alignSelf: 'center', width: '90%', maxWidth: 420 },
+  dialogContent: {
+    marginTop: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.xl,
+  },
+  dialogActions: { marginTop: spacing.md },
+});

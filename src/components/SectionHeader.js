@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** The title above a card, with an optional `detail` text or other `children` at the end. */
+export function SectionHeader({ title, detail, style, children }) {
+  return (
+    <Row justify="space-between" style={[styles.header, style]}>
+      <Text role="heading" aria-level={2} variant="denseTitle">
+        {title}
+      </Text>
+      {detail ? (
+        <Text variant="small" color="onSurfaceVariant" tabular>
+          {detail}
+        </Text>
+      ) : null}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: 2, paddingTop: spacing.xs } });

@@ -1,0 +1,50 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, useCallback, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from './useRuntime';
+import { useUser } from './useUser';
+
+/**
+ * The part that useQuery and usePagedQuery share. It shows the cached data at once, and refetches
+ * on mount, on screen focus and on invalidation while the screen is focused. `load` must keep its
+ * identity while `requestKey` does.
+ */
+export function useCachedRead(requestKey, load, options = {}) {
+  const { topics = [], isEnabled = true, keepsPreviousData = false } = options;
+  const { cache } = useRuntime();
+  const navigation = use(NavigationContext);
+  const key = `${useUser().id}:${requestKey}`;
+  const entry = useStore(cache.store, (entries) => (isEnabled ? entries[key] : undefined));
+  const refetch = useCallback(() => cache.fetchEntry(key, load), [cache, key, load]);
+  const topicList = topics.join();
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const fetchUnlessRunning = () => cache.isFetching(key) || refetch();
+    const stopFunctions = [
+      cache.retainEntry(key),
+      navigation?.addListener('focus', fetchUnlessRunning),
+      cache.subscribeToInvalidation((changedTopics) => {
+        const isAffected = changedTopics?.some((topic) => topicList.split(',').includes(topic));
+        if ((isAffected ?? true) && (navigation?.isFocused() ?? true)) refetch();
+      }),
+    ];
+    refetch();
+    return () => stopFunctions.forEach((stop) => stop?.());
+  }, [cache, key, refetch, navigation, isEnabled, topicList]);
+
+  const [previousData, setPreviousData] = useState(undefined);
+  if (keepsPreviousData && entry?.data !== undefined && entry.data !== previousData) {
+    setPreviousData(entry.data);
+  }
+  const isPending = entry?.data === undefined && !entry?.error;
+
+  return {
+    key,
+    data: isPending ? previousData : entry.data,
+    isPreviousData: isPending && previousData !== undefined,
+    error: entry?.error ?? null,
+    fetchedAt: entry?.fetchedAt,
+    refetch,
+  };
+}

@@ -1,0 +1,91 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '../components/Button';
+import { QueryState } from '../components/QueryState';
+import { Screen, ScrollContent } from '../components/Screen';
+import { useIsKioskMode } from '../hooks/useIsKioskMode';
+import { usePreference } from '../hooks/usePreference';
+import { createProjectValue, ProjectContext, ProjectSelectionContext } from '../hooks/useProject';
+import { useQuery } from '../hooks/useQuery';
+import { useRuntime } from '../hooks/useRuntime';
+import { UserContext, useUser } from '../hooks/useUser';
+import { t } from '../i18n';
+import { ProjectPickerScreen } from '../screens/projects/ProjectPickerScreen';
+import { listFeatureEntries } from './features';
+import { HomeTabs } from './HomeTabs';
+import { createLinking, listStackScreens } from './routes';
+import { StackContainer } from './StackContainer';
+
+/** Shows one of four stacks: signed out, project picker, kiosk, or the open project. */
+export function RootNavigator() {
+  const user = useStore(useRuntime().session.store, (state) => state.user);
+  if (!user) {
+    return (
+      <StackContainer
+        screens={listFeatureEntries('signedOutScreens')}
+        linking={createLinking(null)}
+      />
+    );
+  }
+  return (
+    <UserContext key={user.id} value={user}>
+      <SignedInNavigator />
+    </UserContext>
+  );
+}
+
+function SignedInNavigator() {
+  const user = useUser();
+  const isKioskMode = useIsKioskMode();
+  const [projectId, selectProject] = usePreference('projectId', null);
+  const selection = useMemo(() => ({ projectId, selectProject }), [projectId, selectProject]);
+  const projectQuery = useQuery(
+    '/projects/{id}',
+    { path: { id: projectId } },
+    { isEnabled: projectId !== null, topics: ['project'] },
+  );
+  const detail = projectQuery.data;
+  const projectValue = useMemo(() => (detail ? createProjectValue(detail) : null), [detail]);
+
+  if (projectId && !detail && projectQuery.error?.status !== 404) {
+    return <ProjectLoadingScreen query={projectQuery} onLeave={() => selectProject(null)} />;
+  }
+
+  const stackScreens = listStackScreens(user);
+  let screens = [{ name: 'Home', component: HomeTabs }, ...stackScreens];
+  if (!projectValue) {
+    const picker = { name: 'Home', component: ProjectPickerScreen };
+    screens = [picker, ...stackScreens.filter((screen) => screen.worksWithoutProject)];
+  } else if (isKioskMode) {
+    screens = listFeatureEntries('kioskScreens');
+  }
+
+  return (
+    <ProjectSelectionContext value={selection}>
+      <ProjectContext value={projectValue}>
+        <StackContainer
+          key={`${projectValue?.projectId}:${isKioskMode}`}
+          screens={screens}
+          linking={createLinking(user)}
+        >
+          {listFeatureEntries('Overlay').map((Overlay, index) => (
+            <Overlay key={index} />
+          ))}
+        </StackContainer>
+      </ProjectContext>
+    </ProjectSelectionContext>
+  );
+}
+
+function ProjectLoadingScreen({ query, onLeave }) {
+  const footer = query.error && (
+    <Button mode="outlined" label={t('projects.chooseAnother')} onPress={onLeave} grow />
+  );
+  return (
+    <Screen footer={footer}>
+      <ScrollContent>
+        <QueryState query={query}>{() => null}</QueryState>
+      </ScrollContent>
+    </Screen>
+  );
+}

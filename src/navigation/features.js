@@ -1,0 +1,65 @@
+import { auditFeature } from '../screens/audit';
+import { clockFeature } from '../screens/clock';
+import { hoursFeature } from '../screens/hours';
+import { kioskFeature } from '../screens/kiosk';
+import { myShiftsFeature } from '../screens/myShifts';
+import { onSiteFeature } from '../screens/onSite';
+import { payrollFeature } from '../screens/payroll';
+import { planningFeature } from '../screens/planning';
+import { practiceFeature } from '../screens/practice';
+import { projectsFeature } from '../screens/projects';
+import { proposalsFeature } from '../screens/proposals';
+import { settingsFeature } from '../screens/settings';
+import { setupFeature } from '../screens/setup';
+import { shellFeature } from '../screens/shell';
+import { signInFeature } from '../screens/signIn';
+import { usersFeature } from '../screens/users';
+import { hasPermission } from '../utils/permissions';
+
+/**
+ * What each directory of src/screens/ adds to the app, in display order. Every key is optional.
+ *
+ * - `screens`: stack screens `{name, path, component, permissions, isSheet, worksWithoutProject}`.
+ *   With `tab: {title, icon, audience}`, it is a tab for that audience ('crew' or 'staff') and a
+ *   stack screen for the other.
+ * - `signedOutScreens`, `kioskScreens`: the stacks of those two modes; the first screen opens.
+ * - `menuItems`: rows of More, `{section, title, subtitle, icon, route, permissions, audience}`.
+ * - `Overlay`: a component mounted above the screens while a user is signed in, for banners and
+ *   background work. useProject() is null there until a project is open.
+ */
+const features = [
+  signInFeature,
+  projectsFeature,
+  myShiftsFeature,
+  clockFeature,
+  planningFeature,
+  onSiteFeature,
+  hoursFeature,
+  payrollFeature,
+  kioskFeature,
+  setupFeature,
+  proposalsFeature,
+  auditFeature,
+  usersFeature,
+  practiceFeature,
+  settingsFeature,
+  shellFeature,
+];
+
+export function getAudience(user) {
+  return user.app_role === 'crew' ? 'crew' : 'staff';
+}
+
+/** Returns every feature's entries under `key`. */
+export function listFeatureEntries(key) {
+  return features.flatMap((feature) => feature[key] ?? []);
+}
+
+/** Returns the entries under `key` that `user` may open. */
+export function listAllowedEntries(key, user) {
+  return listFeatureEntries(key).filter(
+    ({ permissions, audience }) =>
+      (!permissions || hasPermission(user, ...permissions)) &&
+      (!audience || audience === getAudience(user)),
+  );
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { appShell } from './appShell';
+import { DateTimeInput } from './DateTimeInput';
+import { files } from './files';
+import { haptics } from './haptics';
+import { keepAwake } from './keepAwake';
+import { network } from './network';
+import { notifications } from './notifications';
+import { photos } from './photos';
+import { printer } from './printer';
+import { scanner } from './scanner';
+import { secureStorage, tokenStorage } from './secureStorage';
+
+export function createPhoneServices({ apiUrl }) {
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the phone app is built');
+  return {
+    apiUrl,
+    fetch: (url, init) => fetch(url, init),
+    openSocket: (url) => new WebSocket(url),
+    createId: randomUUID,
+    storage: AsyncStorage,
+    secureStorage,
+    tokenStorage,
+    network,
+    haptics,
+    files,
+    printer,
+    photos,
+    scanner,
+    notifications,
+    keepAwake,
+    appShell,
+    DateTimeInput,
+  };
+}

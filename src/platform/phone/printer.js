@@ -1,0 +1,5 @@
+import { printAsync } from 'expo-print';
+
+export const printer = {
+  printHtml: (html) => printAsync({ html }),
+};

@@ -1,0 +1,5 @@
+import { ProjectPickerScreen } from './ProjectPickerScreen';
+
+export const projectsFeature = {
+  screens: [{ name: 'SwitchProject', path: 'projects', component: ProjectPickerScreen }],
+};

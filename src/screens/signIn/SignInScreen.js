@@ -1,0 +1,103 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { object, string } from 'yup';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
+import { Column } from '../../components/Layout';
+import { Logo } from '../../components/Logo';
+import { Notice } from '../../components/Notice';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useRuntime } from '../../hooks/useRuntime';
+import { t } from '../../i18n';
+import { UnsentRecordsCard } from '../clock/UnsentRecordsCard';
+
+const schema = object({
+  email: string().trim().required(t('signIn.emailRequired')),
+  password: string().required(t('signIn.passwordRequired')),
+});
+
+export function SignInScreen() {
+  const { session, services } = useRuntime();
+  const { SignInAccessory } = services;
+  const endMessage = useStore(session.store, (state) => state.endMessage);
+  const form = useForm({
+    resolver: yupResolver(schema),
+    defaultValues: { email: '', password: '' },
+  });
+  const { submit, isPending, errorMessage } = useFormSubmit(form, (_api, values) =>
+    session.signIn(values),
+  );
+  const message = errorMessage ?? endMessage;
+
+  function signInWith(credentials) {
+    form.reset(credentials);
+    submit();
+  }
+
+  return (
+    <Screen background="surface">
+      <ScrollContent gap="xl" style={styles.content}>
+        <Column gap="lg" justify="center" style={styles.form}>
+          <Column align="center" style={styles.brand}>
+            <Logo size={96} />
+            <Text role="heading" aria-level={1} variant="figure" style={styles.name}>
+              {t('common.appName')}
+            </Text>
+            <Text variant="input" color="onSurfaceVariant" align="center">
+              {t('signIn.tagline')}
+            </Text>
+          </Column>
+          <FormField
+            form={form}
+            name="email"
+            label={t('signIn.email')}
+            icon="email-outline"
+            inputMode="email"
+            autoComplete="username"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+          <FormField
+            form={form}
+            name="password"
+            label={t('signIn.password')}
+            icon="lock-outline"
+            isPassword
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={() => submit()}
+          />
+          {message ? <Notice tone="error" message={message} /> : null}
+          <Button size="large" label={t('signIn.submit')} isLoading={isPending} onPress={submit} />
+          {SignInAccessory && <SignInAccessory onSignIn={signInWith} />}
+        </Column>
+        <UnsentRecordsCard />
+        <Notice
+          icon="badge-account-outline"
+          title={t('signIn.noAccountTitle')}
+          message={t('signIn.noAccountMessage')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+  },
+  form: { flexGrow: 1 },
+  brand: { marginVertical: spacing.xl },
+  name: { marginTop: spacing.sm },
+});

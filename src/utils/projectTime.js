@@ -1,0 +1,145 @@
+// Every conversion between instants and a project's wall clock. A day is 'YYYY-MM-DD', a time is
+// 'HH:MM', and an instant is an ISO string, a Date or epoch milliseconds.
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { formatInTimeZone } from 'date-fns-tz';
+import { t } from '../i18n';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const DAY_PATTERNS = {
+  weekday: 'EEE',
+  dayOfMonth: 'd',
+  month: 'MMMM',
+  short: 'EEE d',
+  medium: 'EEE d MMMM',
+  long: 'EEEE d MMMM',
+  dayMonth: 'd MMM',
+  full: 'd MMMM yyyy',
+};
+
+const formattersByZone = new Map();
+
+function getFormatter(timeZone) {
+  if (!formattersByZone.has(timeZone)) {
+    const digits = '2-digit';
+    const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits };
+    formattersByZone.set(
+      timeZone,
+      new Intl.DateTimeFormat('en-US', { ...fields, timeZone, hourCycle: 'h23' }),
+    );
+  }
+  return formattersByZone.get(timeZone);
+}
+
+/**
+ * Returns `{day, time}` as clocks in `timeZone` show them. It uses Intl parts because
+ * formatInTimeZone is an hour off when the wall time falls in the device's own clock change.
+ */
+export function getWallTime(instant, timeZone) {
+  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map(({ type, value }) => [type, value]),
+  );
+  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+export function formatTime(instant, timeZone) {
+  return getWallTime(instant, timeZone).time;
+}
+
+export function getDay(instant, timeZone) {
+  return getWallTime(instant, timeZone).day;
+}
+
+/** Returns the festival day of `instant`: until the project's day end, the night is yesterday's. */
+export function getProjectDay(instant, project) {
+  const { day, time } = getWallTime(instant, project.time_zone);
+  return time < project.day_end_time ? addDays(day, -1) : day;
+}
+
+/** Returns the day of the project that is nearest to `instant`. */
+export function getNearestProjectDay(instant, project) {
+  return [project.start_date, getProjectDay(instant, project), project.end_date].sort()[1];
+}
+
+function parseAsUtc({ day, time }) {
+  return Date.parse(`${day}T${time}:00Z`);
+}
+
+/**
+ * Returns, in order, the ISO instants at which clocks in `timeZone` show `time` on `day`: none
+ * inside a forward clock change, two inside a backward one, and otherwise one.
+ */
+export function findInstants(day, time, timeZone) {
+  const wallMs = parseAsUtc({ day, time });
+  const getOffsetMs = (instantMs) => parseAsUtc(getWallTime(instantMs, timeZone)) - instantMs;
+  const offsets = new Set([getOffsetMs(wallMs - DAY_MS), getOffsetMs(wallMs + DAY_MS)]);
+  return [...offsets]
+    .filter((offsetMs) => getOffsetMs(wallMs - offsetMs) === offsetMs)
+    .map((offsetMs) => new Date(wallMs - offsetMs).toISOString());
+}
+
+/** Returns noon of `day` in the device's zone, which no clock change moves to another date. */
+function toCalendarDate(day) {
+  const [year, month, dayOfMonth] = day.split('-').map(Number);
+  return new Date(year, month - 1, dayOfMonth, 12);
+}
+
+export function addDays(day, dayCount) {
+  return new Date(Date.parse(day) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(firstDay, lastDay) {
+  return differenceInCalendarDays(toCalendarDate(lastDay), toCalendarDate(firstDay));
+}
+
+export function listDays(firstDay, lastDay) {
+  const length = countDaysBetween(firstDay, lastDay) + 1;
+  return Array.from({ length }, (_, index) => addDays(firstDay, index));
+}
+
+/** Returns the Monday of the week of `day`. */
+export function getWeekStart(day) {
+  return addDays(day, -((toCalendarDate(day).getDay() + 6) % 7));
+}
+
+/** `style` is a key of DAY_PATTERNS. */
+export function formatDay(day, style = 'medium') {
+  return format(toCalendarDate(day), DAY_PATTERNS[style]);
+}
+
+/** Returns "5–14 July", or "28 Jun – 3 Jul" across months. */
+export function formatDayRange(firstDay, lastDay) {
+  const last = `${formatDay(lastDay, 'dayOfMonth')} ${formatDay(lastDay, 'month')}`;
+  if (firstDay === lastDay) return last;
+  return firstDay.slice(0, 7) === lastDay.slice(0, 7)
+    ? `${formatDay(firstDay, 'dayOfMonth')}–${last}`
+    : `${formatDay(firstDay, 'dayMonth')} – ${formatDay(lastDay, 'dayMonth')}`;
+}
+
+/** Returns "18:00–02:00", with the number of midnights in between as `dayOffset`. */
+export function getTimeRange(start, end, timeZone) {
+  const startWallTime = getWallTime(start, timeZone);
+  const endWallTime = getWallTime(end, timeZone);
+  return {
+    text: `${startWallTime.time}–${endWallTime.time}`,
+    dayOffset: countDaysBetween(startWallTime.day, endWallTime.day),
+  };
+}
+
+/** Returns "18:00–02:00 +1", for plain strings. Screens use <TimeRange>. */
+export function formatTimeRange(start, end, timeZone) {
+  const { text, dayOffset } = getTimeRange(start, end, timeZone);
+  return dayOffset > 0 ? `${text} +${dayOffset}` : text;
+}
+
+/** Returns "Amsterdam time". */
+export function formatZoneName(timeZone) {
+  return t('common.zoneTime', { city: timeZone.split('/').pop().replaceAll('_', ' ') });
+}
+
+/** Returns "UTC+02:00". */
+export function formatUtcOffset(instant, timeZone) {
+  return formatInTimeZone(instant, timeZone, "'UTC'xxx");
+}

@@ -1,0 +1,3 @@
+export function createFakePhotos() {
+  return {};
+}
