@@ -9,6 +9,67 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /companies:
+    post:
+      operationId: createCompany
+      summary: Adds a crew company to a project. Its name is unique among those that
+        are not archived.
+      x-permission:
+        - projects.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanyInput"
+      responses:
+        "201":
+          description: The crew company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Company"
+        default:
+          $ref: "#/components/responses/Error"
+  /companies/{id}:
+    patch:
+      operationId: updateCompany
+      summary: Changes, archives or restores a crew company.
+      x-permission:
+        - projects.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CompanyChanges"
+      responses:
+        "200":
+          description: The crew company.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Company"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeCompany
+      summary: Deletes a crew company, or archives it when other records refer to it.
+      x-permission:
+        - projects.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: Whether the crew company was archived.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
   /healthz:
     get:
       operationId: getLiveness
@@ -39,6 +100,128 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /job-roles:
+    post:
+      operationId: createJobRole
+      summary: Adds a job role to a project. Its name is unique among those that are
+        not archived.
+      x-permission:
+        - schedule.edit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobRoleInput"
+      responses:
+        "201":
+          description: The job role.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobRole"
+        default:
+          $ref: "#/components/responses/Error"
+  /job-roles/{id}:
+    patch:
+      operationId: updateJobRole
+      summary: Changes, archives or restores a job role.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JobRoleChanges"
+      responses:
+        "200":
+          description: The job role.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/JobRole"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removeJobRole
+      summary: Deletes a job role, or archives it when other records refer to it.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: Whether the job role was archived.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts:
+    post:
+      operationId: createPost
+      summary: Adds a post to a project. Its name is unique among those that are not
+        archived.
+      x-permission:
+        - schedule.edit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostInput"
+      responses:
+        "201":
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{id}:
+    patch:
+      operationId: updatePost
+      summary: Changes, archives or restores a post.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostChanges"
+      responses:
+        "200":
+          description: The post.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: removePost
+      summary: Deletes a post, or archives it when other records refer to it.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: Whether the post was archived.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
   /projects:
     get:
       operationId: listProjects
@@ -185,6 +368,62 @@ paths:
                 $ref: "#/components/schemas/CurrentUser"
         default:
           $ref: "#/components/responses/Error"
+  /shows:
+    post:
+      operationId: createShow
+      summary: Adds a show. Its day is the project date of starts_at.
+      x-permission:
+        - schedule.edit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShowInput"
+      responses:
+        "201":
+          description: The show.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Show"
+        default:
+          $ref: "#/components/responses/Error"
+  /shows/{id}:
+    patch:
+      operationId: updateShow
+      summary: Changes a show. Its shifts keep their times.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShowChanges"
+      responses:
+        "200":
+          description: The show.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Show"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteShow
+      summary: Deletes a show. Its shifts stay, without a show.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The show is deleted.
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -290,6 +529,32 @@ components:
         - lead
         - crew
         - kiosk
+    CompanyInput:
+      type: object
+      required:
+        - project_id
+        - name
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+    CompanyChanges:
+      type: object
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        is_archived:
+          type: boolean
     Health:
       type: object
       required:
@@ -297,6 +562,117 @@ components:
       properties:
         status:
           type: string
+    JobRoleColor:
+      type: string
+      x-validate: hexcolor,len=7
+      example: "#7E57C2"
+    JobRoleInput:
+      type: object
+      required:
+        - project_id
+        - name
+        - color
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        color:
+          allOf:
+            - $ref: "#/components/schemas/JobRoleColor"
+          x-oapi-codegen-extra-tags:
+            validate: hexcolor,len=7
+    JobRoleChanges:
+      type: object
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        color:
+          allOf:
+            - $ref: "#/components/schemas/JobRoleColor"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,hexcolor,len=7
+        is_archived:
+          type: boolean
+    PostInput:
+      type: object
+      description: map_x and map_y are fractions of the map image. A post has both or
+        neither.
+      required:
+        - project_id
+        - name
+        - type
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        type:
+          allOf:
+            - $ref: "#/components/schemas/PostType"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=bar gate stage other
+        map_x:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1
+        map_y:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1
+    PostChanges:
+      type: object
+      description: Null for map_x and map_y takes the pin off the map.
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        type:
+          allOf:
+            - $ref: "#/components/schemas/PostType"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=bar gate stage other
+        map_x:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1
+        map_y:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1
+        is_archived:
+          type: boolean
     ProjectInput:
       type: object
       required:
@@ -616,6 +992,20 @@ components:
           format: date-time
           x-oapi-codegen-extra-tags:
             validate: required
+    SetupRemoval:
+      type: object
+      required:
+        - project_id
+        - is_archived
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        is_archived:
+          type: boolean
+          description: False when the record was deleted.
     RefreshTokenInput:
       type: object
       properties:
@@ -679,3 +1069,38 @@ components:
           x-oapi-codegen-extra-tags:
             validate: dive
             gorm: serializer:json
+    ShowInput:
+      type: object
+      required:
+        - project_id
+        - name
+        - starts_at
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    ShowChanges:
+      type: object
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required

@@ -58,6 +58,7 @@ CREATE TABLE posts (
   map_x double precision CHECK (map_x BETWEEN 0 AND 1),
   map_y double precision CHECK (map_y BETWEEN 0 AND 1),
   is_archived boolean NOT NULL DEFAULT false,
+  CONSTRAINT posts_position_check CHECK ((map_x IS NULL) = (map_y IS NULL)),
   UNIQUE (id, project_id)
 );
 CREATE UNIQUE INDEX posts_name_key ON posts (project_id, lower(name)) WHERE NOT is_archived;

@@ -131,3 +131,9 @@ components:
         day: { $ref: '#/components/schemas/Day' }
         name: { type: string }
         starts_at: { type: string, format: date-time }
+    SetupRemoval:
+      type: object
+      required: [project_id, is_archived]
+      properties:
+        project_id: { type: string, format: uuid }
+        is_archived: { type: boolean, description: False when the record was deleted. }
