@@ -1,1 +1,12 @@
-export const setupFeature = {};
+import { RoleEditorScreen } from './RoleEditorScreen';
+
+export const setupFeature = {
+  screens: [
+    {
+      name: 'RoleEditor',
+      path: 'setup/role',
+      component: RoleEditorScreen,
+      permissions: ['schedule.edit'],
+    },
+  ],
+};
