@@ -3,22 +3,46 @@ import { createStore } from 'zustand/vanilla';
 import { createOutbox } from '../stores/outbox';
 import { createPreferences } from '../stores/preferences';
 import { createReadCache } from '../stores/readCache';
+import { createClockSync } from './clockSync';
+import { createPhotoUpload } from './photoUpload';
 import { createSession } from './session';
 
 /** Builds the app's stores and long-lived services on top of the device's `services`. */
 export function createRuntime(services) {
-  const { storage, createId } = services;
+  const { storage, createId, photos } = services;
   const session = createSession(services);
   const preferences = createPreferences(storage);
   const cache = createReadCache(storage);
   const outbox = createOutbox({ storage, createId, freeStorage: cache.evictStoredEntries });
   const networkStore = createStore(() => ({ isOnline: true }));
+  const clockSync = createClockSync({
+    session,
+    outbox,
+    cache,
+    preferences,
+    networkStore,
+    createId,
+  });
+  const photoUpload = createPhotoUpload({ session, outbox, clockSync, photos });
+  let isRestored = false;
+
+  function sendOutbox() {
+    clockSync.sendRecords();
+    photoUpload.uploadPhotos();
+  }
 
   function refreshFromServer() {
     if (!session.store.getState().user) return;
     cache.invalidateReads();
     // Offline, the stored user stays in effect.
     session.refreshUser().catch(() => {});
+    sendOutbox();
+  }
+
+  function handleUserChange(user, previousUser) {
+    if (previousUser) cache.clearEntries();
+    clockSync.resetState();
+    if (user && isRestored) sendOutbox();
   }
 
   return {
@@ -28,15 +52,18 @@ export function createRuntime(services) {
     preferences,
     cache,
     outbox,
+    clockSync,
+    photoUpload,
     networkStore,
 
     async restoreState() {
       await Promise.all([
         preferences.restorePreferences(),
         cache.restoreIndex(),
-        outbox.restoreRecords(),
+        outbox.refreshRecords(),
         session.restoreSession(),
       ]);
+      isRestored = true;
       refreshFromServer();
     },
 
@@ -52,8 +79,10 @@ export function createRuntime(services) {
           if (isOnline && !previous.isOnline) refreshFromServer();
         }),
         session.store.subscribe(({ user }, previous) => {
-          if (previous.user && previous.user.id !== user?.id) cache.clearEntries();
+          if (user?.id !== previous.user?.id) handleUserChange(user, previous.user);
         }),
+        clockSync.startTimer(),
+        photoUpload.startTimer(),
       ];
       return () => stopFunctions.forEach((stop) => stop());
     },
