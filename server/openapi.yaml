@@ -424,6 +424,159 @@ paths:
           description: The show is deleted.
         default:
           $ref: "#/components/responses/Error"
+  /users:
+    get:
+      operationId: listUsers
+      summary: Lists the people within the caller's scope, by name.
+      description: Contact details need people.contact, and sign_in_state needs
+        users.manage.
+      x-permission:
+        - users.manage
+        - schedule.view
+      parameters:
+        - name: project_id
+          in: query
+          description: Limits the list to the project's members, and adds their company.
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - $ref: "#/components/parameters/Search"
+        - name: company
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - name: app_role
+          in: query
+          schema:
+            $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=admin planner company_manager hours_checker lead crew
+              kiosk
+        - name: active
+          in: query
+          schema:
+            type: boolean
+        - name: sign_in_state
+          in: query
+          schema:
+            $ref: "#/components/schemas/SignInState"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=badge_only not_invited invitation_queued
+              invitation_failed invited has_password
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of people.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createUser
+      summary: Creates an account, or a badge-only crew member when email is absent.
+      x-permission:
+        - users.manage
+      x-manual-transactions: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserInput"
+      responses:
+        "201":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}:
+    get:
+      operationId: getUser
+      summary: Returns a user with their memberships.
+      x-permission:
+        - users.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateUser
+      summary: Changes the given fields, and with project_id adds or changes that
+        membership.
+      description: Deactivation and a move to another company take the person off
+        shifts that have not started. Deactivation and a new password end their
+        sessions.
+      x-permission:
+        - users.manage
+      x-manual-transactions: true
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UserChanges"
+      responses:
+        "200":
+          description: The user.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UserDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}/memberships/{project_id}:
+    delete:
+      operationId: deleteMembership
+      summary: Removes a person who has no past shifts or hours in a project from that
+        project.
+      x-permission:
+        - users.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - name: project_id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The membership is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}/sessions:
+    delete:
+      operationId: deleteUserSessions
+      summary: Signs a user out on every device.
+      x-permission:
+        - users.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The sessions have ended.
+        default:
+          $ref: "#/components/responses/Error"
 components:
   securitySchemes:
     bearerAuth:
@@ -1104,3 +1257,301 @@ components:
           format: date-time
           x-oapi-codegen-extra-tags:
             validate: omitnil,required
+    SignInState:
+      type: string
+      enum:
+        - badge_only
+        - not_invited
+        - invitation_queued
+        - invitation_failed
+        - invited
+        - has_password
+    User:
+      type: object
+      required:
+        - id
+        - display_name
+        - app_role
+        - active
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        active:
+          type: boolean
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        email:
+          type: string
+        phone:
+          type: string
+        employee_number:
+          type: string
+        badge_code:
+          type: string
+        sign_in_state:
+          allOf:
+            - $ref: "#/components/schemas/SignInState"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=badge_only not_invited invitation_queued
+              invitation_failed invited has_password
+    UserPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/User"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    UserDetail:
+      type: object
+      required:
+        - id
+        - org_id
+        - display_name
+        - app_role
+        - active
+        - sign_in_state
+        - memberships
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        org_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        active:
+          type: boolean
+        email:
+          type: string
+        phone:
+          type: string
+        employee_number:
+          type: string
+        badge_code:
+          type: string
+        sign_in_state:
+          allOf:
+            - $ref: "#/components/schemas/SignInState"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=badge_only not_invited invitation_queued invitation_failed
+              invited has_password
+        mail_error:
+          type: string
+          description: Why the latest mail has not been delivered.
+        memberships:
+          type: array
+          items:
+            $ref: "#/components/schemas/UserMembership"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    UserMembership:
+      type: object
+      required:
+        - project_id
+        - project_name
+        - can_clock_all_companies
+        - post_ids
+        - upcoming_shift_count
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        company_name:
+          type: string
+        can_clock_all_companies:
+          type: boolean
+        post_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: dive,required
+            gorm: serializer:json
+        upcoming_shift_count:
+          type: integer
+    UserEmail:
+      type: string
+      maxLength: 320
+      x-validate: omitzero,email
+      description: Unique ignoring case. Empty for badge-only crew.
+    UserCode:
+      type: string
+      maxLength: 64
+    UserInput:
+      type: object
+      required:
+        - display_name
+        - app_role
+      properties:
+        display_name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        email:
+          allOf:
+            - $ref: "#/components/schemas/UserEmail"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=320,omitzero,email
+        password:
+          type: string
+          description: From 8 characters to 72 bytes.
+        send_invitation:
+          type: boolean
+          description: Mails a link that sets the password.
+        phone:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        employee_number:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        badge_code:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        generate_badge_code:
+          type: boolean
+          description: Used in place of badge_code.
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        can_clock_all_companies:
+          type: boolean
+        post_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=1000,dive,required
+            gorm: serializer:json
+    UserChanges:
+      type: object
+      description: Null or an empty string clears a field.
+      properties:
+        display_name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=admin planner company_manager hours_checker lead crew
+              kiosk
+        active:
+          type: boolean
+        email:
+          allOf:
+            - $ref: "#/components/schemas/UserEmail"
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=320,omitzero,email
+        password:
+          type: string
+          description: From 8 characters to 72 bytes.
+        phone:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        employee_number:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        badge_code:
+          allOf:
+            - $ref: "#/components/schemas/UserCode"
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=64
+        generate_badge_code:
+          type: boolean
+          description: Replaces the badge code.
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        company_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        can_clock_all_companies:
+          type: boolean
+        post_ids:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=1000,dive,required
+            gorm: serializer:json

@@ -29,7 +29,7 @@ CREATE TABLE member_posts (
   post_id uuid NOT NULL,
   UNIQUE (user_id, post_id),
   FOREIGN KEY (user_id, project_id) REFERENCES project_members (user_id, project_id) ON DELETE CASCADE,
-  FOREIGN KEY (post_id, project_id) REFERENCES posts (id, project_id) ON DELETE CASCADE
+  FOREIGN KEY (post_id, project_id) REFERENCES posts (id, project_id)
 );
 CREATE INDEX member_posts_post_index ON member_posts (post_id);
 

@@ -64,7 +64,7 @@ CREATE FUNCTION rotate_refresh_token(
   used_session_id uuid, used_hash text, new_hash text, new_expires_at timestamptz
 ) RETURNS boolean LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  PERFORM pg_advisory_xact_lock(hashtextextended(used_session_id::text, 0));
+  PERFORM FROM users WHERE id = viewer_id() FOR NO KEY UPDATE;
   IF NOT EXISTS (SELECT FROM refresh_tokens WHERE token_hash = used_hash) THEN
     DELETE FROM refresh_tokens WHERE session_id = used_session_id;
     RETURN false;
@@ -78,6 +78,17 @@ END $$;
 CREATE FUNCTION delete_session(ended_session_id uuid) RETURNS void
 LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
   DELETE FROM refresh_tokens WHERE session_id = ended_session_id
+$$;
+
+-- Ends a user's sessions other than kept_session_id, for that user or an admin of their organization.
+CREATE FUNCTION delete_user_sessions(target_user_id uuid, kept_session_id uuid) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  -- Waits for a running rotate_refresh_token, whose new token the next statement must see.
+  SELECT FROM users WHERE id = target_user_id AND org_id = viewer_org_id() FOR NO KEY UPDATE;
+  DELETE FROM refresh_tokens USING users
+  WHERE user_id = target_user_id AND session_id IS DISTINCT FROM kept_session_id
+    AND users.id = user_id AND org_id = viewer_org_id()
+    AND (user_id = viewer_id() OR viewer_can('users.manage'));
 $$;
 
 -- Maps a token's subject to its user and sets the request context while the session exists.

@@ -6,8 +6,10 @@ import (
 	"sync"
 	"unicode/utf8"
 
+	"github.com/google/uuid"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/sync/semaphore"
+	"gorm.io/gorm"
 
 	"tentpole/internal/apperror"
 )
@@ -42,6 +44,20 @@ func HashPassword(ctx context.Context, password string) (string, error) {
 	defer hashSlots.Release(1)
 	hash, err := bcrypt.GenerateFromPassword([]byte(password), bcrypt.DefaultCost)
 	return string(hash), err
+}
+
+// SetPassword stores a password hash and ends the user's sessions other than keptSessionID. The
+// viewer of tx must be that user or an admin of their organization.
+func SetPassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {
+	if err := tx.Exec("SELECT delete_user_sessions(?, ?)", userID, keptSessionID).Error; err != nil {
+		return err
+	}
+	var isStored bool
+	err := tx.Raw("SELECT set_password_hash(?, ?)", userID, passwordHash).Scan(&isStored).Error
+	if err == nil && !isStored {
+		return apperror.NotFound("account")
+	}
+	return err
 }
 
 func matchesHash(password, hash string) bool {

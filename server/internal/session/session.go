@@ -110,6 +110,11 @@ func (s *Service) End(ctx context.Context, refreshToken string) error {
 	return nil
 }
 
+// EndAll deletes every session of a user. The viewer of tx must be that user or their admin.
+func EndAll(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Exec("SELECT delete_user_sessions(?, NULL)", userID).Error
+}
+
 // GetCurrentUser returns the viewer's own account with their permissions.
 func GetCurrentUser(tx *gorm.DB, viewer *model.Viewer) (api.CurrentUser, error) {
 	user, err := database.TakeOne[api.CurrentUser](tx.Table("users").
