@@ -9,6 +9,67 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /me/calendar-feed:
+    get:
+      operationId: getCalendarFeedStatus
+      summary: Tells whether the caller has a calendar address.
+      x-permission:
+        - clock.self
+      responses:
+        "200":
+          description: The status. The address itself cannot be read again.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CalendarFeedStatus"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createCalendarFeed
+      summary: Creates the caller's calendar address, which revokes any earlier one.
+      x-permission:
+        - clock.self
+      responses:
+        "201":
+          description: The address.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CalendarFeedAddress"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: revokeCalendarFeed
+      summary: Revokes the caller's calendar address, if there is one.
+      x-permission:
+        - clock.self
+      responses:
+        "204":
+          description: Revoked.
+        default:
+          $ref: "#/components/responses/Error"
+  /calendar-feeds/{token}/shifts.ics:
+    get:
+      operationId: getCalendarFeed
+      summary: Returns the shifts of the token's owner in all their real projects.
+      x-permission: public
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: An iCalendar file.
+          content:
+            text/calendar; charset=utf-8:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
   /companies:
     post:
       operationId: createCompany
@@ -161,6 +222,43 @@ paths:
                 $ref: "#/components/schemas/SetupRemoval"
         default:
           $ref: "#/components/responses/Error"
+  /me/shifts:
+    get:
+      operationId: getMyShifts
+      summary: Returns the caller's own shifts and time entries in a project, in time
+        order.
+      x-permission:
+        - clock.self
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The shifts and entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MyShifts"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/assignments/{id}/confirmation:
+    put:
+      operationId: setMyShiftConfirmation
+      summary: Confirms that the caller is coming to a shift, or withdraws that.
+      x-permission:
+        - clock.self
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MyShiftConfirmation"
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: "#/components/responses/Error"
   /posts:
     post:
       operationId: createPost
@@ -274,6 +372,64 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ProjectDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /roster:
+    get:
+      operationId: listRosterPeople
+      summary: Lists the active people whom the caller may clock, by id.
+      x-permission:
+        - clock.others
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of people.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RosterPersonPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /roster/shifts:
+    get:
+      operationId: listRosterShifts
+      summary: Lists the shifts that the roster's shift_ids refer to, by id.
+      x-permission:
+        - clock.others
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of shifts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RosterShiftPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /roster/open-entries:
+    get:
+      operationId: listRosterOpenEntries
+      summary: Lists who on the roster is clocked in. Devices poll it more often than
+        the roster.
+      x-permission:
+        - clock.others
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of open entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RosterOpenEntryPage"
         default:
           $ref: "#/components/responses/Error"
   /auth/login:
@@ -682,6 +838,22 @@ components:
         - lead
         - crew
         - kiosk
+    CalendarFeedStatus:
+      type: object
+      properties:
+        created_at:
+          type: string
+          format: date-time
+          description: Absent without an address.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    CalendarFeedAddress:
+      type: object
+      required:
+        - url
+      properties:
+        url:
+          type: string
     CompanyInput:
       type: object
       required:
@@ -755,6 +927,164 @@ components:
           x-oapi-codegen-extra-tags:
             validate: omitnil,hexcolor,len=7
         is_archived:
+          type: boolean
+    MyShifts:
+      type: object
+      required:
+        - shifts
+        - entries
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: "#/components/schemas/MyShift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        entries:
+          type: array
+          items:
+            $ref: "#/components/schemas/MyTimeEntry"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        open_entry:
+          allOf:
+            - $ref: "#/components/schemas/MyTimeEntry"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+      description: open_entry may belong to another real project, where it also
+        refuses a clock-in.
+    MyShift:
+      type: object
+      required:
+        - assignment_id
+        - shift_id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+        - note
+        - state
+        - version
+      properties:
+        assignment_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        note:
+          type: string
+        state:
+          type: string
+          enum:
+            - assigned
+            - coming
+            - checked_in
+            - no_show
+          x-oapi-codegen-extra-tags:
+            validate: oneof=assigned coming checked_in no_show
+        version:
+          type: integer
+    MyTimeEntry:
+      type: object
+      required:
+        - id
+        - project_id
+        - day
+        - clock_in
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        worked_minutes:
+          type: integer
+        status:
+          type: string
+          enum:
+            - open
+            - closed
+            - corrected
+            - approved
+            - rejected
+          x-oapi-codegen-extra-tags:
+            validate: oneof=open closed corrected approved rejected
+        corrected_reason:
+          type: string
+    MyShiftConfirmation:
+      type: object
+      required:
+        - is_coming
+      properties:
+        is_coming:
           type: boolean
     PostInput:
       type: object
@@ -1159,6 +1489,133 @@ components:
         is_archived:
           type: boolean
           description: False when the record was deleted.
+    RosterPerson:
+      type: object
+      required:
+        - user_id
+        - display_name
+        - shift_ids
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        badge_code:
+          type: string
+        shift_ids:
+          type: array
+          description: The running and coming shifts of 14 days, in start order.
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: dive,required
+            gorm: serializer:json
+    RosterPersonPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RosterPerson"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    RosterShift:
+      type: object
+      required:
+        - id
+        - job_role_id
+        - starts_at
+        - ends_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    RosterShiftPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RosterShift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    RosterOpenEntry:
+      type: object
+      required:
+        - user_id
+        - clock_in
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    RosterOpenEntryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RosterOpenEntry"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
     RefreshTokenInput:
       type: object
       properties:

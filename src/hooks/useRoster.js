@@ -1,0 +1,42 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useProject } from './useProject';
+import { useRuntime } from './useRuntime';
+import { useUser } from './useUser';
+
+const POLL_INTERVAL_MS = 10_000;
+// After a start, a network return or a write, a roster of a few pages is downloaded again at once.
+const INVALIDATED_AGE_PER_PAGE_MS = 1000;
+
+/**
+ * Returns the people whom the user may clock, as a query for QueryState that also works offline:
+ * `{data, error, fetchedAt, refetch, clockStates}`. Search it with `searchRoster(data, text, limit)`;
+ * `data.shiftById` resolves a person's `shift_ids`. `clockStates` is null until loaded, and then
+ * `{clockInByUserId, fetchedAt}`, without this device's unsent taps.
+ */
+export function useRoster() {
+  const { roster, cache } = useRuntime();
+  const { projectId } = useProject();
+  const scope = `${useUser().id}:${projectId}`;
+  const state = useStore(roster.store, (current) => (current.scope === scope ? current : null));
+
+  useEffect(() => {
+    const refreshSoon = () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS);
+    roster.selectRoster(scope, projectId);
+    refreshSoon();
+    const timer = setInterval(() => roster.refreshRoster(), POLL_INTERVAL_MS);
+    const unsubscribe = cache.subscribeToInvalidation((topics) => topics ?? refreshSoon());
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [roster, cache, scope, projectId]);
+
+  return {
+    data: state?.directory ?? undefined,
+    error: state?.error ?? null,
+    fetchedAt: state?.directory?.fetchedAt,
+    clockStates: state?.clockStates ?? null,
+    refetch: () => roster.refreshRoster(0),
+  };
+}
