@@ -9,6 +9,179 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /assignments:
+    post:
+      operationId: createAssignments
+      summary: Assigns all of user_ids to a shift, or none of them.
+      description: Answers 409 with quota_exceeded, positions_reserved, shift_full,
+        overstaffing_unconfirmed or already_assigned.
+      x-permission:
+        - schedule.staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentInput"
+      responses:
+        "201":
+          description: The new assignments.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentList"
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}:
+    delete:
+      operationId: deleteAssignment
+      summary: Removes a person from a shift, which unfinalizes it.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The assignment is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}/replace:
+    post:
+      operationId: replaceAssignment
+      summary: Gives an assignee's position to another person, which unfinalizes the
+        shift.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AssignmentReplacement"
+      responses:
+        "201":
+          description: The new assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Assignment"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}/staffing:
+    get:
+      operationId: getStaffing
+      summary: Returns a shift with its assignees in the caller's scope.
+      x-permission:
+        - schedule.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The shift's staffing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Staffing"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}/candidates:
+    get:
+      operationId: listCandidates
+      summary: Lists by name the people in the caller's scope who are not on the shift.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - name: company
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of candidates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CandidatePage"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/copy-day:
+    post:
+      operationId: copyDay
+      summary: Copies a day's shifts and quotas to another day, at the same local times.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CopyDayInput"
+      responses:
+        "200":
+          description: The outcome for each shift of source_day.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/finalize-day:
+    post:
+      operationId: finalizeDay
+      summary: Finalizes every full shift of a day.
+      x-permission:
+        - schedule.finalize
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/FinalizeDayInput"
+      responses:
+        "200":
+          description: The outcome for each shift that was not finalized yet.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /shows/{id}/move:
+    post:
+      operationId: moveShow
+      summary: Moves a show to starts_at, and its shifts by the same elapsed time.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MoveShowInput"
+      responses:
+        "200":
+          description: The show's shifts at their new times.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkResult"
+        default:
+          $ref: "#/components/responses/Error"
   /me/calendar-feed:
     get:
       operationId: getCalendarFeedStatus
@@ -524,6 +697,198 @@ paths:
                 $ref: "#/components/schemas/CurrentUser"
         default:
           $ref: "#/components/responses/Error"
+  /projects/{id}/shifts:
+    get:
+      operationId: listShifts
+      summary: Lists a project's shifts with true totals.
+      x-permission:
+        - schedule.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - $ref: "#/components/parameters/ShiftCompany"
+        - $ref: "#/components/parameters/ShiftRole"
+        - $ref: "#/components/parameters/ShiftStatusFilter"
+        - $ref: "#/components/parameters/Search"
+        - name: day
+          in: query
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        - name: from
+          in: query
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        - name: to
+          in: query
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        - name: sort
+          in: query
+          description: "\"grid\" orders by role, and within a role gives every day's first
+            shift, then every day's second, so that each page completes rows of
+            the roles × days grid."
+          schema:
+            type: string
+            enum:
+              - time
+              - grid
+            default: time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=time grid
+        - name: with_people
+          in: query
+          description: Adds the names of the assignees in the caller's scope.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of shifts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/board:
+    get:
+      operationId: getBoard
+      summary: Totals the matching shifts for each role and day.
+      x-permission:
+        - schedule.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - $ref: "#/components/parameters/ShiftCompany"
+        - $ref: "#/components/parameters/ShiftRole"
+        - $ref: "#/components/parameters/ShiftStatusFilter"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: The cells that have shifts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Board"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts:
+    post:
+      operationId: createShift
+      summary: Creates a shift, and a copy of it on each of repeat_days.
+      x-permission:
+        - schedule.edit
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftInput"
+      responses:
+        "201":
+          description: The shift on day.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}:
+    get:
+      operationId: getShift
+      summary: Returns a shift.
+      x-permission:
+        - schedule.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The shift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateShift
+      summary: Changes a shift. Answers 409 version_conflict when it changed since
+        version.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftChanges"
+      responses:
+        "200":
+          description: The shift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deleteShift
+      summary: Deletes a shift with its assignments. A shift that has hours is
+        archived instead.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: What happened to the shift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftRemoval"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}/finalize:
+    post:
+      operationId: finalizeShift
+      summary: Finalizes a full shift.
+      x-permission:
+        - schedule.finalize
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The shift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}/unfinalize:
+    post:
+      operationId: unfinalizeShift
+      summary: Returns a finalized shift to partial.
+      x-permission:
+        - schedule.finalize
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The shift.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
   /shows:
     post:
       operationId: createShow
@@ -783,6 +1148,30 @@ components:
         default: 100
       x-oapi-codegen-extra-tags:
         validate: omitnil,min=1,max=1000
+    ShiftCompany:
+      name: company
+      in: query
+      description: Keeps shifts on which this company has a quota or an assignee.
+      schema:
+        type: string
+        format: uuid
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,required
+    ShiftRole:
+      name: role
+      in: query
+      schema:
+        type: string
+        format: uuid
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,required
+    ShiftStatusFilter:
+      name: status
+      in: query
+      schema:
+        $ref: "#/components/schemas/ShiftStatus"
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,oneof=open partial finalized
   responses:
     Error:
       description: A refusal or a failure.
@@ -838,6 +1227,368 @@ components:
         - lead
         - crew
         - kiosk
+    AssignmentInput:
+      type: object
+      required:
+        - shift_id
+        - user_ids
+      properties:
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_ids:
+          type: array
+          minItems: 1
+          maxItems: 500
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=500,unique,dive,required
+            gorm: serializer:json
+        refuse_overstaffing:
+          type: boolean
+          description: Makes a planner or admin get overstaffing_unconfirmed instead of
+            staffing above required, so that the app can warn first.
+        finalize:
+          type: boolean
+          description: Also finalizes the shift. It needs schedule.finalize.
+    AssignmentReplacement:
+      type: object
+      required:
+        - user_id
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    Assignment:
+      type: object
+      required:
+        - id
+        - shift_id
+        - user_id
+        - display_name
+        - state
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        display_name:
+          type: string
+        state:
+          type: string
+          enum:
+            - assigned
+            - coming
+            - checked_in
+            - no_show
+          x-oapi-codegen-extra-tags:
+            validate: oneof=assigned coming checked_in no_show
+    AssignmentList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Assignment"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    Staffing:
+      type: object
+      required:
+        - shift
+        - reserved_count
+        - assignees
+      properties:
+        shift:
+          allOf:
+            - $ref: "#/components/schemas/Shift"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        reserved_count:
+          type: integer
+          description: The unfilled positions within the quotas of all companies.
+        assignees:
+          type: array
+          items:
+            $ref: "#/components/schemas/StaffingAssignee"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    StaffingAssignee:
+      type: object
+      required:
+        - assignment
+        - workload
+      properties:
+        assignment:
+          allOf:
+            - $ref: "#/components/schemas/Assignment"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        workload:
+          allOf:
+            - $ref: "#/components/schemas/Workload"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    Candidate:
+      type: object
+      required:
+        - user_id
+        - display_name
+        - workload
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        workload:
+          allOf:
+            - $ref: "#/components/schemas/Workload"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    CandidatePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Candidate"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    Workload:
+      type: object
+      description: A person's other shifts in the project, as they bear on one shift.
+      required:
+        - planned_minutes
+      properties:
+        planned_minutes:
+          type: integer
+          description: The total of all their assignments.
+        works_until:
+          type: string
+          format: date-time
+          description: The end of an earlier shift that day.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        works_from:
+          type: string
+          format: date-time
+          description: The start of a later shift that day.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        overlap:
+          allOf:
+            - $ref: "#/components/schemas/WorkloadOverlap"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        short_rest_minutes:
+          type: integer
+          description: The longest rest in 24 hours, when it is under the project's minimum.
+    WorkloadOverlap:
+      type: object
+      description: The shift that overlaps longest.
+      required:
+        - minutes
+        - job_role_id
+        - starts_at
+        - ends_at
+      properties:
+        minutes:
+          type: integer
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    CopyDayInput:
+      type: object
+      required:
+        - source_day
+        - target_day
+      properties:
+        source_day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        target_day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        with_people:
+          type: boolean
+          description: It needs schedule.staff.
+        dry_run:
+          type: boolean
+    FinalizeDayInput:
+      type: object
+      required:
+        - day
+      properties:
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        dry_run:
+          type: boolean
+    MoveShowInput:
+      type: object
+      required:
+        - starts_at
+      properties:
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        dry_run:
+          type: boolean
+    BulkResult:
+      type: object
+      description: What a bulk change did, or with dry_run what it would do.
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/BulkItem"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    BulkOutcome:
+      type: string
+      enum:
+        - applied
+        - not_full
+        - duplicate
+        - archived
+        - nonexistent_time
+        - invalid_length
+    BulkItem:
+      type: object
+      description: One shift, with its times and staffing after the change.
+      required:
+        - shift_id
+        - outcome
+        - job_role_id
+        - starts_at
+        - ends_at
+        - required
+        - assigned_count
+        - conflict_names
+        - omitted_names
+      properties:
+        shift_id:
+          type: string
+          format: uuid
+          description: For a copy the source shift.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        outcome:
+          allOf:
+            - $ref: "#/components/schemas/BulkOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=applied not_full duplicate archived nonexistent_time
+              invalid_length
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: integer
+        assigned_count:
+          type: integer
+        conflict_names:
+          type: array
+          description: Assignees who have an overlap or a short rest at the new times.
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        omitted_names:
+          type: array
+          description: People who are not copied, because they are inactive or past a quota.
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
     CalendarFeedStatus:
       type: object
       properties:
@@ -1679,6 +2430,348 @@ components:
           x-oapi-codegen-extra-tags:
             validate: dive
             gorm: serializer:json
+    ShiftStatus:
+      type: string
+      enum:
+        - open
+        - partial
+        - finalized
+    ShiftQuotaInput:
+      type: object
+      required:
+        - company_id
+        - quota
+      properties:
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        quota:
+          type: integer
+          minimum: 0
+          maximum: 500
+          x-oapi-codegen-extra-tags:
+            validate: min=0,max=500
+    ShiftInput:
+      type: object
+      required:
+        - project_id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+        - required
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        show_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: integer
+          minimum: 1
+          maximum: 500
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=500
+        note:
+          allOf:
+            - $ref: "#/components/schemas/Note"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=2000
+        quotas:
+          type: array
+          maxItems: 500
+          x-validate: unique=CompanyID
+          items:
+            $ref: "#/components/schemas/ShiftQuotaInput"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=500,unique=CompanyID,dive
+            gorm: serializer:json
+        repeat_days:
+          type: array
+          description: More days that get the shift at the same local times, without its
+            show.
+          maxItems: 366
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=366,unique,dive,datetime=2006-01-02
+            gorm: serializer:json
+    ShiftChanges:
+      type: object
+      required:
+        - version
+      properties:
+        version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        show_id:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        required:
+          type: integer
+          minimum: 1
+          maximum: 500
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=1,max=500
+        note:
+          allOf:
+            - $ref: "#/components/schemas/Note"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=2000
+        quotas:
+          type: array
+          description: Replaces every quota of the shift.
+          maxItems: 500
+          x-validate: unique=CompanyID
+          items:
+            $ref: "#/components/schemas/ShiftQuotaInput"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=500,unique=CompanyID,dive
+            gorm: serializer:json
+    Shift:
+      type: object
+      required:
+        - id
+        - project_id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+        - required
+        - note
+        - assigned_count
+        - status
+        - version
+        - quotas
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        show_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: integer
+        note:
+          type: string
+        assigned_count:
+          type: integer
+          description: Counts every company.
+        status:
+          allOf:
+            - $ref: "#/components/schemas/ShiftStatus"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=open partial finalized
+        finalized_by:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        version:
+          type: integer
+        quotas:
+          type: array
+          description: The quotas in the caller's scope.
+          items:
+            $ref: "#/components/schemas/ShiftQuota"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        people:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,dive
+            gorm: serializer:json
+    ShiftQuota:
+      type: object
+      required:
+        - company_id
+        - quota
+        - assigned_count
+      properties:
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        quota:
+          type: integer
+        assigned_count:
+          type: integer
+    ShiftPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Shift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    ShiftRemoval:
+      type: object
+      required:
+        - is_archived
+      properties:
+        is_archived:
+          type: boolean
+    Board:
+      type: object
+      required:
+        - cells
+      properties:
+        cells:
+          type: array
+          items:
+            $ref: "#/components/schemas/BoardCell"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    BoardCell:
+      type: object
+      required:
+        - job_role_id
+        - day
+        - required
+        - assigned_count
+        - unfilled_count
+        - open_count
+        - partial_count
+        - finalized_count
+      properties:
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        required:
+          type: integer
+        assigned_count:
+          type: integer
+        unfilled_count:
+          type: integer
+          description: Positions still to fill. An overstaffed shift does not offset
+            another.
+        open_count:
+          type: integer
+          description: Shifts with this status.
+        partial_count:
+          type: integer
+        finalized_count:
+          type: integer
     ShowInput:
       type: object
       required:

@@ -36,6 +36,9 @@ type ShiftQuota struct {
 	Quota     int
 }
 
+// TableName overrides GORM, which takes "quota" for a plural.
+func (ShiftQuota) TableName() string { return "shift_quotas" }
+
 // The values of assignments.state.
 const (
 	AssignmentAssigned  = "assigned"

@@ -1,0 +1,89 @@
+package schedule
+
+import (
+	"slices"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tentpole/internal/api"
+	"tentpole/internal/database"
+	"tentpole/internal/model"
+)
+
+// assignee is a person on a shift, with the present state of their membership.
+type assignee struct {
+	ShiftID      uuid.UUID
+	UserID       uuid.UUID
+	DisplayName  string
+	CompanyID    *uuid.UUID
+	IsAssignable bool
+}
+
+// placement is a shift that a bulk change puts at the times of the result item at itemIndex.
+type placement struct {
+	itemIndex int
+	shiftID   uuid.UUID
+	assignees []assignee
+}
+
+func createBulkItem(shift api.Shift, outcome api.BulkOutcome) api.BulkItem {
+	return api.BulkItem{
+		ShiftID: shift.ID, Outcome: outcome, JobRoleID: shift.JobRoleID, PostID: shift.PostID,
+		StartsAt: shift.StartsAt, EndsAt: shift.EndsAt, Required: shift.Required, AssignedCount: shift.AssignedCount,
+		ConflictNames: []string{}, OmittedNames: []string{},
+	}
+}
+
+func loadAssignees(tx *gorm.DB, shifts []api.Shift) (map[uuid.UUID][]assignee, error) {
+	var assignees []assignee
+	err := tx.Raw(`
+		SELECT shift_id, user_id, member.display_name, member.company_id, `+isAssignableSQL+` AS is_assignable
+		FROM assignments JOIN project_members member USING (user_id, project_id)
+		WHERE shift_id = ANY(?) ORDER BY member.search_name, user_id`, listShiftIDs(shifts)).Scan(&assignees).Error
+	assigneesByShift := map[uuid.UUID][]assignee{}
+	for _, person := range assignees {
+		assigneesByShift[person.ShiftID] = append(assigneesByShift[person.ShiftID], person)
+	}
+	return assigneesByShift, err
+}
+
+// markConflicts fills ConflictNames of items, judging each person's schedule as it is once every
+// placement has been made.
+func markConflicts(tx *gorm.DB, shiftProject model.Project, placements []placement, items []api.BulkItem) error {
+	var userIDs database.UUIDArray
+	for _, placed := range placements {
+		for _, person := range placed.assignees {
+			userIDs = append(userIDs, person.UserID)
+		}
+	}
+	bookingsByUser, err := loadBookings(tx, shiftProject.ID, userIDs)
+	if err != nil {
+		return err
+	}
+	for _, placed := range placements {
+		item := items[placed.itemIndex]
+		for _, person := range placed.assignees {
+			unmoved := slices.DeleteFunc(bookingsByUser[person.UserID], func(other booking) bool { return other.ShiftID == placed.shiftID })
+			bookingsByUser[person.UserID] = append(unmoved, booking{ShiftID: placed.shiftID, StartsAt: item.StartsAt, EndsAt: item.EndsAt})
+		}
+	}
+	for _, placed := range placements {
+		item := &items[placed.itemIndex]
+		for _, person := range placed.assignees {
+			workload := describeWorkload(shiftProject, placed.shiftID, Period{item.StartsAt, item.EndsAt}, bookingsByUser[person.UserID])
+			if workload.Overlap != nil || workload.ShortRestMinutes != nil {
+				item.ConflictNames = append(item.ConflictNames, person.DisplayName)
+			}
+		}
+	}
+	return nil
+}
+
+func listShiftIDs(shifts []api.Shift) database.UUIDArray {
+	shiftIDs := make(database.UUIDArray, len(shifts))
+	for index, shift := range shifts {
+		shiftIDs[index] = shift.ID
+	}
+	return shiftIDs
+}
