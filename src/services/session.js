@@ -2,7 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { ApiError } from '../api/ApiError';
 import { createApiClient } from '../api/client';
 
-const USER_KEY = 'session:user';
+export const USER_KEY = 'session:user';
+const PENDING_LOGOUT_KEY = 'session:pendingLogout';
 const SESSION_ENDING_CODES = ['session_expired', 'account_deactivated'];
 
 /**
@@ -25,6 +26,17 @@ export function createSession({ apiUrl, fetch, storage, tokenStorage }) {
     ]);
     tokens = storedTokens;
     store.setState({ user: JSON.parse(storedUser) });
+    if (!storedUser && (await storage.getItem(PENDING_LOGOUT_KEY))) requestLogout();
+  }
+
+  /** Only the server can delete a browser's cookie, so an offline sign-out is repeated at start-up. */
+  async function requestLogout(refreshToken) {
+    try {
+      await publicApi.post('/auth/logout', { body: { refresh_token: refreshToken } });
+      await storage.removeItem(PENDING_LOGOUT_KEY);
+    } catch {
+      if (tokenStorage.usesCookie) await storage.setItem(PENDING_LOGOUT_KEY, 'true');
+    }
   }
 
   async function setUser(user) {
@@ -101,10 +113,9 @@ export function createSession({ apiUrl, fetch, storage, tokenStorage }) {
     },
 
     async signOut() {
-      const body = { refresh_token: tokens.refresh };
+      const refreshToken = tokens.refresh;
       await clearSession(null);
-      // Signing out works offline; the server's session then expires by itself.
-      await publicApi.post('/auth/logout', { body }).catch(() => {});
+      await requestLogout(refreshToken);
     },
 
     /** Rereads the user's name, role and permissions. */

@@ -23,10 +23,12 @@ export function createReadCache(storage) {
 
   async function runRequest(key, load) {
     const requestGeneration = generation;
+    // The start of the request: the data holds every change made before it, but none for certain after.
+    const fetchedAt = Date.now();
     try {
       const data = await load(store.getState()[key]?.data);
       if (requestGeneration !== generation) return;
-      const entry = { data, fetchedAt: Date.now(), error: null };
+      const entry = { data, fetchedAt, error: null };
       updateEntry(key, entry);
       cacheStorage.saveEntry(key, entry).catch(ignoreStorageError);
     } catch (error) {
