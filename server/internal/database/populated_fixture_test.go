@@ -3,9 +3,6 @@ package database_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
-
-	"tentpole/internal/model"
 	"tentpole/internal/testutil"
 )
 
@@ -16,7 +13,7 @@ func createPopulatedFixture(t *testing.T) *testutil.Fixture {
 	crew := []*testutil.Client{fixture.CrewA, fixture.CrewB}
 	shift := fixture.CreateShift(t, testutil.ShiftOptions{Assignees: crew})
 	for _, person := range crew {
-		fixture.Insert(t, &model.ShiftQuota{ID: uuid.New(), ProjectID: shift.ProjectID, ShiftID: shift.ID, CompanyID: *person.CompanyID, Quota: 1})
+		fixture.Exec(t, "INSERT INTO shift_quotas (project_id, shift_id, company_id, quota) VALUES (?, ?, ?, 1)", shift.ProjectID, shift.ID, person.CompanyID)
 		fixture.CreateTimeEntry(t, person, testutil.EntryOptions{ClockIn: "2027-07-09 17:55", Shift: &shift})
 	}
 	return fixture
