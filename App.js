@@ -14,6 +14,8 @@ import { darkTheme, lightTheme } from './src/constants/theme';
 import { useDevicePreference } from './src/hooks/usePreference';
 import { RuntimeContext } from './src/hooks/useRuntime';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { UpdateOffer } from './src/screens/shell/UpdateOffer';
+import { followOtherTabs } from './src/services/otherTabs';
 import { createRuntime } from './src/services/runtime';
 
 SplashScreen.preventAutoHideAsync();
@@ -34,6 +36,8 @@ export function App({ services }) {
     );
     return runtime.startBackgroundWork();
   }, [runtime]);
+
+  useEffect(() => followOtherTabs(runtime), [runtime]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -60,6 +64,7 @@ function ThemedApp({ startupError }) {
           <ErrorBoundary initialError={startupError}>
             <FeedbackProvider>
               <RootNavigator />
+              <UpdateOffer />
             </FeedbackProvider>
           </ErrorBoundary>
         </PaperProvider>

@@ -8,10 +8,13 @@ const DEV_SERVER_PORT = 8080;
 
 // The API runs on the machine that serves this bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location.hostname;
+const platformServices = createPlatformServices({
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_SERVER_PORT}`,
+});
 const services = {
-  ...createPlatformServices({
-    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${DEV_SERVER_PORT}`,
-  }),
+  ...platformServices,
+  // Expo's dev server has no service worker to register.
+  appShell: { ...platformServices.appShell, watchForUpdate: () => {} },
   SignInAccessory: TestLogins,
 };
 

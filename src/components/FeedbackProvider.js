@@ -4,6 +4,7 @@ import { Dialog, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../constants/theme';
 import { FeedbackContext } from '../hooks/useFeedback';
+import { useModalFocus } from '../hooks/useModalFocus';
 import { t } from '../i18n';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
@@ -71,9 +72,10 @@ function ConfirmationDialog({
   isDestructive,
   onAnswer,
 }) {
+  const contentRef = useModalFocus(() => onAnswer(false));
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
-      <Column role="alertdialog" aria-label={title} style={styles.dialogContent}>
+      <Column ref={contentRef} role="alertdialog" aria-label={title} style={styles.dialogContent}>
         <Text role="heading" aria-level={2} variant="headline">
           {title}
         </Text>

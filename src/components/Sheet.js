@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import {
   Animated,
-  BackHandler,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -13,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { useIsWide } from '../hooks/useIsWide';
+import { useModalFocus } from '../hooks/useModalFocus';
 import { t } from '../i18n';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
@@ -23,19 +23,10 @@ import { Text } from './Text';
 const ENTRANCE_DISTANCE = 48;
 
 /** A bottom sheet over the current screen, shown while it is mounted. It takes SheetFrame's props. */
-export function Sheet({ onClose, ...frameProps }) {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
-
+export function Sheet(frameProps) {
   return (
     <Portal>
-      <SheetFrame {...frameProps} onClose={onClose} />
+      <SheetFrame {...frameProps} />
     </Portal>
   );
 }
@@ -59,6 +50,7 @@ export function SheetFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const panelRef = useModalFocus(onClose);
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_DISTANCE));
 
   useEffect(() => {
@@ -88,6 +80,7 @@ export function SheetFrame({
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
       <Animated.View
+        ref={panelRef}
         style={[
           styles.panel,
           isTall && styles.tallPanel,

@@ -11,7 +11,6 @@ import { projectsFeature } from '../screens/projects';
 import { proposalsFeature } from '../screens/proposals';
 import { settingsFeature } from '../screens/settings';
 import { setupFeature } from '../screens/setup';
-import { shellFeature } from '../screens/shell';
 import { signInFeature } from '../screens/signIn';
 import { usersFeature } from '../screens/users';
 import { hasPermission } from '../utils/permissions';
@@ -43,7 +42,6 @@ const features = [
   usersFeature,
   practiceFeature,
   settingsFeature,
-  shellFeature,
 ];
 
 export function getAudience(user) {

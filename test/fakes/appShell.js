@@ -1,3 +1,5 @@
+import { appShell } from '../../src/platform/phone/appShell';
+
 export function createFakeAppShell() {
-  return {};
+  return { ...appShell, watchForUpdate: jest.fn() };
 }

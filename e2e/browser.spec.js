@@ -1,0 +1,77 @@
+const { BASE_URL } = require('./support/environment');
+const { test, expect, signIn } = require('./support/test');
+
+async function waitForServiceWorker(page) {
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).active.state))
+    .toBe('activated');
+}
+
+test('the app opens offline with its session and project', async ({ page, festival }) => {
+  await signIn(page, festival.admin);
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
+
+  await page.goto('/app/more');
+
+  await expect(page.getByText('Ada Admin')).toBeVisible();
+});
+
+test('nothing loads from another host', async ({ page, festival }) => {
+  const origins = new Set();
+  page.on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await signIn(page, festival.admin);
+
+  expect([...origins]).toEqual([BASE_URL]);
+});
+
+test('the refresh token is in an HttpOnly cookie and in no web storage', async ({
+  page,
+  festival,
+}) => {
+  await signIn(page, festival.admin);
+
+  const { cookies, origins } = await page.context().storageState({ indexedDB: true });
+
+  expect(cookies).toMatchObject([{ httpOnly: true, sameSite: 'Strict' }]);
+  expect(JSON.stringify(origins)).toContain('Ada Admin');
+  expect(JSON.stringify(origins)).not.toContain(cookies[0].value.split('.')[0]);
+});
+
+test('the manifest meets the requirements of an installable app', async ({ page }) => {
+  await page.goto('/app/');
+  const devTools = await page.context().newCDPSession(page);
+
+  const { errors, data } = await devTools.send('Page.getAppManifest');
+
+  expect(errors).toEqual([]);
+  const { display, icons } = JSON.parse(data);
+  expect(display).toBe('standalone');
+  for (const { src } of icons) await expect(await page.request.get(`/app/${src}`)).toBeOK();
+});
+
+test('a newer build is offered, and installs on request', async ({ page }) => {
+  await page.goto('/app/');
+  await waitForServiceWorker(page);
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  // To the browser, a worker at another address is a newer build.
+  await page.evaluate(() => navigator.serviceWorker.register('/app/service-worker.js?build=2'));
+  await page.getByRole('button', { name: 'Update' }).click();
+
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller.scriptURL).catch(() => ''))
+    .toContain('build=2');
+});
+
+test('signing in reaches a tab that was already open', async ({ page, festival }) => {
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/app/');
+  await expect(otherTab.getByRole('button', { name: 'Sign in' })).toBeVisible();
+
+  await signIn(page, festival.admin);
+
+  await expect(otherTab.getByRole('button', { name: 'Sign in' })).toBeHidden();
+});
