@@ -334,6 +334,279 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security: []
+  /time-entries:
+    get:
+      operationId: listTimeEntries
+      summary: Lists time entries by section, exceptions first, then by day and name.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/HoursDay"
+        - $ref: "#/components/parameters/HoursCompany"
+        - $ref: "#/components/parameters/HoursStatus"
+        - name: section
+          in: query
+          schema:
+            $ref: "#/components/schemas/HoursSection"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=exception ready working approved rejected
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HoursEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: addTimeEntry
+      summary: Adds a forgotten entry, with source manual and status corrected.
+      x-permission:
+        - hours.correct
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ManualEntryInput"
+      responses:
+        "201":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HoursEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/{id}:
+    get:
+      operationId: getTimeEntry
+      summary: Returns an entry with its history, and a suggested clock-out when it
+        needs one.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HoursEntryDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: correctTimeEntry
+      summary: Corrects the times. An absent time keeps its value. 409 when changed or
+        locked.
+      x-permission:
+        - hours.correct
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EntryCorrection"
+      responses:
+        "200":
+          description: The entry.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HoursEntry"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/review:
+    post:
+      operationId: reviewTimeEntries
+      summary: Approves, rejects or reopens entries. Each has its own outcome.
+      x-permission:
+        - hours.approve
+      x-manual-transactions: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReviewInput"
+      responses:
+        "200":
+          description: One result for each entry, in request order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewResults"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/approve-ready:
+    post:
+      operationId: approveReadyTimeEntries
+      summary: Approves every matching entry that was ready in the snapshot and has
+        not changed.
+      x-permission:
+        - hours.approve
+      x-manual-transactions: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/BulkApprovalInput"
+      responses:
+        "200":
+          description: The number of approved entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BulkApprovalResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/summary:
+    get:
+      operationId: summarizeTimeEntries
+      summary: Counts the entries and minutes of each section.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/HoursDay"
+        - $ref: "#/components/parameters/HoursCompany"
+        - $ref: "#/components/parameters/HoursStatus"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: The totals.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HoursSummary"
+        default:
+          $ref: "#/components/responses/Error"
+  /time-entries/pending-days:
+    get:
+      operationId: listPendingDays
+      summary: Lists the days with undecided entries or unresolved clock events,
+        earliest first.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The days.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PendingDays"
+        default:
+          $ref: "#/components/responses/Error"
+  /clock-events:
+    get:
+      operationId: listUnresolvedClockEvents
+      summary: Lists refused and unmatched clock events that await a checker, oldest
+        first.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/HoursDay"
+        - $ref: "#/components/parameters/HoursCompany"
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of clock events.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnresolvedEventPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /clock-events/{id}:
+    get:
+      operationId: getUnresolvedClockEvent
+      summary: Returns an unresolved clock event, and the entry that it concerns.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The clock event.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnresolvedEventDetail"
+        default:
+          $ref: "#/components/responses/Error"
+  /clock-events/{id}/dismiss:
+    post:
+      operationId: dismissClockEvent
+      summary: Resolves a clock event without changing any entry.
+      description: To apply it, pass clock_event_id when correcting or adding an entry.
+      x-permission:
+        - hours.correct
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EventDismissal"
+      responses:
+        "204":
+          description: Dismissed.
+        default:
+          $ref: "#/components/responses/Error"
+  /unclocked-assignments:
+    get:
+      operationId: listUnclockedAssignments
+      summary: Lists assignments of ended shifts for which the person has no hours.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/HoursDay"
+        - $ref: "#/components/parameters/HoursCompany"
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of assignments, by day and name.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnclockedAssignmentPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /unclocked-assignments/{id}:
+    get:
+      operationId: getUnclockedAssignment
+      summary: Returns an assignment for which the person has no hours.
+      x-permission:
+        - hours.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The assignment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnclockedAssignment"
+        default:
+          $ref: "#/components/responses/Error"
   /job-roles:
     post:
       operationId: createJobRole
@@ -1148,6 +1421,28 @@ components:
         default: 100
       x-oapi-codegen-extra-tags:
         validate: omitnil,min=1,max=1000
+    HoursDay:
+      name: day
+      in: query
+      schema:
+        $ref: "#/components/schemas/Day"
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,datetime=2006-01-02
+    HoursCompany:
+      name: company
+      in: query
+      schema:
+        type: string
+        format: uuid
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,required
+    HoursStatus:
+      name: status
+      in: query
+      schema:
+        $ref: "#/components/schemas/HoursEntryStatus"
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,oneof=open closed corrected approved rejected
     ShiftCompany:
       name: company
       in: query
@@ -1638,6 +1933,788 @@ components:
       properties:
         status:
           type: string
+    HoursEntryStatus:
+      type: string
+      enum:
+        - open
+        - closed
+        - corrected
+        - approved
+        - rejected
+    HoursSection:
+      type: string
+      enum:
+        - exception
+        - ready
+        - working
+        - approved
+        - rejected
+    HoursFlag:
+      type: string
+      enum:
+        - no_clock_out
+        - over_16_hours
+        - overlap
+        - clock_event_inside
+        - refused_clock_event
+        - early_start
+        - late_start
+        - early_end
+        - late_end
+        - unplanned
+        - device_clock_offset
+        - late_upload
+        - replaced_clock_out
+        - forced_clock_out
+    HoursEntry:
+      type: object
+      required:
+        - id
+        - project_id
+        - user_id
+        - display_name
+        - day
+        - clock_in
+        - source
+        - status
+        - version
+        - flags
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        planned_start:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        planned_end:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        worked_minutes:
+          type: integer
+        source:
+          type: string
+          description: self, kiosk, lead or manual.
+        device_id:
+          type: string
+        photo_key:
+          type: string
+        status:
+          allOf:
+            - $ref: "#/components/schemas/HoursEntryStatus"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=open closed corrected approved rejected
+        corrected_reason:
+          type: string
+        version:
+          type: integer
+        flags:
+          type: array
+          description: Empty for an approved or rejected entry.
+          items:
+            $ref: "#/components/schemas/HoursFlag"
+          x-oapi-codegen-extra-tags:
+            validate: dive,oneof=no_clock_out over_16_hours overlap clock_event_inside
+              refused_clock_event early_start late_start early_end late_end
+              unplanned device_clock_offset late_upload replaced_clock_out
+              forced_clock_out
+            gorm: serializer:json
+        section:
+          allOf:
+            - $ref: "#/components/schemas/HoursSection"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=exception ready working approved rejected
+    HoursEntryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/HoursEntry"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    HoursEntryDetail:
+      type: object
+      required:
+        - entry
+        - history
+        - overlapping_entries
+      properties:
+        entry:
+          allOf:
+            - $ref: "#/components/schemas/HoursEntry"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        clocked:
+          allOf:
+            - $ref: "#/components/schemas/ClockedTimes"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        history:
+          type: array
+          items:
+            $ref: "#/components/schemas/EntryHistoryItem"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        overlapping_entries:
+          type: array
+          description: Those of the same project that the caller may see.
+          items:
+            $ref: "#/components/schemas/HoursEntry"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        suggestion:
+          allOf:
+            - $ref: "#/components/schemas/ClockOutSuggestion"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    ClockedTimes:
+      type: object
+      description: The times before the first correction. A manual entry has none.
+      required:
+        - clock_in
+      properties:
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    EntryHistoryKind:
+      type: string
+      enum:
+        - clock_in
+        - clock_out
+        - check_in
+        - check_in_undo
+        - applied
+        - dismissed
+        - added
+        - corrected
+        - approved
+        - rejected
+        - reopened
+    EntryHistoryItem:
+      type: object
+      description: A clock event, its resolution, or a change by a checker.
+      required:
+        - kind
+        - at
+        - actor_name
+      properties:
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/EntryHistoryKind"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=clock_in clock_out check_in check_in_undo applied dismissed
+              added corrected approved rejected reopened
+        at:
+          type: string
+          format: date-time
+          description: When the server recorded it.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        actor_name:
+          type: string
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        previous_clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        previous_clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        reason:
+          type: string
+        source:
+          type: string
+        outcome:
+          type: string
+          description: The sync outcome of a clock event.
+        unresolved_event_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    ClockOutSuggestion:
+      type: object
+      description: A proposed clock_out, with the facts that it rests on.
+      required:
+        - clock_out
+        - colleague_count
+      properties:
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_end:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        colleague_count:
+          type: integer
+        colleague_clock_out:
+          type: string
+          format: date-time
+          description: Their median.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        next_clock_in:
+          type: string
+          format: date-time
+          description: Set when it limits the proposal.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    EntryCorrection:
+      type: object
+      required:
+        - version
+        - reason
+      properties:
+        version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        reason:
+          allOf:
+            - $ref: "#/components/schemas/Reason"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=2000
+        clock_event_id:
+          type: string
+          format: uuid
+          description: The unresolved clock event that this applies.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    ManualEntryInput:
+      type: object
+      required:
+        - project_id
+        - user_id
+        - clock_in
+        - reason
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_id:
+          type: string
+          format: uuid
+          description: By default the person's assigned shift that the times overlap most.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        reason:
+          allOf:
+            - $ref: "#/components/schemas/Reason"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=2000
+        clock_event_id:
+          type: string
+          format: uuid
+          description: The unresolved clock event that this applies.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    ReviewAction:
+      type: string
+      enum:
+        - approve
+        - reject
+        - reopen
+    ReviewInput:
+      type: object
+      required:
+        - action
+        - entries
+      properties:
+        action:
+          allOf:
+            - $ref: "#/components/schemas/ReviewAction"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=approve reject reopen
+        entries:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          x-validate: unique=ID
+          items:
+            $ref: "#/components/schemas/EntryVersion"
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=1000,unique=ID,dive
+            gorm: serializer:json
+        reason:
+          allOf:
+            - $ref: "#/components/schemas/Note"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=2000
+    EntryVersion:
+      type: object
+      required:
+        - id
+        - version
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        version:
+          type: integer
+          minimum: 1
+          x-oapi-codegen-extra-tags:
+            validate: min=1
+    ReviewOutcome:
+      type: string
+      enum:
+        - approved
+        - rejected
+        - reopened
+        - not_found
+        - changed
+        - locked
+        - not_locked
+        - open
+        - overlap
+        - clock_event_inside
+        - already_clocked_in
+    ReviewResult:
+      type: object
+      required:
+        - id
+        - outcome
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        outcome:
+          allOf:
+            - $ref: "#/components/schemas/ReviewOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=approved rejected reopened not_found changed locked not_locked
+              open overlap clock_event_inside already_clocked_in
+        version:
+          type: integer
+          description: The new version of an entry that was changed.
+    ReviewResults:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewResult"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    BulkApprovalInput:
+      type: object
+      required:
+        - project_id
+        - snapshot
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        snapshot:
+          type: string
+          minLength: 1
+          maxLength: 20000
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=20000
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        company:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        status:
+          allOf:
+            - $ref: "#/components/schemas/HoursEntryStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=open closed corrected approved rejected
+        search:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=200
+        excluded_ids:
+          type: array
+          maxItems: 10000
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=10000,dive,required
+            gorm: serializer:json
+    BulkApprovalResult:
+      type: object
+      required:
+        - approved_count
+      properties:
+        approved_count:
+          type: integer
+    HoursTotal:
+      type: object
+      required:
+        - entry_count
+        - worked_minutes
+      properties:
+        entry_count:
+          type: integer
+        worked_minutes:
+          type: integer
+    HoursSummary:
+      type: object
+      required:
+        - sections
+        - snapshot
+      properties:
+        sections:
+          type: object
+          description: A total for each HoursSection.
+          additionalProperties:
+            $ref: "#/components/schemas/HoursTotal"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        snapshot:
+          type: string
+          description: Identifies this state for approve-ready.
+    PendingDay:
+      type: object
+      required:
+        - day
+        - pending_count
+      properties:
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        pending_count:
+          type: integer
+    PendingDays:
+      type: object
+      required:
+        - days
+      properties:
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/PendingDay"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    UnresolvedEvent:
+      type: object
+      required:
+        - id
+        - project_id
+        - outcome
+        - sender_name
+        - received_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        display_name:
+          type: string
+          description: Absent when the person is not in the project.
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        source:
+          type: string
+        outcome:
+          type: string
+          description: The sync outcome.
+        sender_name:
+          type: string
+        received_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    UnresolvedEventPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+        - total_count
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnresolvedEvent"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+        total_count:
+          type: integer
+          description: The items from this page on.
+    UnresolvedEventDetail:
+      type: object
+      required:
+        - event
+      properties:
+        event:
+          allOf:
+            - $ref: "#/components/schemas/UnresolvedEvent"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        entry:
+          allOf:
+            - $ref: "#/components/schemas/HoursEntry"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    EventDismissal:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          allOf:
+            - $ref: "#/components/schemas/Reason"
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=2000
+    UnclockedAssignment:
+      type: object
+      required:
+        - id
+        - user_id
+        - display_name
+        - shift_id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+        - state
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        state:
+          type: string
+    UnclockedAssignmentPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+        - total_count
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnclockedAssignment"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+        total_count:
+          type: integer
+          description: The items from this page on.
     JobRoleColor:
       type: string
       x-validate: hexcolor,len=7

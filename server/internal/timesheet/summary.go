@@ -1,0 +1,45 @@
+package timesheet
+
+import (
+	"github.com/google/uuid"
+
+	"tentpole/internal/api"
+)
+
+// GetSummary returns the total of each section. The snapshot is taken first, so it contains no
+// change that the totals lack.
+func GetSummary(request Request, filter Filter) (api.HoursSummary, error) {
+	summary := api.HoursSummary{Sections: map[string]api.HoursTotal{}}
+	if err := requireProject(request, filter.ProjectID); err != nil {
+		return summary, err
+	}
+	if err := request.Tx.Raw("SELECT pg_current_snapshot()::text").Scan(&summary.Snapshot).Error; err != nil {
+		return summary, err
+	}
+	for _, section := range sections {
+		var total api.HoursTotal
+		err := filterSection(request, filter, section).
+			Select("count(*) AS entry_count, coalesce(sum(entry.worked_minutes), 0) AS worked_minutes").
+			Scan(&total).Error
+		if err != nil {
+			return summary, err
+		}
+		summary.Sections[string(section)] = total
+	}
+	return summary, nil
+}
+
+// ListPendingDays returns the days that have undecided entries or unresolved clock events.
+func ListPendingDays(request Request, projectID uuid.UUID) (api.PendingDays, error) {
+	result := api.PendingDays{Days: []api.PendingDay{}}
+	if err := requireProject(request, projectID); err != nil {
+		return result, err
+	}
+	filter := Filter{ProjectID: projectID}
+	err := request.Tx.Raw(
+		"SELECT day, count(*) AS pending_count FROM (? UNION ALL ?) AS pending GROUP BY day ORDER BY day",
+		filterEntries(request, filter).Where(isUndecided).Select("entry.day"),
+		filterEvents(request, filter).Where("event.day IS NOT NULL").Select("event.day"),
+	).Scan(&result.Days).Error
+	return result, err
+}

@@ -1,0 +1,67 @@
+package timesheet
+
+import (
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tentpole/internal/api"
+	"tentpole/internal/database"
+)
+
+const unclockedColumns = "assignment.*, shift.job_role_id, shift.post_id, shift.day, shift.starts_at, shift.ends_at"
+
+// isUnclocked accepts an entry of any shift that covers part of this one: a person who works two
+// shifts in a row clocks once.
+const isUnclocked = `NOT EXISTS (
+	SELECT FROM time_entries entry
+	WHERE entry.user_id = unclocked.user_id AND (entry.shift_id = unclocked.shift_id OR (
+		entry.project_id = unclocked.project_id AND entry.status <> 'rejected' AND entry.clock_in < unclocked.ends_at
+		AND coalesce(entry.clock_out, entry.clock_in) > unclocked.starts_at)))`
+
+type unclockedRow struct {
+	api.UnclockedAssignment
+	SearchName string
+	TotalCount int
+}
+
+var unclockedByDayAndName = database.Keyset[unclockedRow]{
+	Order:  "day, search_name, id",
+	After:  "(day, search_name, id) > (?, ?, ?)",
+	GetKey: func(row unclockedRow) []string { return []string{string(row.Day), row.SearchName, row.ID.String()} },
+}
+
+func queryEndedAssignments(request Request) *gorm.DB {
+	return request.Tx.Table("assignments assignment").Select(unclockedColumns).
+		Joins("JOIN shifts shift ON shift.id = assignment.shift_id").
+		Where("shift.ends_at <= ? AND NOT shift.is_archived", request.Now)
+}
+
+// ListUnclockedAssignments returns a page of the assignments of ended shifts that have no hours.
+func ListUnclockedAssignments(request Request, filter Filter, page database.PageRequest) (api.UnclockedAssignmentPage, error) {
+	if err := requireProject(request, filter.ProjectID); err != nil {
+		return api.UnclockedAssignmentPage{}, err
+	}
+	// One set difference removes nearly all assignments, so isUnclocked runs for few rows. OFFSET 0
+	// keeps the planner from reordering the two.
+	clockedShifts := filterEntries(request, Filter{ProjectID: filter.ProjectID, Day: filter.Day}).
+		Where("entry.shift_id = assignment.shift_id AND entry.user_id = assignment.user_id").Select("1")
+	candidates := filterPeople(queryEndedAssignments(request), request.Viewer, filter, "assignment").
+		Where("shift.project_id = ? AND NOT EXISTS (?)", filter.ProjectID, clockedShifts)
+	if filter.Day != nil {
+		candidates = candidates.Where("shift.day = ?", *filter.Day)
+	}
+
+	query := request.Tx.Table("(? OFFSET 0) AS unclocked", candidates).Select("*, count(*) OVER () AS total_count").Where(isUnclocked)
+	rows, nextCursor, err := database.FindPage(query, unclockedByDayAndName, page)
+	result := api.UnclockedAssignmentPage{Items: make([]api.UnclockedAssignment, len(rows)), NextCursor: nextCursor}
+	for index, row := range rows {
+		result.Items[index], result.TotalCount = row.UnclockedAssignment, row.TotalCount
+	}
+	return result, err
+}
+
+// GetUnclockedAssignment returns one item of ListUnclockedAssignments, or a 404 refusal.
+func GetUnclockedAssignment(request Request, assignmentID uuid.UUID) (api.UnclockedAssignment, error) {
+	assignment := queryEndedAssignments(request).Where("assignment.id = ?", assignmentID)
+	return database.TakeOne[api.UnclockedAssignment](request.Tx.Table("(?) AS unclocked", assignment).Where(isUnclocked), "assignment")
+}
