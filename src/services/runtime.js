@@ -5,6 +5,8 @@ import { createPreferences } from '../stores/preferences';
 import { createReadCache } from '../stores/readCache';
 import { createClockSync } from './clockSync';
 import { createPhotoUpload } from './photoUpload';
+import { createReminders } from './reminders';
+import { createRoster } from './roster';
 import { createSession } from './session';
 
 /** Builds the app's stores and long-lived services on top of the device's `services`. */
@@ -13,7 +15,9 @@ export function createRuntime(services) {
   const session = createSession(services);
   const preferences = createPreferences(storage);
   const cache = createReadCache(storage);
-  const outbox = createOutbox({ storage, createId, freeStorage: cache.evictStoredEntries });
+  const roster = createRoster({ api: session.api, storage, createId });
+  const reminders = createReminders(services);
+  const outbox = createOutbox({ storage, createId, freeStorage });
   const networkStore = createStore(() => ({ isOnline: true }));
   const clockSync = createClockSync({
     session,
@@ -25,6 +29,10 @@ export function createRuntime(services) {
   });
   const photoUpload = createPhotoUpload({ session, outbox, clockSync, photos });
   let isRestored = false;
+
+  function freeStorage() {
+    return Promise.allSettled([cache.evictStoredEntries(), roster.evictStoredRoster()]);
+  }
 
   function sendOutbox() {
     clockSync.sendRecords();
@@ -40,7 +48,11 @@ export function createRuntime(services) {
   }
 
   function handleUserChange(user, previousUser) {
-    if (previousUser) cache.clearEntries();
+    if (previousUser) {
+      cache.clearEntries();
+      roster.clearRoster();
+      reminders.clearReminders();
+    }
     clockSync.resetState();
     if (user && isRestored) sendOutbox();
   }
@@ -54,6 +66,8 @@ export function createRuntime(services) {
     outbox,
     clockSync,
     photoUpload,
+    roster,
+    reminders,
     networkStore,
 
     async restoreState() {
