@@ -243,6 +243,34 @@ paths:
                 format: binary
         default:
           $ref: "#/components/responses/Error"
+  /time-entries/sync:
+    post:
+      operationId: syncTimeEntries
+      summary: Stores clock records and applies each on its own. Repeating a request
+        changes nothing.
+      x-permission: authenticated
+      x-manual-transactions: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ClockSyncInput"
+      responses:
+        "200":
+          description: A result for each record, in the order of the request.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockSyncOutput"
+        "409":
+          description: Every record is a double clock-in. They are stored all the same.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ClockSyncOutput"
+        default:
+          $ref: "#/components/responses/Error"
   /companies:
     post:
       operationId: createCompany
@@ -666,6 +694,58 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Stores a JPEG, PNG or WebP image of at most 15 MB and 50 megapixels.
+      x-permission:
+        - clock.self
+        - clock.others
+      x-manual-transactions: true
+      x-max-body-megabytes: 16
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              $ref: "#/components/schemas/MediaInput"
+      responses:
+        "201":
+          description: The key for a clock record's photo_key or a project's map_image_key.
+          content:
+            application/json:
+              schema:
+                type: object
+                required:
+                  - key
+                properties:
+                  key:
+                    type: string
+        default:
+          $ref: "#/components/responses/Error"
+  /media/{key}:
+    get:
+      operationId: getMedia
+      summary: Returns a site map to project members, and a clock photo to those who
+        see its entry.
+      x-permission: authenticated
+      x-manual-transactions: true
+      parameters:
+        - name: key
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The image.
+          content:
+            image/*:
+              schema:
+                type: string
+                format: binary
         default:
           $ref: "#/components/responses/Error"
   /me/shifts:
@@ -1900,6 +1980,182 @@ components:
       properties:
         url:
           type: string
+    ClockSyncInput:
+      type: object
+      required:
+        - device_id
+        - sent_at
+      properties:
+        device_id:
+          type: string
+          minLength: 1
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: notblank,min=1,max=200
+        sent_at:
+          type: string
+          format: date-time
+          description: The device's current time.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          description: The project that a kiosk or lead has open, for the list of devices.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        queue_length:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          description: The number of records that wait on the device behind this request.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=100000000
+        entries:
+          type: array
+          maxItems: 500
+          description: In creation order. A malformed record is answered as invalid, on
+            its own.
+          items:
+            $ref: "#/components/schemas/ClockRecord"
+          x-go-type: "[]json.RawMessage"
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=500,dive
+            gorm: serializer:json
+    ClockRecord:
+      type: object
+      required:
+        - id
+        - project_id
+        - user_id
+        - source
+        - updated_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The time entry's id, or the check-in's. The device generates it.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/ClockRecordKind"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=clock check_in check_in_undo
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift_id:
+          type: string
+          format: uuid
+          description: The server picks one when absent.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        post_id:
+          type: string
+          format: uuid
+          description: The shift's post when absent.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_in:
+          type: string
+          format: date-time
+          description: Also the time of a check-in.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        source:
+          type: string
+          enum:
+            - self
+            - kiosk
+            - lead
+          x-oapi-codegen-extra-tags:
+            validate: oneof=self kiosk lead
+        photo_key:
+          type: string
+          x-validate: uuid
+          description: The sender's own upload.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,uuid
+        ends_open_entry:
+          type: boolean
+          description: With a clock-in, ends the person's overdue entry at that time and
+            flags it.
+        updated_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    ClockRecordKind:
+      type: string
+      enum:
+        - clock
+        - check_in
+        - check_in_undo
+      default: clock
+    ClockSyncOutput:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/ClockRecordResult"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    ClockRecordResult:
+      type: object
+      required:
+        - id
+        - outcome
+        - needs_review
+      properties:
+        id:
+          type: string
+          description: As it was sent; empty when the record has none.
+        outcome:
+          allOf:
+            - $ref: "#/components/schemas/ClockRecordOutcome"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=applied stale locked conflict unmatched invalid
+        needs_review:
+          type: boolean
+          description: The record was passed to the hours checker.
+        open_entry_id:
+          type: string
+          format: uuid
+          description: The open entry of a conflict.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        open_entry_clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    ClockRecordOutcome:
+      type: string
+      enum:
+        - applied
+        - stale
+        - locked
+        - conflict
+        - unmatched
+        - invalid
     CompanyInput:
       type: object
       required:
@@ -2756,6 +3012,28 @@ components:
             validate: omitnil,hexcolor,len=7
         is_archived:
           type: boolean
+    MediaInput:
+      type: object
+      required:
+        - project_id
+        - file
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        purpose:
+          type: string
+          enum:
+            - clock_photo
+            - site_map
+          default: clock_photo
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=clock_photo site_map
+        file:
+          type: string
+          format: binary
     MyShifts:
       type: object
       required:

@@ -103,9 +103,11 @@ CREATE TRIGGER copy_name BEFORE INSERT ON time_entries
   FOR EACH ROW EXECUTE FUNCTION copy_user_name();
 CREATE TRIGGER copy_practice_flag BEFORE INSERT ON time_entries
   FOR EACH ROW EXECUTE FUNCTION copy_practice_flag();
-CREATE TRIGGER increment_version
-  BEFORE UPDATE OF clock_in, clock_out, status, shift_id, post_id, day, corrected_reason ON time_entries
-  FOR EACH ROW EXECUTE FUNCTION increment_entry_version();
+CREATE TRIGGER increment_version BEFORE UPDATE ON time_entries FOR EACH ROW WHEN (
+  (OLD.clock_in, OLD.clock_out, OLD.status, OLD.shift_id, OLD.post_id, OLD.day, OLD.corrected_reason)
+  IS DISTINCT FROM
+  (NEW.clock_in, NEW.clock_out, NEW.status, NEW.shift_id, NEW.post_id, NEW.day, NEW.corrected_reason)
+) EXECUTE FUNCTION increment_entry_version();
 CREATE TRIGGER propagate_name_to_time_entries AFTER UPDATE ON users FOR EACH ROW
   WHEN (OLD.display_name <> NEW.display_name) EXECUTE FUNCTION propagate_user_name('time_entries');
 

@@ -33,7 +33,8 @@ CREATE TABLE clock_submissions (
 CREATE INDEX clock_submissions_record_index ON clock_submissions (record_id);
 CREATE INDEX clock_submissions_entry_index ON clock_submissions (time_entry_id);
 CREATE INDEX clock_submissions_project_index ON clock_submissions (project_id, needs_review, day);
-CREATE INDEX clock_submissions_review_index ON clock_submissions (user_id) WHERE needs_review;
+CREATE INDEX clock_submissions_review_index ON clock_submissions (user_id)
+  WHERE needs_review OR outcome = 'conflict';
 
 CREATE TABLE clock_resolutions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -58,6 +59,8 @@ CREATE TABLE check_ins (
   shift_id uuid,
   checked_in_at timestamptz NOT NULL,
   is_undone boolean NOT NULL DEFAULT false,
+  -- The state that an undo gives back to the person's assignment on shift_id.
+  previous_assignment_state text,
   FOREIGN KEY (time_entry_id, project_id) REFERENCES time_entries (id, project_id) ON DELETE CASCADE,
   FOREIGN KEY (post_id, project_id) REFERENCES posts (id, project_id) ON DELETE CASCADE,
   FOREIGN KEY (shift_id, project_id) REFERENCES shifts (id, project_id) ON DELETE SET NULL (shift_id)

@@ -93,12 +93,13 @@ type ClockResolution struct {
 
 // CheckIn is a lead's confirmation that a person is at a post.
 type CheckIn struct {
-	ID          uuid.UUID
-	ProjectID   uuid.UUID
-	UserID      uuid.UUID
-	TimeEntryID uuid.UUID
-	PostID      uuid.UUID
-	ShiftID     *uuid.UUID
-	CheckedInAt time.Time
-	IsUndone    bool
+	ID                      uuid.UUID
+	ProjectID               uuid.UUID
+	UserID                  uuid.UUID
+	TimeEntryID             uuid.UUID
+	PostID                  uuid.UUID
+	ShiftID                 *uuid.UUID
+	CheckedInAt             time.Time
+	IsUndone                bool
+	PreviousAssignmentState *string
 }
