@@ -1,7 +1,8 @@
 -- +goose Up
 CREATE TABLE organizations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  name text NOT NULL
+  name text NOT NULL,
+  photo_retention_days integer NOT NULL DEFAULT 90 CHECK (photo_retention_days BETWEEN 1 AND 3650)
 );
 
 CREATE TABLE users (
@@ -18,6 +19,8 @@ CREATE TABLE users (
   ),
   badge_code text CHECK (badge_code <> ''),
   active boolean NOT NULL DEFAULT true,
+  -- Makes a password change visible to the audit log, which never sees user_credentials.
+  password_changed_at timestamptz,
   -- Set for the fictional crew of a practice project.
   practice_project_id uuid,
   UNIQUE (id, org_id)

@@ -105,6 +105,12 @@ BEGIN
   END IF;
 END $$;
 
+CREATE FUNCTION record_password_change(target_user_id uuid) RETURNS void
+LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  UPDATE users SET password_changed_at = now()
+  WHERE id = target_user_id AND org_id = viewer_org_id() AND (id = viewer_id() OR viewer_can('users.manage'))
+$$;
+
 -- Returns false when the viewer is neither that user nor an admin of their organization.
 CREATE FUNCTION set_password_hash(target_user_id uuid, new_hash text) RETURNS boolean
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

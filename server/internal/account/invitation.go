@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tentpole/internal/api"
 	"tentpole/internal/apperror"
 )
 
@@ -17,6 +18,20 @@ func (e Editor) SendPasswordLink(userID uuid.UUID) error {
 		return apperror.Invalid("cannot_sign_in", "Only an active account with an e-mail address can get a link.")
 	}
 	return e.queueMails(e.Tx.Table("users").Select("id").Where("id = ?", userID)).Error
+}
+
+// InviteMembers queues invitations for a project's members, and returns their number.
+func (e Editor) InviteMembers(input api.CreateInvitationsJSONRequestBody) (int, error) {
+	members, err := e.selectActiveMembers(input.ProjectID, input.CompanyID)
+	if err != nil {
+		return 0, err
+	}
+	states := []api.SignInState{api.SignInStateNotInvited, api.SignInStateInvitationFailed}
+	if isTrue(input.IsReminder) {
+		states = []api.SignInState{api.SignInStateInvited}
+	}
+	result := e.queueMails(members.Select("id").Where("get_sign_in_state(id) IN ?", states))
+	return int(result.RowsAffected), result.Error
 }
 
 // queueMails queues one mail for each id that recipients selects, replacing any earlier one.

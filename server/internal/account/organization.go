@@ -8,6 +8,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"tentpole/internal/api"
 	"tentpole/internal/apperror"
 	"tentpole/internal/database"
 	"tentpole/internal/model"
@@ -56,4 +57,18 @@ func CreateOrganization(ctx context.Context, ownerPool *gorm.DB, input Organizat
 		return model.User{}, apperror.InvalidField("admin_email", "An account with this e-mail address already exists.")
 	}
 	return admin, err
+}
+
+// GetOrganization returns the viewer's organization with its settings.
+func GetOrganization(tx *gorm.DB, viewer *model.Viewer) (api.Organization, error) {
+	return database.TakeOne[api.Organization](tx.Table("organizations").Where("id = ?", viewer.OrgID), "organization")
+}
+
+// UpdateOrganization changes the settings of the viewer's organization.
+func UpdateOrganization(tx *gorm.DB, viewer *model.Viewer, changes api.OrganizationChanges) (api.Organization, error) {
+	result := tx.Table("organizations").Where("id = ?", viewer.OrgID).Update("photo_retention_days", changes.PhotoRetentionDays)
+	if err := database.RequireAffectedRow(result, "organization"); err != nil {
+		return api.Organization{}, err
+	}
+	return GetOrganization(tx, viewer)
 }

@@ -50,7 +50,7 @@ func (e Editor) CreateUser(input api.UserInput, passwordHash string) (uuid.UUID,
 		return uuid.Nil, err
 	}
 	if passwordHash != "" {
-		return user.ID, session.SetPassword(e.Tx, user.ID, passwordHash, e.SessionID)
+		return user.ID, session.StorePassword(e.Tx, user.ID, passwordHash)
 	}
 	if isTrue(input.SendInvitation) {
 		return user.ID, e.SendPasswordLink(user.ID)
@@ -87,7 +87,7 @@ func (e Editor) UpdateUser(userID uuid.UUID, changes api.UserChanges, passwordHa
 	if err != nil || passwordHash == "" {
 		return err
 	}
-	return session.SetPassword(e.Tx, userID, passwordHash, e.SessionID)
+	return session.ReplacePassword(e.Tx, userID, passwordHash, e.SessionID)
 }
 
 // EndSessions signs a user out on every device.

@@ -10,11 +10,13 @@ import (
 	"time"
 
 	"github.com/redis/go-redis/v9"
+	"github.com/redis/go-redis/v9/logging"
 	"golang.org/x/sync/errgroup"
 
 	"tentpole/internal/config"
 	"tentpole/internal/database"
 	"tentpole/internal/httpapi"
+	"tentpole/internal/jobs"
 	"tentpole/internal/mail"
 	"tentpole/internal/media"
 	"tentpole/internal/realtime"
@@ -43,6 +45,8 @@ func Serve(ctx context.Context, settings config.Server, services Services) error
 	if err != nil {
 		return fmt.Errorf("parse REDIS_URL: %w", err)
 	}
+	// go-redis would log every refused connection. The broker and the worker report an outage once.
+	redis.SetLogger(&logging.VoidLogger{})
 	redisClient := redis.NewClient(redisOptions)
 	defer func() { _ = redisClient.Close() }()
 
@@ -58,11 +62,19 @@ func Serve(ctx context.Context, settings config.Server, services Services) error
 		return err
 	}
 
+	worker, err := jobs.NewWorker(settings, jobs.Tasks{
+		Pool: pool, Mail: services.Mail, PublicURL: settings.PublicURL, Now: time.Now,
+	})
+	if err != nil {
+		return err
+	}
+
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
 		broker.Run(ctx)
 		return nil
 	})
+	group.Go(func() error { return worker.Run(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, settings.ListenAddress, handler) })
 	return group.Wait()
 }

@@ -46,12 +46,18 @@ func HashPassword(ctx context.Context, password string) (string, error) {
 	return string(hash), err
 }
 
-// SetPassword stores a password hash and ends the user's sessions other than keptSessionID. The
-// viewer of tx must be that user or an admin of their organization.
-func SetPassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {
-	if err := tx.Exec("SELECT delete_user_sessions(?, ?)", userID, keptSessionID).Error; err != nil {
+// ReplacePassword is StorePassword for an existing user: it also ends their sessions other than
+// keptSessionID, and records the change for the audit log.
+func ReplacePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string, keptSessionID uuid.UUID) error {
+	err := tx.Exec("SELECT delete_user_sessions(?, ?), record_password_change(?)", userID, keptSessionID, userID).Error
+	if err != nil {
 		return err
 	}
+	return StorePassword(tx, userID, passwordHash)
+}
+
+// StorePassword stores a hash. The viewer of tx must be that user or an admin of their organization.
+func StorePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string) error {
 	var isStored bool
 	err := tx.Raw("SELECT set_password_hash(?, ?)", userID, passwordHash).Scan(&isStored).Error
 	if err == nil && !isStored {
