@@ -785,6 +785,313 @@ paths:
           description: Saved.
         default:
           $ref: "#/components/responses/Error"
+  /onboarding:
+    get:
+      operationId: getOnboarding
+      summary: Counts a project's active members by how they sign in.
+      x-permission:
+        - users.manage
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - name: company
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+      responses:
+        "200":
+          description: The counts.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Onboarding"
+        default:
+          $ref: "#/components/responses/Error"
+  /invitations:
+    post:
+      operationId: createInvitations
+      summary: Queues an invitation for each active member who has none, or whose mail
+        was refused.
+      x-permission:
+        - users.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - project_id
+              properties:
+                project_id:
+                  type: string
+                  format: uuid
+                  x-oapi-codegen-extra-tags:
+                    validate: required
+                company_id:
+                  type: string
+                  format: uuid
+                  x-oapi-codegen-extra-tags:
+                    validate: omitnil,required
+                is_reminder:
+                  type: boolean
+                  description: Mails those who were invited and have set no password instead.
+      responses:
+        "200":
+          description: How many mails were queued.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /badge-codes:
+    post:
+      operationId: createBadgeCodes
+      summary: Generates a badge code for each active member without one, except kiosks.
+      x-permission:
+        - users.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - project_id
+              properties:
+                project_id:
+                  type: string
+                  format: uuid
+                  x-oapi-codegen-extra-tags:
+                    validate: required
+                company_id:
+                  type: string
+                  format: uuid
+                  x-oapi-codegen-extra-tags:
+                    validate: omitnil,required
+      responses:
+        "200":
+          description: How many codes were generated.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OnboardingResult"
+        default:
+          $ref: "#/components/responses/Error"
+  /users/{id}/password-link:
+    post:
+      operationId: sendPasswordLink
+      summary: Queues an invitation, or a password reset for a user who has a password.
+      x-permission:
+        - users.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The mail is queued.
+        default:
+          $ref: "#/components/responses/Error"
+  /organization:
+    get:
+      operationId: getOrganization
+      summary: Returns the caller's organization with its settings.
+      x-permission: authenticated
+      responses:
+        "200":
+          description: The organization.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateOrganization
+      summary: Changes the organization's settings.
+      x-permission:
+        - users.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/OrganizationChanges"
+      responses:
+        "200":
+          description: The organization.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Organization"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Changes the caller's password and ends their other sessions.
+      description: Every role except kiosk has clock.self.
+      x-permission:
+        - clock.self
+      x-manual-transactions: true
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - current_password
+                - password
+              properties:
+                current_password:
+                  type: string
+                  maxLength: 1000
+                  x-oapi-codegen-extra-tags:
+                    validate: max=1000
+                password:
+                  type: string
+                  description: From 8 characters to 72 bytes.
+      responses:
+        "204":
+          description: The password is changed.
+        default:
+          $ref: "#/components/responses/Error"
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      summary: Mails a password link. The answer is the same whether or not the
+        account exists.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - email
+              properties:
+                email:
+                  type: string
+                  minLength: 1
+                  maxLength: 320
+                  x-oapi-codegen-extra-tags:
+                    validate: notblank,min=1,max=320
+      responses:
+        "204":
+          description: The request is accepted.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/check-link:
+    post:
+      operationId: checkPasswordLink
+      summary: Returns the account of a mailed link without using it up, or 410.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - token
+              properties:
+                token:
+                  type: string
+                  maxLength: 200
+                  x-oapi-codegen-extra-tags:
+                    validate: max=200
+      responses:
+        "200":
+          description: The account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PasswordLink"
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /auth/set-password:
+    post:
+      operationId: setPassword
+      summary: Uses up a mailed link to set the password, and ends the account's
+        sessions.
+      x-permission: public
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - token
+                - password
+              properties:
+                token:
+                  type: string
+                  maxLength: 200
+                  x-oapi-codegen-extra-tags:
+                    validate: max=200
+                password:
+                  type: string
+                  description: From 8 characters to 72 bytes.
+      responses:
+        "204":
+          description: The password is set.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /permissions:
+    get:
+      operationId: listPermissions
+      summary: Returns every pair of role and permission.
+      x-permission:
+        - users.manage
+      responses:
+        "200":
+          description: The matrix.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PermissionMatrix"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: setPermissions
+      summary: Sets the listed pairs, from each user's next request. Changing a locked
+        pair is refused.
+      x-permission:
+        - users.manage
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - items
+              properties:
+                items:
+                  type: array
+                  maxItems: 1000
+                  items:
+                    $ref: "#/components/schemas/PermissionChange"
+                  x-oapi-codegen-extra-tags:
+                    validate: max=1000,dive
+                    gorm: serializer:json
+      responses:
+        "200":
+          description: The matrix.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PermissionMatrix"
+        default:
+          $ref: "#/components/responses/Error"
   /posts:
     post:
       operationId: createPost
@@ -3192,6 +3499,138 @@ components:
       properties:
         is_coming:
           type: boolean
+    Onboarding:
+      type: object
+      required:
+        - person_count
+        - sign_in_counts
+        - badge_count
+        - missing_badge_count
+        - is_mail_delayed
+      properties:
+        person_count:
+          type: integer
+        sign_in_counts:
+          type: object
+          description: The number of people in each SignInState that occurs.
+          additionalProperties:
+            type: integer
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        badge_count:
+          type: integer
+        missing_badge_count:
+          type: integer
+        is_mail_delayed:
+          type: boolean
+          description: A queued mail of the organization has failed, or the queue has
+            stalled.
+        mail_error:
+          type: string
+          description: The latest error of a mail that is still queued.
+    OnboardingResult:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+    Organization:
+      type: object
+      required:
+        - id
+        - name
+        - photo_retention_days
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        photo_retention_days:
+          type: integer
+    OrganizationChanges:
+      type: object
+      required:
+        - photo_retention_days
+      properties:
+        photo_retention_days:
+          type: integer
+          minimum: 1
+          maximum: 3650
+          description: A clock photo is deleted this many days after its upload.
+          x-oapi-codegen-extra-tags:
+            validate: min=1,max=3650
+    PasswordLink:
+      type: object
+      required:
+        - email
+        - display_name
+        - organization_name
+      properties:
+        email:
+          type: string
+        display_name:
+          type: string
+        organization_name:
+          type: string
+    PermissionChange:
+      type: object
+      required:
+        - app_role
+        - permission
+        - allowed
+      properties:
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        permission:
+          type: string
+        allowed:
+          type: boolean
+    RolePermission:
+      type: object
+      required:
+        - app_role
+        - permission
+        - allowed
+        - allowed_by_default
+        - is_locked
+      properties:
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        permission:
+          type: string
+        allowed:
+          type: boolean
+        allowed_by_default:
+          type: boolean
+        is_locked:
+          type: boolean
+    PermissionMatrix:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/RolePermission"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+          description: Always null.
     PostInput:
       type: object
       description: map_x and map_y are fractions of the map image. A post has both or

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { object, string } from 'yup';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { EmailField } from '../../components/CredentialFields';
 import { FormField } from '../../components/FormField';
 import { Column } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
@@ -21,7 +22,7 @@ const schema = object({
   password: string().required(t('signIn.passwordRequired')),
 });
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }) {
   const { session, services } = useRuntime();
   const { SignInAccessory } = services;
   const endMessage = useStore(session.store, (state) => state.endMessage);
@@ -52,15 +53,10 @@ export function SignInScreen() {
               {t('signIn.tagline')}
             </Text>
           </Column>
-          <FormField
+          <EmailField
             form={form}
-            name="email"
-            label={t('signIn.email')}
             icon="email-outline"
-            inputMode="email"
             autoComplete="username"
-            autoCapitalize="none"
-            autoCorrect={false}
             enterKeyHint="next"
             onSubmitEditing={() => form.setFocus('password')}
           />
@@ -76,6 +72,12 @@ export function SignInScreen() {
           />
           {message ? <Notice tone="error" message={message} /> : null}
           <Button size="large" label={t('signIn.submit')} isLoading={isPending} onPress={submit} />
+          <Button
+            mode="text"
+            size="compact"
+            label={t('signIn.forgot.open')}
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
           {SignInAccessory && <SignInAccessory onSignIn={signInWith} />}
         </Column>
         <UnsentRecordsCard />
