@@ -1,10 +1,10 @@
-// Package realtime tells connected apps which data changed, through Redis.
+// Package realtime tells connected apps which data changed, and lets the refetches that follow
+// share their database reads.
 package realtime
 
 import (
 	"context"
-	"encoding/json"
-	"log/slog"
+	"sync"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -25,10 +25,7 @@ const (
 	TopicHours Topic = "hours"
 )
 
-const (
-	redisChannel  = "tentpole:changes"
-	queueCapacity = 4096
-)
+var allTopics = []Topic{TopicProject, TopicSchedule, TopicPresence, TopicHours}
 
 // Change is a live message. It names no record, so it reveals nothing outside a viewer's scope.
 type Change struct {
@@ -36,36 +33,33 @@ type Change struct {
 	Topic     Topic     `json:"topic"`
 }
 
-// Broker passes changes between server processes.
+// Broker passes changes to the sockets of this process, and through Redis to those of others.
 type Broker struct {
-	redis *redis.Client
-	queue chan Change
+	// Reads merges the identical refetches that one change causes.
+	Reads ReadGroup
+
+	sockets *registry
+	relay   *relay
 }
 
-// NewBroker returns a broker that delivers while Run is running.
+// NewBroker returns a broker that exchanges changes with other processes while Run is running.
 func NewBroker(redisClient *redis.Client) *Broker {
-	return &Broker{redis: redisClient, queue: make(chan Change, queueCapacity)}
+	sockets := newRegistry()
+	return &Broker{sockets: sockets, relay: newRelay(redisClient, sockets)}
 }
 
-// Publish queues a committed change. It never blocks, so no request waits for Redis.
+// Publish announces a committed change. It waits neither for Redis nor for a socket.
 func (b *Broker) Publish(change Change) {
-	select {
-	case b.queue <- change:
-	default:
-	}
+	b.sockets.deliverChange(change)
+	b.relay.unsent.add(change)
 }
 
-// Run delivers queued changes until ctx ends.
+// Run relays changes until ctx ends, and then closes every socket.
 func (b *Broker) Run(ctx context.Context) {
-	for {
-		select {
-		case <-ctx.Done():
-			return
-		case change := <-b.queue:
-			message, _ := json.Marshal(change)
-			if err := b.redis.Publish(ctx, redisChannel, message).Err(); err != nil {
-				slog.Warn("publish live change", "error", err)
-			}
-		}
-	}
+	var workers sync.WaitGroup
+	workers.Go(func() { b.relay.runPublisher(ctx) })
+	workers.Go(func() { b.relay.runSubscriber(ctx) })
+	<-ctx.Done()
+	b.sockets.closeAll()
+	workers.Wait()
 }

@@ -1,0 +1,82 @@
+// Package presence reports who is on site: by post, by hour and for a roll call. Totals count every
+// company, and names follow the viewer's scope.
+package presence
+
+import (
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tentpole/internal/api"
+	"tentpole/internal/apperror"
+	"tentpole/internal/localtime"
+	"tentpole/internal/model"
+)
+
+// A shift lasts at most 24 hours, which gives the index on starts_at a lower bound.
+const maxShiftDuration = 24 * time.Hour
+
+const presenceSQL = `
+SELECT posts.id AS post_id, coalesce(running.required, 0) AS required, running.starts_at, running.ends_at,
+  coalesce(present.present_count, 0) AS present_count, coalesce(present.users, '[]') AS users
+FROM posts
+LEFT JOIN count_presence_by_post(@project) AS present ON present.post_id = posts.id
+LEFT JOIN (
+  SELECT post_id, sum(required) AS required, min(starts_at) AS starts_at, max(ends_at) AS ends_at FROM shifts
+  WHERE project_id = @project AND starts_at BETWEEN @earliest AND @now AND ends_at > @now AND NOT is_archived
+  GROUP BY post_id
+) AS running ON running.post_id = posts.id
+WHERE posts.project_id = @project AND NOT posts.is_archived
+ORDER BY lower(posts.name)`
+
+// GetScopeKey returns a key that two viewers share only if they see the same names in the project.
+// It mirrors the SQL function list_named_company_ids.
+func GetScopeKey(viewer *model.Viewer, projectID uuid.UUID) (string, error) {
+	switch {
+	case !viewer.HasProject(projectID):
+		return "", apperror.NotFound("project")
+	case slices.Contains(viewer.ClockAllProjectIDs, projectID):
+		return projectID.String() + "/all", nil
+	default:
+		return projectID.String() + "/" + viewer.CompanyByProject[projectID].String(), nil
+	}
+}
+
+// GetPresence returns the totals and first names of every unarchived post.
+func GetPresence(tx *gorm.DB, projectID uuid.UUID, now time.Time) (api.Presence, error) {
+	presence := api.Presence{Items: []api.PostPresence{}}
+	parameters := map[string]any{"project": projectID, "now": now, "earliest": now.Add(-maxShiftDuration)}
+	err := tx.Raw(presenceSQL, parameters).Scan(&presence.Items).Error
+	return presence, err
+}
+
+// GetRollCall returns everybody who is clocked in.
+func GetRollCall(tx *gorm.DB, projectID uuid.UUID) (api.RollCall, error) {
+	var rows []struct {
+		api.RollCallGroup
+		PresentCount int
+	}
+	err := tx.Raw("SELECT * FROM list_roll_call_groups(?)", projectID).Scan(&rows).Error
+	rollCall := api.RollCall{Groups: []api.RollCallGroup{}}
+	for _, row := range rows {
+		rollCall.TotalCount += row.PresentCount
+		if len(row.Users) > 0 {
+			rollCall.Groups = append(rollCall.Groups, row.RollCallGroup)
+		}
+	}
+	return rollCall, err
+}
+
+// getDayStart returns the instant at which a festival day begins: the previous one's day end.
+func getDayStart(project model.Project, day localtime.Date) time.Time {
+	dayEnd, _ := time.Parse("15:04", project.DayEndTime)
+	timeOfDay := localtime.GetTimeOfDay(dayEnd, time.UTC)
+	instants := localtime.FindInstants(day, timeOfDay, project.Zone)
+	if len(instants) == 0 {
+		// The day end falls inside a forward clock change.
+		return getDayStart(project, day.AddDays(-1)).Add(24 * time.Hour)
+	}
+	return instants[0]
+}

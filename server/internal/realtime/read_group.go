@@ -1,0 +1,72 @@
+package realtime
+
+import "sync"
+
+// ReadGroup lets concurrent identical reads share a result. A caller never joins a read that is
+// already running, because that read may predate the change that the caller is fetching. It waits
+// for the next one, together with everybody else who arrives meanwhile. The zero value is ready.
+type ReadGroup struct {
+	mutex sync.Mutex
+	// latestByKey holds the newest read of each key, running or waiting.
+	latestByKey map[string]*sharedRead
+}
+
+type sharedRead struct {
+	hasStarted   bool
+	done         chan struct{}
+	hasSucceeded bool
+	result       any
+}
+
+// ShareRead returns the result of a load that started after this call. Calls with the same key
+// must be entitled to the same result, and must not modify it.
+func ShareRead[Result any](group *ReadGroup, key string, load func() (Result, error)) (Result, error) {
+	read, previous, isOwner := group.joinRead(key)
+	if !isOwner {
+		<-read.done
+		if read.hasSucceeded {
+			return read.result.(Result), nil
+		}
+		// The failure may be the owner's alone, such as a canceled request or an ended session.
+		return load()
+	}
+
+	defer group.finishRead(key, read)
+	if previous != nil {
+		<-previous.done
+	}
+	group.startRead(read)
+	result, err := load()
+	read.result, read.hasSucceeded = result, err == nil
+	return result, err
+}
+
+func (g *ReadGroup) joinRead(key string) (read, previous *sharedRead, isOwner bool) {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	previous = g.latestByKey[key]
+	if previous != nil && !previous.hasStarted {
+		return previous, nil, false
+	}
+	if g.latestByKey == nil {
+		g.latestByKey = map[string]*sharedRead{}
+	}
+	read = &sharedRead{done: make(chan struct{})}
+	g.latestByKey[key] = read
+	return read, previous, true
+}
+
+func (g *ReadGroup) startRead(read *sharedRead) {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	read.hasStarted = true
+}
+
+func (g *ReadGroup) finishRead(key string, read *sharedRead) {
+	g.mutex.Lock()
+	defer g.mutex.Unlock()
+	if g.latestByKey[key] == read {
+		delete(g.latestByKey, key)
+	}
+	close(read.done)
+}
