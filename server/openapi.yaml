@@ -696,6 +696,66 @@ paths:
                 $ref: "#/components/schemas/SetupRemoval"
         default:
           $ref: "#/components/responses/Error"
+  /live/tickets:
+    post:
+      operationId: createLiveTicket
+      summary: Returns a ticket that opens one live connection within 30 seconds.
+      x-permission: authenticated
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/LiveTicketInput"
+      responses:
+        "201":
+          description: The ticket.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/LiveTicket"
+        default:
+          $ref: "#/components/responses/Error"
+  /live:
+    get:
+      operationId: openLiveConnection
+      summary: Upgrades to a WebSocket on which the server sends LiveMessage objects.
+      x-permission: public
+      parameters:
+        - name: ticket
+          in: query
+          required: true
+          schema:
+            type: string
+            maxLength: 100
+          x-oapi-codegen-extra-tags:
+            validate: max=100
+      responses:
+        "101":
+          description: The connection is a WebSocket.
+        default:
+          $ref: "#/components/responses/Error"
+      security: []
+  /projects/{id}/map-image:
+    put:
+      operationId: setMapImage
+      summary: Uses an uploaded site_map image of this project as its map. Pins keep
+        their positions.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MapImageInput"
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: "#/components/responses/Error"
   /media:
     post:
       operationId: uploadMedia
@@ -1151,6 +1211,154 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/presence:
+    get:
+      operationId: getPresence
+      summary: Returns every unarchived post with its true totals and the first names
+        in scope.
+      x-permission:
+        - presence.view
+      x-manual-transactions: true
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The presence at this moment.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Presence"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{id}/crew:
+    get:
+      operationId: listPostCrew
+      summary: Lists who is at a post or due within two hours, missing people first.
+      x-permission:
+        - presence.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of people, each listed once.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostCrewPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{id}/check-in-list:
+    get:
+      operationId: getCheckInList
+      summary: Returns a post's shifts and crew for one festival day, whole, for use
+        offline.
+      x-permission:
+        - presence.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - name: day
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+      responses:
+        "200":
+          description: The list.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CheckInList"
+        default:
+          $ref: "#/components/responses/Error"
+  /assignments/{id}/no-show:
+    put:
+      operationId: setNoShow
+      summary: Marks an assignee as a no-show, or takes the mark back. It also needs
+        presence.view.
+      x-permission:
+        - clock.others
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NoShowInput"
+      responses:
+        "204":
+          description: Saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /headcount:
+    get:
+      operationId: getHeadcount
+      summary: Compares requested with present people for each post and hour of a
+        festival day.
+      x-permission:
+        - presence.view
+      x-manual-transactions: true
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - name: day
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        - name: company
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - name: role
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - name: post_type
+          in: query
+          schema:
+            $ref: "#/components/schemas/PostType"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=bar gate stage other
+      responses:
+        "200":
+          description: The posts and hours in which somebody is requested or present.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Headcount"
+        default:
+          $ref: "#/components/responses/Error"
+  /roll-call:
+    get:
+      operationId: getRollCall
+      summary: Returns everybody who is clocked in, by post and company, as one
+        snapshot.
+      x-permission:
+        - presence.view
+      x-manual-transactions: true
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The roll call.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/RollCall"
         default:
           $ref: "#/components/responses/Error"
   /projects:
@@ -3319,6 +3527,57 @@ components:
             validate: omitnil,hexcolor,len=7
         is_archived:
           type: boolean
+    LiveTicketInput:
+      type: object
+      required:
+        - project_id
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+    LiveTicket:
+      type: object
+      required:
+        - ticket
+      properties:
+        ticket:
+          type: string
+    LiveMessage:
+      type: object
+      description: Sent on connecting, after changes, and as a heartbeat every 25 seconds.
+      required:
+        - project_id
+        - topics
+        - is_delayed
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        topics:
+          type: array
+          description: "What changed: any of project, schedule, presence and hours."
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        is_delayed:
+          type: boolean
+          description: Redis is unreachable, so changes on other server processes arrive
+            late.
+    MapImageInput:
+      type: object
+      properties:
+        key:
+          type: string
+          maxLength: 200
+          description: From POST /media. Without it, the project uses the app's default map.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=200
     MediaInput:
       type: object
       required:
@@ -3701,6 +3960,340 @@ components:
             validate: omitnil,min=0,max=1
         is_archived:
           type: boolean
+    PresentUser:
+      type: object
+      required:
+        - user_id
+        - display_name
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+    Presence:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PostPresence"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    PostPresence:
+      type: object
+      required:
+        - post_id
+        - required
+        - present_count
+        - users
+      properties:
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: integer
+          description: The sum over the running shifts.
+        present_count:
+          type: integer
+        users:
+          type: array
+          description: The first three to arrive, of those in the caller's scope.
+          items:
+            $ref: "#/components/schemas/PresentUser"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        starts_at:
+          type: string
+          format: date-time
+          description: Of the first running shift.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        ends_at:
+          type: string
+          format: date-time
+          description: Of the last running shift.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    PostCrewMember:
+      type: object
+      required:
+        - user_id
+        - display_name
+        - status
+        - is_confirmed
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        status:
+          type: string
+          enum:
+            - coming
+            - no_show
+            - present
+            - clocked_out
+          x-oapi-codegen-extra-tags:
+            validate: oneof=coming no_show present clocked_out
+        assignment_id:
+          type: string
+          format: uuid
+          description: Absent for a walk-in.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        is_confirmed:
+          type: boolean
+          description: The person confirmed the shift.
+        due_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        current_post_id:
+          type: string
+          format: uuid
+          description: Where the person counts as present now.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        arrived_at:
+          type: string
+          format: date-time
+          description: The latest check-in or clock-in, while the person is clocked in
+            anywhere.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        check_in_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        left_at:
+          type: string
+          format: date-time
+          description: The shift's last clock-out.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        phone:
+          type: string
+          description: Only where the caller may see contact details.
+    PostCrewPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PostCrewMember"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    CheckInList:
+      type: object
+      required:
+        - shifts
+        - crew
+        - unnamed_walk_in_count
+      properties:
+        shifts:
+          type: array
+          items:
+            $ref: "#/components/schemas/CheckInShift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        crew:
+          type: array
+          description: One item for each assignment and walk-in in the caller's scope.
+          items:
+            $ref: "#/components/schemas/PostCrewMember"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        unnamed_walk_in_count:
+          type: integer
+          description: Walk-ins outside the caller's scope.
+    CheckInShift:
+      type: object
+      required:
+        - id
+        - job_role_id
+        - starts_at
+        - ends_at
+        - required
+        - assigned_count
+        - unnamed_present_count
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        show_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: integer
+        assigned_count:
+          type: integer
+        unnamed_present_count:
+          type: integer
+          description: Present assignees outside the caller's scope.
+    NoShowInput:
+      type: object
+      required:
+        - is_no_show
+      properties:
+        is_no_show:
+          type: boolean
+    Headcount:
+      type: object
+      required:
+        - slots
+        - rows
+      properties:
+        slots:
+          type: array
+          items:
+            $ref: "#/components/schemas/HeadcountSlot"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        rows:
+          type: array
+          items:
+            $ref: "#/components/schemas/HeadcountRow"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    HeadcountSlot:
+      type: object
+      required:
+        - starts_at
+        - phase
+      properties:
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        phase:
+          type: string
+          enum:
+            - past
+            - current
+            - future
+          x-oapi-codegen-extra-tags:
+            validate: oneof=past current future
+    HeadcountRow:
+      type: object
+      required:
+        - post_id
+        - required
+        - present
+      properties:
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        required:
+          type: array
+          description: One count a slot.
+          items:
+            type: integer
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        present:
+          type: array
+          description: One count a slot.
+          items:
+            type: integer
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    RollCall:
+      type: object
+      required:
+        - total_count
+        - groups
+      properties:
+        total_count:
+          type: integer
+          description: Includes people outside the caller's scope.
+        groups:
+          type: array
+          items:
+            $ref: "#/components/schemas/RollCallGroup"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    RollCallGroup:
+      type: object
+      required:
+        - users
+      properties:
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        users:
+          type: array
+          items:
+            $ref: "#/components/schemas/PresentUser"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
     ProjectInput:
       type: object
       required:
