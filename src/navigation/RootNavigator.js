@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { QueryState } from '../components/QueryState';
@@ -47,25 +47,22 @@ function SignedInNavigator() {
   const detail = projectQuery.data;
   const projectValue = useMemo(() => (detail ? createProjectValue(detail) : null), [detail]);
 
+  // The address that opened the app applies to the first stack only.
+  const stackKey = `${projectId}:${isKioskMode}`;
+  const [firstStackKey, setFirstStackKey] = useState(stackKey);
+  if (firstStackKey !== null && stackKey !== firstStackKey) setFirstStackKey(null);
+
   if (projectId && !detail && projectQuery.error?.status !== 404) {
     return <ProjectLoadingScreen query={projectQuery} onLeave={() => selectProject(null)} />;
-  }
-
-  const stackScreens = listStackScreens(user);
-  let screens = [{ name: 'Home', component: HomeTabs }, ...stackScreens];
-  if (!projectValue) {
-    const picker = { name: 'Home', component: ProjectPickerScreen };
-    screens = [picker, ...stackScreens.filter((screen) => screen.worksWithoutProject)];
-  } else if (isKioskMode) {
-    screens = listFeatureEntries('kioskScreens');
   }
 
   return (
     <ProjectSelectionContext value={selection}>
       <ProjectContext value={projectValue}>
         <StackContainer
-          key={`${projectValue?.projectId}:${isKioskMode}`}
-          screens={screens}
+          key={`${stackKey}:${projectValue !== null}`}
+          ignoresAddress={firstStackKey === null}
+          screens={listSignedInScreens(user, projectValue !== null, isKioskMode)}
           linking={createLinking(user)}
         >
           {listFeatureEntries('Overlay').map((Overlay, index) => (
@@ -75,6 +72,15 @@ function SignedInNavigator() {
       </ProjectContext>
     </ProjectSelectionContext>
   );
+}
+
+function listSignedInScreens(user, hasProject, isKioskMode) {
+  const picker = { name: 'Home', component: ProjectPickerScreen };
+  if (isKioskMode) return hasProject ? listFeatureEntries('kioskScreens') : [picker];
+  const stackScreens = listStackScreens(user);
+  return hasProject
+    ? [{ name: 'Home', component: HomeTabs }, ...stackScreens]
+    : [picker, ...stackScreens.filter((screen) => screen.worksWithoutProject)];
 }
 
 function ProjectLoadingScreen({ query, onLeave }) {

@@ -15,7 +15,7 @@ const DOCUMENT_TITLE = {
 };
 
 /** A navigation container with one stack of `screens`. `children` render above the screens. */
-export function StackContainer({ screens, linking, children }) {
+export function StackContainer({ screens, linking, ignoresAddress, children }) {
   const { navigationRef } = useServices();
   const { dark, colors } = useTheme();
   const theme = useMemo(
@@ -37,6 +37,7 @@ export function StackContainer({ screens, linking, children }) {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={ignoresAddress ? { routes: [{ name: screens[0].name }] } : undefined}
       documentTitle={DOCUMENT_TITLE}
     >
       <Portal.Host>
