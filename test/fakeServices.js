@@ -52,6 +52,7 @@ export function createFakeServices(fakeApi) {
     tokenStorage: createFakeTokenStorage(),
     network: createFakeNetwork(fakeApi),
     haptics: { signalSuccess: jest.fn(), signalWarning: jest.fn() },
+    clipboard: { copyText: jest.fn(async () => true) },
     files: { shareFile: jest.fn(async () => {}), pickDocument: jest.fn(), pickImage: jest.fn() },
     printer: createFakePrinter(),
     photos: createFakePhotos(),

@@ -12,6 +12,7 @@ const DAY_PATTERNS = {
   dayOfMonth: 'd',
   month: 'MMMM',
   short: 'EEE d',
+  compact: 'EEE d MMM',
   medium: 'EEE d MMMM',
   long: 'EEEE d MMMM',
   dayMonth: 'd MMM',

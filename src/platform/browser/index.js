@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { appShell } from './appShell';
 import { DateTimeInput } from './DateTimeInput';
 import { files } from './files';
@@ -34,6 +35,7 @@ export function createBrowserServices({ apiUrl }) {
     tokenStorage,
     network,
     haptics,
+    clipboard: { copyText: setStringAsync },
     files,
     printer,
     photos,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { appShell } from './appShell';
 import { DateTimeInput } from './DateTimeInput';
@@ -24,6 +25,7 @@ export function createPhoneServices({ apiUrl }) {
     tokenStorage,
     network,
     haptics,
+    clipboard: { copyText: setStringAsync },
     files,
     printer,
     photos,
