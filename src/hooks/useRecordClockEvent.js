@@ -21,7 +21,13 @@ export function useRecordClockEvent() {
       const givenFields = Object.entries(payloadFields).filter(([, value]) => value != null);
       const record = await outbox.enqueueRecord({
         ownerId: user.id,
-        details: { ...details, personName, projectName: project.name, timeZone: project.time_zone },
+        details: {
+          ...details,
+          personName,
+          projectName: project.name,
+          timeZone: project.time_zone,
+          isPractice: project.is_practice,
+        },
         payload: {
           id: services.createId(),
           kind: 'clock',

@@ -47,6 +47,12 @@ export function createRuntime(services) {
     sendOutbox();
   }
 
+  function handleForeground() {
+    // Another browser tab may have clocked meanwhile. After a failure the next sync rereads.
+    outbox.refreshRecords().catch(() => {});
+    refreshFromServer();
+  }
+
   function handleUserChange(user, previousUser) {
     if (previousUser) {
       cache.clearEntries();
@@ -84,7 +90,7 @@ export function createRuntime(services) {
     /** Returns the function that stops it. */
     startBackgroundWork() {
       const appStateSubscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') refreshFromServer();
+        if (state === 'active') handleForeground();
       });
       const stopFunctions = [
         () => appStateSubscription.remove(),

@@ -12,7 +12,13 @@ export function isRefusedRecord(record) {
   return REFUSED_OUTCOMES.includes(answer.outcome) || Boolean(answer.needs_review);
 }
 
-/** Returns the instant at which the user pressed the button. */
-export function getEventTime({ payload }) {
-  return payload.clock_out ?? payload.updated_at;
+/** Returns what a record stands for, as `action`, and the `time` at which the user did it. */
+export function describeRecord(record) {
+  const { payload, details } = record;
+  if (payload.kind === 'check_in_undo') return { action: 'checkInUndo', time: payload.updated_at };
+  if (payload.kind === 'check_in') return { action: 'checkIn', time: payload.clock_in };
+  if (isPhotoRecord(record)) return { action: 'photo', time: payload.clock_in };
+  if (details.isPostChange) return { action: 'postChange', time: payload.updated_at };
+  if (payload.clock_out) return { action: 'clockOut', time: payload.clock_out };
+  return { action: 'clockIn', time: payload.clock_in };
 }

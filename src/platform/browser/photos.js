@@ -54,6 +54,8 @@ function Viewfinder({ ref, facing, onReady, onError, style }) {
 /** The browser's version of src/platform/phone/photos.js. */
 export const photos = {
   Viewfinder,
+  // A page cannot open the browser's settings.
+  openSettings: null,
 
   async requestPermission() {
     try {

@@ -2,6 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef } from 'react';
+import { Linking } from 'react-native';
 import { photoFormat } from '../../constants/photos';
 
 // The system may empty the cache directory at any time, but never the document directory.
@@ -37,6 +38,7 @@ function Viewfinder({ ref, facing, onReady, onError, style }) {
 export const photos = {
   Viewfinder,
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  openSettings: () => Linking.openSettings(),
 
   async savePhoto(name, temporaryUri) {
     getPhotoDirectory().create({ idempotent: true });
