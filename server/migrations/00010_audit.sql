@@ -13,19 +13,32 @@ CREATE TABLE audit_entries (
   entity_id uuid NOT NULL,
   action text NOT NULL CHECK (action IN ('create', 'update', 'delete')),
   -- {"<column>": {"from": <value>, "to": <value>}} for each changed column.
-  diff jsonb NOT NULL
+  diff jsonb NOT NULL,
+  -- The records whose names identify the changed one, such as an assignment's person and shift.
+  subject_ids uuid[] NOT NULL DEFAULT '{}',
+  -- The day, app_role and permission of the changed record, where these identify it.
+  subject_fields jsonb NOT NULL DEFAULT '{}'
 );
 CREATE INDEX audit_entries_project_index ON audit_entries (project_id, at, id);
 CREATE INDEX audit_entries_org_index ON audit_entries (org_id, at, id) WHERE project_id IS NULL;
 CREATE INDEX audit_entries_entity_index ON audit_entries (entity_id, at);
+CREATE INDEX audit_entries_deleted_index ON audit_entries (project_id)
+  WHERE action = 'delete' AND entity IN ('company', 'job_role', 'post', 'show', 'shift');
 
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE ON audit_entries
   FOR EACH ROW EXECUTE FUNCTION refuse_change();
 CREATE TRIGGER refuse_truncate BEFORE TRUNCATE ON audit_entries
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
 
--- Arguments: the entity name, then columns to leave out of the diff.
 -- +goose StatementBegin
+CREATE FUNCTION list_audit_subject_ids(entity text, subject jsonb) RETURNS uuid[]
+LANGUAGE sql IMMUTABLE RETURN array_remove(ARRAY[
+  CASE WHEN entity = 'user' OR subject ? 'name' THEN subject ->> 'id'
+    ELSE coalesce(subject ->> 'user_id', subject ->> 'company_id', subject ->> 'job_role_id') END,
+  coalesce(subject ->> 'post_id', subject ->> 'shift_id')
+], NULL)::uuid[];
+
+-- Arguments: the entity name, then columns to leave out of the diff.
 CREATE FUNCTION write_audit_entry() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
@@ -47,6 +60,13 @@ BEGIN
     RETURN NULL;
   END IF;
 
+  -- A checker's reason belongs to each change, also when it repeats the previous reason.
+  IF TG_OP = 'UPDATE' AND new_row ->> 'corrected_reason' IS NOT NULL
+    AND new_row ->> 'status' <> 'approved' AND clock_subject_id() IS NULL THEN
+    changes := changes || jsonb_build_object('corrected_reason',
+      jsonb_build_object('from', old_row -> 'corrected_reason', 'to', new_row -> 'corrected_reason'));
+  END IF;
+
   IF subject_project_id IS NOT NULL THEN
     SELECT org_id INTO subject_org_id FROM projects WHERE id = subject_project_id;
     -- The row is part of a practice project that is being deleted.
@@ -55,12 +75,18 @@ BEGIN
     END IF;
   END IF;
 
-  INSERT INTO audit_entries
-    (org_id, project_id, company_id, actor_id, actor_name, entity, entity_id, action, diff)
-  VALUES (
+  INSERT INTO audit_entries (
+    org_id, project_id, company_id, actor_id, actor_name, entity, entity_id, action, diff,
+    subject_ids, subject_fields
+  ) VALUES (
     subject_org_id, subject_project_id, (subject ->> 'company_id')::uuid,
     viewer_id(), coalesce(viewer_name(), 'Tentpole'), TG_ARGV[0], (subject ->> 'id')::uuid,
-    CASE TG_OP WHEN 'INSERT' THEN 'create' ELSE lower(TG_OP) END, changes
+    CASE TG_OP WHEN 'INSERT' THEN 'create' ELSE lower(TG_OP) END, changes,
+    list_audit_subject_ids(TG_ARGV[0], subject),
+    jsonb_strip_nulls(jsonb_build_object(
+      'day', subject -> 'day', 'permission', subject -> 'permission',
+      'app_role', CASE WHEN subject ? 'permission' THEN subject -> 'app_role' END
+    ))
   );
   RETURN NULL;
 END $$;
@@ -100,7 +126,7 @@ GRANT SELECT ON audit_entries TO tentpole_app;
 CREATE POLICY read ON audit_entries FOR SELECT USING (
   (SELECT viewer_can('audit.view')) AND (
     (project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[])
-      AND ((SELECT viewer_role() <> 'hours_checker') OR entity = 'time_entry'))
+      AND ((SELECT viewer_role() <> 'hours_checker') OR entity IN ('time_entry', 'export')))
     OR (project_id IS NULL AND org_id = (SELECT viewer_org_id()) AND (SELECT viewer_can('users.manage')))
   )
 );
