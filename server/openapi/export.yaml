@@ -121,12 +121,20 @@ components:
     ExportRecord:
       type: object
       required:
-        [id, exported_by_name, exported_at, file_name, company_names, row_count, total_minutes]
+        - id
+        - exported_by_name
+        - exported_at
+        - first_day
+        - last_day
+        - company_names
+        - row_count
+        - total_minutes
       properties:
         id: { type: string, format: uuid }
         exported_by_name: { type: string }
         exported_at: { type: string, format: date-time }
-        file_name: { type: string }
+        first_day: { $ref: '#/components/schemas/Day' }
+        last_day: { $ref: '#/components/schemas/Day' }
         company_names: { type: string }
         row_count: { type: integer }
         total_minutes: { type: integer }

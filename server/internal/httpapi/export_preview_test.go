@@ -75,7 +75,7 @@ func TestPreviewExport_ListsARecordedExport(t *testing.T) {
 	require.Len(t, records, 1)
 	assert.Equal(t, api.ExportRecord{
 		ID: records[0].ID, ExportedByName: "Chris Checker", ExportedAt: fixture.Now(), CompanyNames: "Tapline Crew",
-		FileName: "harbour-lights-2027-hours-2027-07-05.csv", RowCount: 1, TotalMinutes: 480,
+		FirstDay: "2027-07-05", LastDay: "2027-07-05", RowCount: 1, TotalMinutes: 480,
 	}, records[0])
 }
 

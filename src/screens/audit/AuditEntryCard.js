@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { CardSegment } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { spacing } from '../../constants/theme';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatTime } from '../../utils/projectTime';
+import { ActionBadge } from './ActionBadge';
+import { ChangeLines } from './ChangeLines';
+import { formatEntity, formatSubject, listChanges } from './describeEntry';
+
+export function AuditEntryCard({ entry, timeZone, isFirst, isLast, onPress }) {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <Touchable onPress={onPress} style={styles.content}>
+        <Column gap="none">
+          <Row justify="space-between">
+            <Row align="baseline" grow>
+              <Text variant="denseTitle" numberOfLines={1}>
+                {entry.actor_name}
+              </Text>
+              <Text variant="small" color="onSurfaceVariant" tabular style={styles.time}>
+                {formatTime(entry.at, timeZone)}
+              </Text>
+            </Row>
+            <ActionBadge action={entry.action} />
+          </Row>
+          <Text variant="small" color="onSurfaceVariant">
+            {joinDetails(formatEntity(entry.entity), formatSubject(entry))}
+          </Text>
+        </Column>
+        {entry.action === 'update' && (
+          <ChangeLines lines={listChanges(entry, timeZone)} maxTextLines={3} />
+        )}
+      </Touchable>
+    </CardSegment>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  time: { flexShrink: 0 },
+});

@@ -1,0 +1,153 @@
+import { useState } from 'react';
+import { getErrorMessage } from '../../api/ApiError';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/DateTimeFields';
+import { EmptyState } from '../../components/EmptyState';
+import { Row } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { PrintButton } from '../../components/PrintButton';
+import { QueryState } from '../../components/QueryState';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useMutation } from '../../hooks/useMutation';
+import { useNow } from '../../hooks/useNow';
+import { usePreference } from '../../hooks/usePreference';
+import { useProject } from '../../hooks/useProject';
+import { useServices } from '../../hooks/useRuntime';
+import { t } from '../../i18n';
+import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { CompanyChecklist } from './CompanyChecklist';
+import { ApprovedOnlySwitch, FileFormatChoice } from './ExportOptions';
+import { ExportSummary } from './ExportSummary';
+import { listExportWarnings } from './listExportWarnings';
+import { loadHoursDocument } from './loadHoursDocument';
+import { RecentExports } from './RecentExports';
+import { useExportSelection } from './useExportSelection';
+
+const DEFAULT_FILE_FORMAT = { format: 'csv', delimiter: 'comma' };
+
+/** `route.params.day` is the last day to export at first. */
+export function ExportScreen({ route }) {
+  const { project } = useProject();
+  const { files } = useServices();
+  const { askConfirmation, showSnackbar } = useFeedback();
+  const [fileFormat, setFileFormat] = usePreference('exportFileFormat', DEFAULT_FILE_FORMAT);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const selection = useExportSelection(route.params?.day);
+  const { preview, totals, query } = selection;
+  const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], useNow());
+  const isDisabled = totals.row_count === 0 || preview.isPreviousData;
+
+  const download = useMutation(
+    async (api) =>
+      files.shareFile(await api.download('/export', { query: { ...query, ...fileFormat } })),
+    {
+      onSuccess: () => showSnackbar(t('payroll.exported', { count: totals.row_count })),
+      onError: (error) => setErrorMessage(getErrorMessage(error)),
+    },
+  );
+
+  async function exportHours() {
+    setErrorMessage(null);
+    const isConfirmed =
+      warnings.length === 0 ||
+      (await askConfirmation({
+        title: t('payroll.confirmTitle'),
+        message: warnings.map(({ title }) => `${title}.`).join(' '),
+        confirmLabel: t('payroll.confirm'),
+      }));
+    if (isConfirmed) await download.mutate();
+  }
+
+  const footer = (
+    <>
+      <PrintButton
+        loadDocument={(api) => loadHoursDocument(api, project, query)}
+        isDisabled={isDisabled}
+      />
+      <Button
+        icon="tray-arrow-up"
+        label={t('payroll.export')}
+        onPress={exportHours}
+        isLoading={download.isPending}
+        isDisabled={isDisabled}
+        grow
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      background="surface"
+      header={<ScreenHeader title={t('payroll.title')} />}
+      footer={preview.data && footer}
+      errorMessage={errorMessage}
+    >
+      <QueryState query={preview}>
+        {(data) => (
+          <ScrollContent onRefresh={preview.refetch}>
+            <Row align="flex-start">
+              <DateField
+                label={t('payroll.from')}
+                value={selection.from}
+                onChange={selection.setFrom}
+                dayStyle="compact"
+                grow
+              />
+              <DateField
+                label={t('payroll.to')}
+                value={selection.to}
+                onChange={selection.setTo}
+                dayStyle="compact"
+                grow
+              />
+            </Row>
+            {data.companies.length === 0 ? (
+              <EmptyState
+                icon="clock-remove-outline"
+                title={t('payroll.noHours')}
+                message={t('payroll.noHoursHint')}
+              />
+            ) : (
+              <ExportChoices {...{ selection, fileFormat, setFileFormat }} />
+            )}
+            {warnings.map((warning) => (
+              <Notice key={warning.icon} tone="warning" {...warning} />
+            ))}
+            <RecentExports records={data.recent_exports} />
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function ExportChoices({ selection, fileFormat, setFileFormat }) {
+  const { preview, totals, selectedKeys } = selection;
+  const noRowsKey = selectedKeys.length === 0 ? 'payroll.chooseCompany' : 'payroll.nothingApproved';
+  return (
+    <>
+      <CompanyChecklist
+        companies={preview.data.companies}
+        selectedKeys={selectedKeys}
+        onChange={selection.setSelectedKeys}
+      />
+      <FileFormatChoice value={fileFormat} onChange={setFileFormat} />
+      <ApprovedOnlySwitch
+        value={selection.isApprovedOnly}
+        totals={totals}
+        onChange={selection.setIsApprovedOnly}
+      />
+      {totals.row_count === 0 && !preview.isPreviousData ? (
+        <Notice message={t(noRowsKey)} />
+      ) : (
+        <ExportSummary
+          totals={totals}
+          fileStem={preview.data.file_stem}
+          format={fileFormat.format}
+          isLoading={preview.isPreviousData}
+        />
+      )}
+    </>
+  );
+}
