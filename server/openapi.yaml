@@ -113,6 +113,82 @@ paths:
                 $ref: "#/components/schemas/CandidatePage"
         default:
           $ref: "#/components/responses/Error"
+  /audit:
+    get:
+      operationId: listAuditEntries
+      summary: Lists a project's changes, latest first.
+      description: Admins also get the organization's changes to users and
+        permissions, except in a practice project. Hours checkers get time
+        entries and exports only.
+      x-permission:
+        - audit.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - name: day
+          in: query
+          description: The date of the change.
+          schema:
+            $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        - name: person
+          in: query
+          description: A user who made the change or is its subject.
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - name: entity
+          in: query
+          schema:
+            type: string
+            maxLength: 200
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,max=200
+        - name: entity_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - name: action
+          in: query
+          schema:
+            $ref: "#/components/schemas/AuditAction"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=create update delete
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of audit entries.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /audit/people:
+    get:
+      operationId: listAuditPeople
+      summary: Lists up to 50 choices for the person filter, staff before crew.
+      x-permission:
+        - audit.view
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Search"
+      responses:
+        "200":
+          description: The matching people.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuditPeople"
+        default:
+          $ref: "#/components/responses/Error"
   /projects/{id}/copy-day:
     post:
       operationId: copyDay
@@ -330,6 +406,99 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/SetupRemoval"
+        default:
+          $ref: "#/components/responses/Error"
+  /export:
+    get:
+      operationId: exportHours
+      summary: Downloads hours for payroll, and records the export once the file is
+        sent.
+      description: The columns are name, company, role, post, date, clock in, clock
+        out, minutes and status. A failure after the status line aborts the
+        connection.
+      x-permission:
+        - hours.export
+      x-manual-transactions: true
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/ExportFrom"
+        - $ref: "#/components/parameters/ExportTo"
+        - $ref: "#/components/parameters/ExportCompanies"
+        - $ref: "#/components/parameters/ExportApprovedOnly"
+        - name: format
+          in: query
+          schema:
+            type: string
+            enum:
+              - csv
+              - xlsx
+            default: csv
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=csv xlsx
+        - name: delimiter
+          in: query
+          schema:
+            type: string
+            enum:
+              - comma
+              - semicolon
+            default: comma
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=comma semicolon
+      responses:
+        "200":
+          description: The file, named in Content-Disposition.
+          content:
+            text/csv:
+              schema:
+                type: string
+                format: binary
+            application/vnd.openxmlformats-officedocument.spreadsheetml.sheet:
+              schema:
+                type: string
+                format: binary
+        default:
+          $ref: "#/components/responses/Error"
+  /export/preview:
+    get:
+      operationId: previewExport
+      summary: Counts what an export would hold and leave out, for each company.
+      x-permission:
+        - hours.export
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/ExportFrom"
+        - $ref: "#/components/parameters/ExportTo"
+        - $ref: "#/components/parameters/ExportApprovedOnly"
+      responses:
+        "200":
+          description: The preview.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExportPreview"
+        default:
+          $ref: "#/components/responses/Error"
+  /export/rows:
+    get:
+      operationId: listExportRows
+      summary: Returns the rows of an export for printing, at most 10,000. It records
+        no export.
+      x-permission:
+        - hours.export
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/ExportFrom"
+        - $ref: "#/components/parameters/ExportTo"
+        - $ref: "#/components/parameters/ExportCompanies"
+        - $ref: "#/components/parameters/ExportApprovedOnly"
+      responses:
+        "200":
+          description: The rows, by person and time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ExportRows"
         default:
           $ref: "#/components/responses/Error"
   /healthz:
@@ -2016,6 +2185,42 @@ components:
         default: 100
       x-oapi-codegen-extra-tags:
         validate: omitnil,min=1,max=1000
+    ExportFrom:
+      name: from
+      in: query
+      description: By default the project's first day, or the day of an earlier entry.
+      schema:
+        $ref: "#/components/schemas/Day"
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,datetime=2006-01-02
+    ExportTo:
+      name: to
+      in: query
+      description: Inclusive. By default the last day that has an entry.
+      schema:
+        $ref: "#/components/schemas/Day"
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,datetime=2006-01-02
+    ExportCompanies:
+      name: companies
+      in: query
+      description: Company ids, and "none" for the organizer's own staff. By default
+        everyone.
+      explode: false
+      schema:
+        type: array
+        maxItems: 1000
+        items:
+          type: string
+      x-oapi-codegen-extra-tags:
+        validate: omitnil,max=1000,dive
+        gorm: serializer:json
+    ExportApprovedOnly:
+      name: approvedOnly
+      in: query
+      schema:
+        type: boolean
+        default: true
     HoursDay:
       name: day
       in: query
@@ -2346,6 +2551,161 @@ components:
           format: date-time
           x-oapi-codegen-extra-tags:
             validate: required
+    AuditAction:
+      type: string
+      enum:
+        - create
+        - update
+        - delete
+    AuditEntry:
+      type: object
+      required:
+        - id
+        - at
+        - actor_name
+        - entity
+        - entity_id
+        - action
+        - subject
+        - diff
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        actor_id:
+          type: string
+          format: uuid
+          description: Absent for a change by a command or a background job.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        actor_name:
+          type: string
+          description: The name at the time of the change.
+        entity:
+          type: string
+          example: time_entry
+        entity_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        action:
+          allOf:
+            - $ref: "#/components/schemas/AuditAction"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=create update delete
+        subject:
+          allOf:
+            - $ref: "#/components/schemas/AuditSubject"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        diff:
+          type: object
+          description: The changed columns, by name.
+          additionalProperties:
+            $ref: "#/components/schemas/AuditChange"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    AuditSubject:
+      type: object
+      description: Identifies the changed record to a reader, also after its deletion.
+      required:
+        - names
+      properties:
+        names:
+          type: array
+          items:
+            type: string
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=admin planner company_manager hours_checker lead crew
+              kiosk
+        permission:
+          type: string
+    AuditChange:
+      type: object
+      required:
+        - from
+        - to
+      properties:
+        from:
+          nullable: true
+        to:
+          nullable: true
+        from_name:
+          type: string
+          description: The name of the record when the value is an id.
+        to_name:
+          type: string
+    AuditEntryPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditEntry"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    AuditPerson:
+      type: object
+      required:
+        - id
+        - display_name
+        - app_role
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    AuditPeople:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/AuditPerson"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
     CopyDayInput:
       type: object
       required:
@@ -2697,6 +3057,211 @@ components:
             validate: omitnil,notblank,min=1,max=200
         is_archived:
           type: boolean
+    ExportPreview:
+      type: object
+      required:
+        - from
+        - to
+        - file_stem
+        - companies
+        - unsynced_kiosks
+        - recent_exports
+      properties:
+        from:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        to:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        file_stem:
+          type: string
+          description: The file's name without its extension.
+        companies:
+          type: array
+          description: The companies that have entries in the range.
+          items:
+            $ref: "#/components/schemas/ExportCompanyCounts"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        unsynced_kiosks:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnsyncedKiosk"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        recent_exports:
+          type: array
+          items:
+            $ref: "#/components/schemas/ExportRecord"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    ExportCompanyCounts:
+      type: object
+      required:
+        - key
+        - name
+        - row_count
+        - minutes
+        - in_review_count
+        - open_count
+        - rejected_count
+        - exported_count
+        - changed_count
+      properties:
+        key:
+          type: string
+          description: The value for the companies parameter.
+        name:
+          type: string
+        row_count:
+          type: integer
+        minutes:
+          type: integer
+          description: Open and rejected entries add none.
+        in_review_count:
+          type: integer
+          description: Clocked out and awaiting approval.
+        open_count:
+          type: integer
+        rejected_count:
+          type: integer
+        exported_count:
+          type: integer
+          description: Rows that an earlier file held.
+        changed_count:
+          type: integer
+          description: Entries whose clock-in or minutes differ from their latest file.
+    UnsyncedKiosk:
+      type: object
+      required:
+        - display_name
+        - last_sync_at
+        - queue_length
+      properties:
+        display_name:
+          type: string
+        last_sync_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        queue_length:
+          type: integer
+    ExportRecord:
+      type: object
+      required:
+        - id
+        - exported_by_name
+        - exported_at
+        - first_day
+        - last_day
+        - company_names
+        - row_count
+        - total_minutes
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        exported_by_name:
+          type: string
+        exported_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        first_day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        last_day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        company_names:
+          type: string
+        row_count:
+          type: integer
+        total_minutes:
+          type: integer
+    ExportRow:
+      type: object
+      required:
+        - id
+        - user_id
+        - name
+        - company
+        - role
+        - post
+        - day
+        - clock_in
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        company:
+          type: string
+        role:
+          type: string
+        post:
+          type: string
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        clock_in:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        clock_out:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        minutes:
+          type: integer
+          description: Absent when open and 0 when rejected.
+        status:
+          type: string
+    ExportRows:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ExportRow"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
     Health:
       type: object
       required:

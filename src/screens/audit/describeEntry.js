@@ -9,11 +9,14 @@ const FIELD_ORDER = Object.keys(t('audit.fields', { returnObjects: true }));
 
 /** Falls back to the name's own words, because a newer server may audit more tables and columns. */
 function translateName(prefix, name) {
-  const words = name.replace(/[_.]/g, ' ');
+  const words = name.replaceAll('_', ' ');
   return t(`${prefix}.${name}`, { defaultValue: words[0].toUpperCase() + words.slice(1) });
 }
 
-const translatePermission = (permission) => translateName('users.permissions', permission);
+function translatePermission(permission) {
+  const key = `users.permissions.items.${permission.replace('.', '_')}.title`;
+  return t(key, { defaultValue: permission });
+}
 
 function formatInstant(instant, { subject }, timeZone) {
   const { day, time } = getWallTime(instant, timeZone);
@@ -34,6 +37,7 @@ const FORMATTER_BY_FIELD = {
   ends_at: formatInstant,
   clock_in: formatInstant,
   clock_out: formatInstant,
+  password_changed_at: formatInstant,
   day: formatDate,
   start_date: formatDate,
   end_date: formatDate,
