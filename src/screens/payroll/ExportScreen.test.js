@@ -129,7 +129,9 @@ describe('export', () => {
 
     await pressControl('Export and share');
     expect(api.listRequests('GET /export')).toHaveLength(0);
-    expect(screen.getByText('1 entry changed since its export')).toBeOnTheScreen();
+    expect(
+      screen.getByText('2 rows were exported before. 1 entry changed since its export.'),
+    ).toBeOnTheScreen();
 
     await pressControl('Export anyway');
     expect(api.listRequests('GET /export')).toHaveLength(1);
