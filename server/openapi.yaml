@@ -1382,6 +1382,101 @@ paths:
                 $ref: "#/components/schemas/SetupRemoval"
         default:
           $ref: "#/components/responses/Error"
+  /practice:
+    get:
+      operationId: getPracticeTour
+      summary: Returns the caller's practice project, if any, and the steps that their
+        role allows.
+      x-permission:
+        - clock.self
+      responses:
+        "200":
+          description: The tour.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PracticeTour"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: startPracticeTour
+      summary: Returns the caller's practice project, after copying it from the
+        template if needed.
+      x-permission:
+        - clock.self
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PracticeInput"
+      responses:
+        "200":
+          description: The existing practice project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        "201":
+          description: The new practice project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: deletePracticeProject
+      summary: Deletes the caller's practice project with its people, hours, media and
+        progress.
+      x-permission:
+        - clock.self
+      responses:
+        "204":
+          description: The caller has no practice project.
+        default:
+          $ref: "#/components/responses/Error"
+  /practice/decline:
+    post:
+      operationId: declinePracticeTour
+      summary: Records that the caller has answered the offer, so that no device
+        repeats it.
+      x-permission:
+        - clock.self
+      responses:
+        "204":
+          description: The answer is stored.
+        default:
+          $ref: "#/components/responses/Error"
+  /practice/progress:
+    post:
+      operationId: skipPracticeStep
+      summary: Skips a step, or takes it up again. Only doing its task marks a step
+        done.
+      x-permission:
+        - clock.self
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - step
+                - is_skipped
+              properties:
+                step:
+                  allOf:
+                    - $ref: "#/components/schemas/PracticeStepName"
+                  x-oapi-codegen-extra-tags:
+                    validate: oneof=add_role add_shift assign clock_in approve_hours
+                is_skipped:
+                  type: boolean
+      responses:
+        "204":
+          description: The progress is stored.
+        default:
+          $ref: "#/components/responses/Error"
   /posts/presence:
     get:
       operationId: getPresence
@@ -1582,6 +1677,60 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ProjectDetail"
+        default:
+          $ref: "#/components/responses/Error"
+    patch:
+      operationId: updateProject
+      summary: Changes a project. In a new time zone its shifts and shows keep their
+        wall times.
+      x-permission:
+        - projects.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProjectChanges"
+      responses:
+        "200":
+          description: The project.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Project"
+        default:
+          $ref: "#/components/responses/Error"
+  /projects/{id}/days:
+    put:
+      operationId: replaceProjectDays
+      summary: Sets the phase of each listed day, and clears that of every other day.
+      x-permission:
+        - projects.manage
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required:
+                - days
+              properties:
+                days:
+                  type: array
+                  maxItems: 366
+                  x-validate: required,unique=Day
+                  items:
+                    $ref: "#/components/schemas/ProjectDay"
+                  x-oapi-codegen-extra-tags:
+                    validate: max=366,required,unique=Day,dive
+                    gorm: serializer:json
+      responses:
+        "204":
+          description: The phases are stored.
         default:
           $ref: "#/components/responses/Error"
   /roster:
@@ -4525,6 +4674,92 @@ components:
             validate: omitnil,min=0,max=1
         is_archived:
           type: boolean
+    PracticeInput:
+      type: object
+      properties:
+        clock_method:
+          allOf:
+            - $ref: "#/components/schemas/PracticeClockMethod"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=self kiosk lead
+        time_zone:
+          type: string
+          x-validate: timezone
+          default: UTC
+          description: Of a new project.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,timezone
+        restart:
+          type: boolean
+          description: Deletes the existing practice project first.
+    PracticeClockMethod:
+      type: string
+      enum:
+        - self
+        - kiosk
+        - lead
+    PracticeStepName:
+      type: string
+      enum:
+        - add_role
+        - add_shift
+        - assign
+        - clock_in
+        - approve_hours
+    PracticeStep:
+      type: object
+      required:
+        - name
+        - state
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/PracticeStepName"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=add_role add_shift assign clock_in approve_hours
+        state:
+          type: string
+          enum:
+            - pending
+            - done
+            - skipped
+          x-oapi-codegen-extra-tags:
+            validate: oneof=pending done skipped
+    PracticeTour:
+      type: object
+      required:
+        - has_answered_offer
+        - clock_method
+        - clock_methods
+        - steps
+      properties:
+        has_answered_offer:
+          type: boolean
+        project:
+          allOf:
+            - $ref: "#/components/schemas/Project"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        clock_method:
+          allOf:
+            - $ref: "#/components/schemas/PracticeClockMethod"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=self kiosk lead
+        clock_methods:
+          type: array
+          description: The ways of clocking that the caller's permissions allow.
+          items:
+            $ref: "#/components/schemas/PracticeClockMethod"
+          x-oapi-codegen-extra-tags:
+            validate: dive,oneof=self kiosk lead
+            gorm: serializer:json
+        steps:
+          type: array
+          items:
+            $ref: "#/components/schemas/PracticeStep"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
     PresentUser:
       type: object
       required:
@@ -4901,6 +5136,52 @@ components:
           default: 660
           x-oapi-codegen-extra-tags:
             validate: omitnil,min=0,max=1380
+        source_project_id:
+          type: string
+          format: uuid
+          description: A project whose map, days, companies, roles, posts, shows, shifts
+            and quotas are copied, first day to first day, at the same wall
+            times. Days past end_date are left out.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+    ProjectChanges:
+      type: object
+      properties:
+        name:
+          allOf:
+            - $ref: "#/components/schemas/Name"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,notblank,min=1,max=200
+        time_zone:
+          type: string
+          x-validate: timezone
+          description: An IANA zone name.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,timezone
+        start_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        end_date:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        day_end_time:
+          type: string
+          format: time-of-day
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,timeofday
+        minimum_rest_minutes:
+          type: integer
+          minimum: 0
+          maximum: 1380
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,min=0,max=1380
+        moves_schedule:
+          type: boolean
+          description: Moves days, shows and shifts by as many days as start_date moves.
     Project:
       type: object
       required:

@@ -33,6 +33,41 @@ paths:
         '200':
           description: The project.
           content: { application/json: { schema: { $ref: '#/components/schemas/ProjectDetail' } } }
+    patch:
+      operationId: updateProject
+      summary: Changes a project. In a new time zone its shifts and shows keep their wall times.
+      x-permission: [projects.manage]
+      parameters:
+        - $ref: '#/components/parameters/IdPath'
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProjectChanges' } } }
+      responses:
+        '200':
+          description: The project.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Project' } } }
+  /projects/{id}/days:
+    put:
+      operationId: replaceProjectDays
+      summary: Sets the phase of each listed day, and clears that of every other day.
+      x-permission: [projects.manage]
+      parameters:
+        - $ref: '#/components/parameters/IdPath'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [days]
+              properties:
+                days:
+                  type: array
+                  maxItems: 366
+                  x-validate: required,unique=Day
+                  items: { $ref: '#/components/schemas/ProjectDay' }
+      responses:
+        '204': { description: The phases are stored. }
 components:
   schemas:
     ProjectInput:
@@ -45,6 +80,24 @@ components:
         end_date: { $ref: '#/components/schemas/Day' }
         day_end_time: { type: string, format: time-of-day, default: '06:00' }
         minimum_rest_minutes: { type: integer, minimum: 0, maximum: 1380, default: 660 }
+        source_project_id:
+          type: string
+          format: uuid
+          description: >-
+            A project whose map, days, companies, roles, posts, shows, shifts and quotas are copied,
+            first day to first day, at the same wall times. Days past end_date are left out.
+    ProjectChanges:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        time_zone: { type: string, x-validate: timezone, description: An IANA zone name. }
+        start_date: { $ref: '#/components/schemas/Day' }
+        end_date: { $ref: '#/components/schemas/Day' }
+        day_end_time: { type: string, format: time-of-day }
+        minimum_rest_minutes: { type: integer, minimum: 0, maximum: 1380 }
+        moves_schedule:
+          type: boolean
+          description: Moves days, shows and shifts by as many days as start_date moves.
     Project:
       type: object
       required:

@@ -25,6 +25,11 @@ type Project struct {
 	Zone *time.Location `gorm:"-"`
 }
 
+// HasDay reports whether day lies within the project's dates.
+func (p Project) HasDay(day localtime.Date) bool {
+	return p.StartDate <= day && day <= p.EndDate
+}
+
 // ProjectDay gives a day its phase: setup, show or teardown.
 type ProjectDay struct {
 	ID        uuid.UUID

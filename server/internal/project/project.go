@@ -45,7 +45,7 @@ func List(tx *gorm.DB, viewer *model.Viewer, page database.PageRequest) (api.Pro
 
 // GetDetail returns a project with the records that its screens refer to.
 func GetDetail(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) (api.ProjectDetail, error) {
-	project, err := getResponse(tx, projectID)
+	project, err := GetResponse(tx, projectID)
 	if err != nil {
 		return api.ProjectDetail{}, err
 	}
@@ -90,10 +90,16 @@ func Create(tx *gorm.DB, viewer *model.Viewer, input api.ProjectInput) (api.Proj
 	if _, err := database.SetRequestContext(tx, viewer.ID); err != nil {
 		return api.Project{}, err
 	}
-	return getResponse(tx, project.ID)
+	if input.SourceProjectID != nil {
+		if err := copyProject(tx, viewer, *input.SourceProjectID, project.ID); err != nil {
+			return api.Project{}, err
+		}
+	}
+	return GetResponse(tx, project.ID)
 }
 
-func getResponse(tx *gorm.DB, projectID uuid.UUID) (api.Project, error) {
+// GetResponse returns a project of the viewer as the API shows it, or a 404 refusal.
+func GetResponse(tx *gorm.DB, projectID uuid.UUID) (api.Project, error) {
 	return database.TakeOne[api.Project](tx.Table("projects").Where("id = ?", projectID), "project")
 }
 

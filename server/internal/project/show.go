@@ -57,7 +57,7 @@ func getShowDay(tx *gorm.DB, projectID uuid.UUID, startsAt time.Time) (localtime
 		return "", err
 	}
 	day := localtime.GetDate(startsAt, project.Zone)
-	if day < project.StartDate || day > project.EndDate {
+	if !project.HasDay(day) {
 		return "", apperror.InvalidField("starts_at", "Choose a day within the project's dates.")
 	}
 	return day, nil
