@@ -1,50 +1,121 @@
-import { CardSegment } from '../../components/Card';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
+import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { useIsKioskMode } from '../../hooks/useIsKioskMode';
+import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useProjectSelection } from '../../hooks/useProject';
+import { useProject, useProjectSelection } from '../../hooks/useProject';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { joinDetails } from '../../utils/joinDetails';
-import { formatDayRange } from '../../utils/projectTime';
+import { listPickerRows } from './listPickerRows';
+import { ProjectRow } from './ProjectRow';
+
+/** Returns the screens that the user's permissions and the device's mode allow. */
+function useRouteNames() {
+  return useNavigationState((state) => state.routeNames);
+}
 
 export function ProjectPickerScreen({ navigation }) {
   const query = usePagedQuery('/projects');
-  const { projectId, selectProject } = useProjectSelection();
+  const now = useNow();
+  const organizationName = useUser().organization_name;
+  const openProjectId = useProject()?.projectId;
+  const { selectProject } = useProjectSelection();
+  const canCreate = useRouteNames().includes('NewProject');
 
-  function renderProject({ item: project, index }) {
-    return (
-      <CardSegment isFirst={index === 0} isLast={index === query.items.length - 1}>
-        <ListRow
-          icon={project.is_practice ? 'school-outline' : 'tent'}
-          title={project.name}
-          subtitle={joinDetails(
-            formatDayRange(project.start_date, project.end_date),
-            project.time_zone,
-          )}
-          isSelected={project.id === projectId}
-          onPress={() =>
-            project.id === projectId ? navigation.goBack() : selectProject(project.id)
-          }
-        />
-      </CardSegment>
-    );
+  function renderRow({ item: row }) {
+    if (!row.project) {
+      return <SectionHeader title={t(`projects.sections.${row.section}`)} style={styles.section} />;
+    }
+    const isOpen = row.id === openProjectId;
+    const openProject = () => (isOpen ? navigation.goBack() : selectProject(row.id));
+    return <ProjectRow row={row} now={now} isOpen={isOpen} onPress={openProject} />;
   }
 
+  const header = (
+    <ScreenHeader title={t('projects.title')} subtitle={organizationName}>
+      {!openProjectId && <HeaderActions />}
+    </ScreenHeader>
+  );
+  const footer = canCreate && (
+    <Button
+      mode={query.items.length > 0 ? 'tonal' : 'filled'}
+      icon="plus"
+      label={t('projects.new')}
+      onPress={() => navigation.navigate('NewProject')}
+      grow
+    />
+  );
+
   return (
-    <Screen header={<ScreenHeader title={t('projects.title')} />}>
+    <Screen header={header} footer={footer}>
       <QueryState query={query}>
         {() => (
           <PagedList
             query={query}
-            renderItem={renderProject}
-            ListEmptyComponent={<EmptyState icon="tent" title={t('projects.empty')} />}
+            data={listPickerRows(query.items, now)}
+            getItemType={(row) => (row.project ? 'project' : 'section')}
+            renderItem={renderRow}
+            ListEmptyComponent={<NoProjects canCreate={canCreate} />}
           />
         )}
       </QueryState>
     </Screen>
   );
 }
+
+/** What More offers once a project is open, as far as the user may open it. */
+function HeaderActions() {
+  const navigation = useNavigation();
+  const routeNames = useRouteNames();
+  const { session } = useRuntime();
+  // A kiosk has no Settings.
+  if (useIsKioskMode()) {
+    return (
+      <Button mode="text" size="compact" label={t('projects.signOut')} onPress={session.signOut} />
+    );
+  }
+  return [
+    { route: 'PracticeTour', icon: 'school-outline', label: t('practice.title') },
+    { route: 'Users', icon: 'account-group-outline', label: t('projects.users') },
+    { route: 'Settings', icon: 'cog-outline', label: t('projects.appSettings') },
+  ]
+    .filter(({ route }) => routeNames.includes(route))
+    .map(({ route, ...buttonProps }) => (
+      <IconButton key={route} {...buttonProps} onPress={() => navigation.navigate(route)} />
+    ));
+}
+
+function NoProjects({ canCreate }) {
+  const navigation = useNavigation();
+  const canTakeTour = useRouteNames().includes('PracticeTour');
+  return (
+    <EmptyState
+      icon="tent"
+      title={t(canCreate ? 'projects.firstTitle' : 'projects.empty')}
+      message={canCreate && t('projects.firstMessage')}
+    >
+      {canTakeTour && (
+        <Button
+          mode="text"
+          icon="school-outline"
+          label={t('projects.takeTour')}
+          onPress={() => navigation.navigate('PracticeTour')}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.md, paddingBottom: spacing.sm },
+});
