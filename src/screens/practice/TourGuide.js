@@ -1,0 +1,78 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { radii, spacing } from '../../constants/theme';
+import { useProject } from '../../hooks/useProject';
+import { t } from '../../i18n';
+import { BOTTOM_OFFSET, FloatingCard } from './FloatingCard';
+import { CompletionCard } from './StepCard';
+import { routesThatOutlastTasks } from './stepGuides';
+import { StepPointer } from './StepPointer';
+import { useHasClosedTour, usePracticeTourQuery } from './usePracticeTour';
+import { useScreenSurvey } from './useScreenSurvey';
+
+/** The step cards over the screens of the practice project. */
+export function TourGuide() {
+  const { projectId } = useProject();
+  const tour = usePracticeTourQuery().data;
+  const [hasClosedTour, setHasClosedTour] = useHasClosedTour();
+  // After a restart the cache still holds the progress in the previous project.
+  if (tour?.project?.id !== projectId) return null;
+  const stepIndex = tour.steps.findIndex((step) => step.state === 'pending');
+  if (stepIndex === -1 && hasClosedTour) return null;
+  return (
+    <TourLayer
+      key={stepIndex}
+      tour={tour}
+      stepIndex={stepIndex}
+      onClose={() => setHasClosedTour(true)}
+    />
+  );
+}
+
+function TourLayer({ tour, stepIndex, onClose }) {
+  const layerRef = useRef(null);
+  const survey = useScreenSurvey(layerRef);
+  const { width, height } = useSafeAreaFrame();
+  const area = { width, height, insets: useSafeAreaInsets() };
+  const [isMinimized, setIsMinimized] = useState(false);
+  const cardProps = { tour, onMinimize: () => setIsMinimized(true) };
+
+  // Forms and unrelated screens stay free of cards.
+  const allowsCard =
+    'tab:More' in survey.rectangleByName || routesThatOutlastTasks.includes(survey.routeName);
+
+  function renderCard() {
+    if (isMinimized) return <RestoreButton area={area} onPress={() => setIsMinimized(false)} />;
+    if (stepIndex >= 0) return <StepPointer {...{ area, survey, stepIndex }} {...cardProps} />;
+    return (
+      <FloatingCard area={area}>
+        <CompletionCard onClose={onClose} {...cardProps} />
+      </FloatingCard>
+    );
+  }
+
+  return (
+    <View ref={layerRef} collapsable={false} style={styles.layer}>
+      {allowsCard && renderCard()}
+    </View>
+  );
+}
+
+function RestoreButton({ area, onPress }) {
+  return (
+    <Button
+      size="compact"
+      icon="school"
+      label={t('practice.restore')}
+      onPress={onPress}
+      style={[styles.restoreButton, { bottom: area.insets.bottom + BOTTOM_OFFSET }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  restoreButton: { position: 'absolute', left: spacing.screen, borderRadius: radii.round },
+});
