@@ -1,0 +1,25 @@
+import { Avatar } from '../../../components/Avatar';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { useProject } from '../../../hooks/useProject';
+import { t } from '../../../i18n';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatDay } from '../../../utils/projectTime';
+import { formatWorkplace } from '../formatting';
+
+/** The person, day and workplace of an entry, assignment or clock event. */
+export function PersonHeading({ record }) {
+  const project = useProject();
+  const name = record.display_name ?? t('hours.event.unknownPerson');
+  return (
+    <Row gap="md">
+      <Avatar name={name} size={40} />
+      <Column gap="none" grow>
+        <Text variant="denseTitle">{joinDetails(name, record.day && formatDay(record.day))}</Text>
+        <Text variant="small" color="onSurfaceVariant">
+          {formatWorkplace(record, project)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/Layout';
+import { Text } from '../../../components/Text';
+import { TimeRange } from '../../../components/TimeRange';
+import { Touchable } from '../../../components/Touchable';
+import { statuses } from '../../../constants/statuses';
+import { spacing } from '../../../constants/theme';
+import { useProject } from '../../../hooks/useProject';
+import { usePermission } from '../../../hooks/useUser';
+import { t } from '../../../i18n';
+import { joinDetails } from '../../../utils/joinDetails';
+import { formatDay, formatTime } from '../../../utils/projectTime';
+import { getEntryBadge } from '../flags';
+import { formatEvent, formatWorkedMinutes, getRecordNames } from '../formatting';
+import { SelectionCheckbox } from './SelectionCheckbox';
+
+/** A name and a `badge`, above `details` and a `duration`. Long texts wrap below one another. */
+function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
+  const Container = onPress ? Touchable : View;
+  const durationText = duration ? (
+    <Text weight="semibold" tabular style={styles.duration}>
+      {duration}
+    </Text>
+  ) : null;
+  return (
+    <Row gap="none">
+      {checkbox}
+      <Container onPress={onPress} style={[styles.row, checkbox && styles.afterCheckbox]}>
+        <Column gap="none" grow style={badge && styles.lines}>
+          <Row gap="xs" justify="space-between" wrap>
+            <Text variant="denseTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            {badge && <Badge {...badge} />}
+          </Row>
+          <Row justify="space-between">
+            <Text variant="small" color="onSurfaceVariant" tabular>
+              {details}
+            </Text>
+            {badge && durationText}
+          </Row>
+        </Column>
+        {!badge && durationText}
+        {onPress && !checkbox && <Icon name="chevron-right" size={22} style={styles.chevron} />}
+      </Container>
+    </Row>
+  );
+}
+
+function PlaceAndTime({ record, start, end, showsDay }) {
+  const project = useProject();
+  const { timeZone } = project;
+  const { post, role } = getRecordNames(record, project);
+  const prefix = joinDetails(showsDay && formatDay(record.day, 'short'), post ?? role);
+  return (
+    <>
+      {prefix ? `${prefix} · ` : null}
+      {end ? (
+        <TimeRange {...{ start, end, timeZone }} variant="small" color="onSurfaceVariant" />
+      ) : (
+        t('hours.inAt', { time: formatTime(start, timeZone) })
+      )}
+    </>
+  );
+}
+
+export function EntryRow({ entry, showsDay, selection }) {
+  const navigation = useNavigation();
+  const hasBadge = entry.flags.length > 0 || entry.status === 'corrected';
+  return (
+    <ReviewRow
+      name={entry.display_name}
+      badge={hasBadge ? getEntryBadge(entry) : undefined}
+      details={
+        <PlaceAndTime
+          record={entry}
+          start={entry.clock_in}
+          end={entry.clock_out}
+          showsDay={showsDay}
+        />
+      }
+      duration={formatWorkedMinutes(entry)}
+      checkbox={
+        selection && entry.section === 'ready' ? (
+          <SelectionCheckbox
+            label={t('hours.select', { name: entry.display_name })}
+            isChecked={selection.isSelected(entry)}
+            onPress={() => selection.toggleEntry(entry)}
+          />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate('TimeEntry', { entryId: entry.id })}
+    />
+  );
+}
+
+export function EventRow({ event }) {
+  const navigation = useNavigation();
+  const { timeZone } = useProject();
+  const label = t(event.outcome === 'unmatched' ? 'hours.event.unmatched' : 'hours.event.refused');
+  return (
+    <ReviewRow
+      name={event.display_name ?? t('hours.event.unknownPerson')}
+      badge={{ icon: 'gesture-tap', tone: 'error', label }}
+      details={formatEvent(event, timeZone)}
+      onPress={() => navigation.navigate('ClockEvent', { eventId: event.id })}
+    />
+  );
+}
+
+export function UnclockedRow({ assignment, showsDay }) {
+  const navigation = useNavigation();
+  const canCorrect = usePermission('hours.correct');
+  const badge =
+    assignment.state === 'no_show'
+      ? { ...statuses.noShow, label: t('common.statuses.noShow') }
+      : { icon: 'account-question', tone: 'warning', label: t('hours.neverClocked') };
+  const addEntry = () => navigation.navigate('AddTimeEntry', { assignmentId: assignment.id });
+  return (
+    <ReviewRow
+      name={assignment.display_name}
+      badge={badge}
+      details={
+        <PlaceAndTime
+          record={assignment}
+          start={assignment.starts_at}
+          end={assignment.ends_at}
+          showsDay={showsDay}
+        />
+      }
+      onPress={canCorrect ? addEntry : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 54,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.sm,
+  },
+  afterCheckbox: { paddingLeft: 0 },
+  lines: { gap: 2 },
+  duration: { flexShrink: 0 },
+  chevron: { marginLeft: -spacing.xs, marginRight: -6 },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { CheckMark } from '../../../components/CheckMark';
+import { Touchable } from '../../../components/Touchable';
+import { sizes } from '../../../constants/theme';
+
+export function SelectionCheckbox({ label, isChecked, onPress }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.checkbox}
+    >
+      <CheckMark isChecked={isChecked} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  checkbox: {
+    width: sizes.touchTarget,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
