@@ -10,13 +10,16 @@ import (
 
 const unclockedColumns = "assignment.*, shift.job_role_id, shift.post_id, shift.day, shift.starts_at, shift.ends_at"
 
+// isClocked leaves out the entry of an undone check-in, which is rejected.
+const isClocked = "NOT (entry.status = 'rejected' AND entry.source = 'lead')"
+
 // isUnclocked accepts an entry of any shift that covers part of this one: a person who works two
 // shifts in a row clocks once.
 const isUnclocked = `NOT EXISTS (
 	SELECT FROM time_entries entry
-	WHERE entry.user_id = unclocked.user_id AND (entry.shift_id = unclocked.shift_id OR (
-		entry.project_id = unclocked.project_id AND entry.status <> 'rejected' AND entry.clock_in < unclocked.ends_at
-		AND coalesce(entry.clock_out, entry.clock_in) > unclocked.starts_at)))`
+	WHERE entry.user_id = unclocked.user_id AND entry.project_id = unclocked.project_id AND ` + isClocked + `
+		AND (entry.shift_id = unclocked.shift_id
+			OR (entry.clock_in < unclocked.ends_at AND coalesce(entry.clock_out, entry.clock_in) > unclocked.starts_at)))`
 
 type unclockedRow struct {
 	api.UnclockedAssignment
@@ -44,7 +47,7 @@ func ListUnclockedAssignments(request Request, filter Filter, page database.Page
 	// One set difference removes nearly all assignments, so isUnclocked runs for few rows. OFFSET 0
 	// keeps the planner from reordering the two.
 	clockedShifts := filterEntries(request, Filter{ProjectID: filter.ProjectID, Day: filter.Day}).
-		Where("entry.shift_id = assignment.shift_id AND entry.user_id = assignment.user_id").Select("1")
+		Where("entry.shift_id = assignment.shift_id AND entry.user_id = assignment.user_id AND " + isClocked).Select("1")
 	candidates := filterPeople(queryEndedAssignments(request), request.Viewer, filter, "assignment").
 		Where("shift.project_id = ? AND NOT EXISTS (?)", filter.ProjectID, clockedShifts)
 	if filter.Day != nil {
