@@ -21,11 +21,11 @@ export function useRoster() {
   const state = useStore(roster.store, (current) => (current.scope === scope ? current : null));
 
   useEffect(() => {
-    const refreshSoon = () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS);
+    const refreshUnlessRecent = () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS);
     roster.selectRoster(scope, projectId);
-    refreshSoon();
+    refreshUnlessRecent();
     const timer = setInterval(() => roster.refreshRoster(), POLL_INTERVAL_MS);
-    const unsubscribe = cache.subscribeToInvalidation((topics) => topics ?? refreshSoon());
+    const unsubscribe = cache.subscribeToInvalidation((topics) => topics ?? refreshUnlessRecent());
     return () => {
       clearInterval(timer);
       unsubscribe();
@@ -38,5 +38,6 @@ export function useRoster() {
     fetchedAt: state?.directory?.fetchedAt,
     clockStates: state?.clockStates ?? null,
     refetch: () => roster.refreshRoster(0),
+    refetchUnlessRecent: () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS),
   };
 }

@@ -17,7 +17,8 @@ export function createReminders({ notifications }) {
     const scheduledIds = await notifications.listScheduledIds();
     const ownIds = scheduledIds.filter((id) => id.startsWith(prefix));
     const freeCount = MAX_SCHEDULED_COUNT - (scheduledIds.length - ownIds.length);
-    const earliest = [...reminders]
+    const earliest = reminders
+      .filter((reminder) => reminder.time > Date.now())
       .sort((first, second) => first.time - second.time)
       .slice(0, Math.max(0, freeCount))
       .map((reminder) => ({ ...reminder, id: prefix + reminder.id }));

@@ -1,3 +1,10 @@
 export function createFakeKeepAwake() {
-  return {};
+  const keepAwake = {
+    isActive: false,
+    acquireLock() {
+      keepAwake.isActive = true;
+      return () => void (keepAwake.isActive = false);
+    },
+  };
+  return keepAwake;
 }

@@ -1,3 +1,10 @@
+import { View } from 'react-native';
+
+/** Tests show a code to the camera with `fireEvent(screen.getByTestId('camera'), 'scan', text)`. */
 export function createFakeScanner() {
-  return {};
+  return {
+    isSupported: true,
+    requestPermission: jest.fn(async () => true),
+    ScannerView: (props) => <View testID="camera" {...props} />,
+  };
 }

@@ -1,1 +1,40 @@
-export const myShiftsFeature = {};
+import { t } from '../../i18n';
+import { BadgeScreen } from './BadgeScreen';
+import { CalendarFeedScreen } from './CalendarFeedScreen';
+import { MyShiftsScreen } from './MyShiftsScreen';
+import { ReminderScheduler } from './ReminderScheduler';
+
+const permissions = ['clock.self'];
+
+export const myShiftsFeature = {
+  screens: [
+    {
+      name: 'MyShifts',
+      path: 'my-shifts',
+      component: MyShiftsScreen,
+      permissions,
+      tab: { title: t('myShifts.title'), icon: 'calendar-account', audience: 'crew' },
+    },
+    { name: 'MyBadge', path: 'my-badge', component: BadgeScreen, permissions },
+    { name: 'CalendarFeed', path: 'calendar', component: CalendarFeedScreen, permissions },
+  ],
+  menuItems: [
+    {
+      section: 'work',
+      title: t('myShifts.title'),
+      icon: 'calendar-account-outline',
+      route: 'MyShifts',
+      permissions,
+      audience: 'staff',
+    },
+    {
+      section: 'account',
+      title: t('myShifts.calendar.title'),
+      subtitle: t('myShifts.calendar.menuSubtitle'),
+      icon: 'calendar-sync-outline',
+      route: 'CalendarFeed',
+      permissions,
+    },
+  ],
+  Overlay: ReminderScheduler,
+};

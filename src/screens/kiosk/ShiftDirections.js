@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useNow } from '../../hooks/useNow';
+import { useProject } from '../../hooks/useProject';
+import { t } from '../../i18n';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatDay, formatTimeRange, getDay } from '../../utils/projectTime';
+import { findCurrentShift } from '../../utils/shiftSelection';
+
+/** Tells an arriving person where to go, and anyone without a current shift when their next one is. */
+export function ShiftDirections({ shifts, isArriving }) {
+  const { postById, jobRoleById, timeZone } = useProject();
+  const now = useNow();
+  const currentShift = isArriving ? findCurrentShift(shifts, now) : null;
+  const shift = currentShift ?? shifts.find((item) => Date.parse(item.starts_at) > now);
+
+  if (!shift) {
+    return isArriving ? (
+      <DirectionsCard
+        icon="account-question"
+        title={t('kiosk.noShiftTitle')}
+        detail={t('kiosk.noShiftDetail')}
+      />
+    ) : null;
+  }
+
+  const postName = postById.get(shift.post_id)?.name;
+  const roleName = jobRoleById.get(shift.job_role_id)?.name;
+  const timeRange = formatTimeRange(shift.starts_at, shift.ends_at, timeZone);
+  return currentShift ? (
+    <DirectionsCard
+      icon="map-marker"
+      title={postName ? t('kiosk.goTo', { post: postName }) : t('kiosk.reportToLead')}
+      detail={joinDetails(roleName, timeRange)}
+    />
+  ) : (
+    <DirectionsCard
+      icon="calendar-blank-outline"
+      title={t('kiosk.nextShift', { day: formatDay(getDay(shift.starts_at, timeZone)) })}
+      detail={joinDetails(roleName, postName, timeRange)}
+    />
+  );
+}
+
+function DirectionsCard({ icon, title, detail }) {
+  return (
+    <Card padded>
+      <Row gap="md">
+        <Icon name={icon} size={32} color="primary" />
+        <Column gap="none" grow>
+          <Text variant="headline" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="input" color="onSurfaceVariant" tabular>
+            {detail}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ title: { fontSize: 20 } });

@@ -1,0 +1,192 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { PagedList } from '../../components/PagedList';
+import { QueryState } from '../../components/QueryState';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { spacing } from '../../constants/theme';
+import { useFeedback } from '../../hooks/useFeedback';
+import { useMutation } from '../../hooks/useMutation';
+import { useNow } from '../../hooks/useNow';
+import { useOwnSchedule } from '../../hooks/useOwnSchedule';
+import { useProject } from '../../hooks/useProject';
+import { useUser } from '../../hooks/useUser';
+import { t } from '../../i18n';
+import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { formatDay, formatTimeRange, formatZoneName } from '../../utils/projectTime';
+import { ReminderOffer } from './ReminderOffer';
+import { createScheduleRows } from './scheduleRows';
+import { ShiftRow } from './ShiftRow';
+import { ShiftSheet } from './ShiftSheet';
+import { useShiftChanges } from './useShiftChanges';
+import { WeekCard } from './WeekCard';
+import { WorkedRow } from './WorkedRow';
+
+export function MyShiftsScreen({ navigation }) {
+  const query = useOwnSchedule();
+  const hasBadge = Boolean(useUser().badge_code);
+  const header = (
+    <ScreenHeader title={t('myShifts.title')}>
+      {hasBadge && (
+        <IconButton
+          icon="qrcode"
+          label={t('myShifts.badge.title')}
+          onPress={() => navigation.navigate('MyBadge')}
+          isTonal
+        />
+      )}
+    </ScreenHeader>
+  );
+
+  return (
+    <Screen header={header}>
+      <QueryState query={query}>
+        {(schedule) => (
+          <ScheduleList
+            query={query}
+            schedule={schedule}
+            onClock={() => navigation.navigate('Clock')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function useConfirmation(onSaved) {
+  const { showSnackbar } = useFeedback();
+  const confirmation = useMutation(
+    (api, shift, isComing) =>
+      api.put('/me/assignments/{id}/confirmation', {
+        path: { id: shift.assignment_id },
+        body: { is_coming: isComing },
+      }),
+    {
+      onSuccess(_result, shift, isComing) {
+        onSaved(shift);
+        showSnackbar(t(isComing ? 'myShifts.confirmed' : 'myShifts.withdrawn'), {
+          actionLabel: t('common.undo'),
+          onAction: () => confirmation.mutate(shift, !isComing),
+        });
+      },
+    },
+  );
+  return confirmation;
+}
+
+function ScheduleList({ query, schedule, onClock }) {
+  const { timeZone } = useProject();
+  const now = useNow();
+  const changes = useShiftChanges(schedule.shifts, now);
+  const [openShiftId, setOpenShiftId] = useState(null);
+  const confirmation = useConfirmation(acknowledgeShift);
+  const openShift = schedule.shifts.find((shift) => shift.shift_id === openShiftId);
+  const rows = createScheduleRows(schedule, now);
+
+  function acknowledgeShift(shift) {
+    changes.markSeen(shift);
+    setOpenShiftId(null);
+  }
+
+  function renderRow({ item, index }) {
+    if (item.type === 'header') {
+      const detail = index === 0 ? formatZoneName(timeZone) : undefined;
+      return (
+        <SectionHeader
+          title={t(`myShifts.sections.${item.id}`)}
+          detail={detail}
+          style={styles.section}
+        />
+      );
+    }
+    const { shift, entry, isFirst, isLast } = item;
+    return (
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {item.type === 'shift' ? (
+          <ShiftRow
+            {...{ shift, now, confirmation }}
+            change={changes.getChange(shift)}
+            isNext={isFirst}
+            onOpen={() => setOpenShiftId(shift.shift_id)}
+          />
+        ) : (
+          <WorkedRow {...{ entry, shift, now }} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  if (rows.length === 0) {
+    return (
+      <ScrollContent onRefresh={query.refetch}>
+        <RemovalNotice changes={changes} />
+        <EmptyState
+          icon="calendar-account-outline"
+          title={t('myShifts.emptyTitle')}
+          message={t('myShifts.emptyMessage')}
+        >
+          <Button
+            mode="tonal"
+            icon="clock-outline"
+            label={t('myShifts.openClock')}
+            onPress={onClock}
+          />
+        </EmptyState>
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        data={rows}
+        getItemType={(item) => item.type}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          <Column>
+            <RemovalNotice changes={changes} />
+            <WeekCard schedule={schedule} now={now} />
+            {rows.some((row) => row.type === 'shift') && <ReminderOffer />}
+          </Column>
+        }
+      />
+      {openShift && (
+        <ShiftSheet
+          {...{ now, confirmation }}
+          shift={openShift}
+          change={changes.getChange(openShift)}
+          onClose={() => acknowledgeShift(openShift)}
+        />
+      )}
+    </>
+  );
+}
+
+function RemovalNotice({ changes: { removedPlans, dismissRemovals } }) {
+  const { timeZone } = useProject();
+  if (removedPlans.length === 0) return null;
+  const lines = removedPlans.map(
+    ({ day, start, end }) => `${formatDay(day)}, ${formatTimeRange(start, end, timeZone)}`,
+  );
+  return (
+    <Notice
+      tone="warning"
+      icon="calendar-remove"
+      title={t('myShifts.changes.removed', { count: lines.length })}
+      message={lines.join('\n')}
+      actionLabel={t('myShifts.changes.dismiss')}
+      onAction={dismissRemovals}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+});

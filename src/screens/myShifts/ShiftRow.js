@@ -1,0 +1,74 @@
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { StatusChip } from '../../components/StatusChip';
+import { TimeRange } from '../../components/TimeRange';
+import { Touchable } from '../../components/Touchable';
+import { useProject } from '../../hooks/useProject';
+import { t } from '../../i18n';
+import { countMinutes } from '../../utils/duration';
+import { RowDetails, RowNote, RowSummary } from './RowParts';
+import { useDescribeWork } from './useDescribeWork';
+
+const COUNTDOWN_MINUTES = 60;
+const CHANGE_ICONS = { new: 'star-four-points', changed: 'update' };
+
+/** A coming shift. The next one can be confirmed here; the others in the sheet that `onOpen` shows. */
+export function ShiftRow({ shift, change, isNext, now, confirmation, onOpen }) {
+  const { timeZone } = useProject();
+  const describeWork = useDescribeWork();
+  const offersConfirmation = isNext && shift.state === 'assigned';
+
+  return (
+    <>
+      <Touchable onPress={onOpen}>
+        <RowSummary
+          day={shift.day}
+          title={<TimeRange start={shift.starts_at} end={shift.ends_at} timeZone={timeZone} />}
+          subtitle={describeWork(shift)}
+        >
+          <ShiftBadge shift={shift} change={change} now={now} />
+        </RowSummary>
+        {shift.note ? (
+          <RowDetails>
+            <RowNote text={shift.note} numberOfLines={isNext ? 4 : 1} />
+          </RowDetails>
+        ) : null}
+      </Touchable>
+      {offersConfirmation && (
+        <RowDetails>
+          <Button
+            mode="tonal"
+            size="compact"
+            icon="check"
+            label={t('myShifts.confirm')}
+            isLoading={confirmation.isPending}
+            onPress={() => confirmation.mutate(shift, true)}
+          />
+        </RowDetails>
+      )}
+    </>
+  );
+}
+
+export function ShiftBadge({ shift, change, now }) {
+  if (change) {
+    return (
+      <Badge
+        tone="warning"
+        icon={CHANGE_ICONS[change.type]}
+        label={t(`myShifts.changes.${change.type}`)}
+      />
+    );
+  }
+  if (shift.state === 'no_show') return <StatusChip status="noShow" />;
+  if (shift.state === 'coming') return <StatusChip status="coming" />;
+  const minutesUntilStart = countMinutes(now, shift.starts_at);
+  if (minutesUntilStart <= 0) return <StatusChip status="planned" label={t('myShifts.started')} />;
+  const countdown = t('myShifts.startsIn', { count: minutesUntilStart });
+  return (
+    <StatusChip
+      status="planned"
+      label={minutesUntilStart < COUNTDOWN_MINUTES ? countdown : undefined}
+    />
+  );
+}
