@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,8 +9,6 @@ import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';

@@ -6,7 +6,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/theme';
 import { useRoster } from '../../hooks/useRoster';
-import { useServices } from '../../hooks/useRuntime';
+import { useRuntime, useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { BadgeCamera, useBadgeCamera } from './BadgeCamera';
 import { KioskExitSheet } from './KioskExitSheet';
@@ -38,7 +38,13 @@ export function KioskScreen() {
   const pin = useKioskPin();
   const camera = useBadgeCamera();
   const [sheetPurpose, setSheetPurpose] = useState(null);
+  const { clockSync } = useRuntime();
   useDeviceLock();
+
+  // The first heartbeat lists the device under Devices without waiting for the sync timer.
+  useEffect(() => {
+    clockSync.syncNow();
+  }, [clockSync]);
 
   function renderSearch(directory) {
     if (directory.people.length === 0) {

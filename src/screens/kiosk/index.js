@@ -1,9 +1,11 @@
 import { t } from '../../i18n';
+import { DevicesScreen } from './DevicesScreen';
 import { KioskProjectSelector } from './KioskProjectSelector';
 import { KioskScreen } from './KioskScreen';
 import { StartKioskScreen } from './StartKioskScreen';
 
 const KIOSK_PERMISSIONS = ['clock.others'];
+const DEVICES_PERMISSIONS = ['hours.approve', 'hours.correct'];
 
 export const kioskFeature = {
   screens: [
@@ -12,6 +14,12 @@ export const kioskFeature = {
       path: 'start-kiosk',
       component: StartKioskScreen,
       permissions: KIOSK_PERMISSIONS,
+    },
+    {
+      name: 'Devices',
+      path: 'devices',
+      component: DevicesScreen,
+      permissions: DEVICES_PERMISSIONS,
     },
   ],
   kioskScreens: [{ name: 'Kiosk', path: 'kiosk', component: KioskScreen }],
@@ -23,6 +31,14 @@ export const kioskFeature = {
       icon: 'tablet-cellphone',
       route: 'StartKiosk',
       permissions: KIOSK_PERMISSIONS,
+    },
+    {
+      section: 'project',
+      title: t('kiosk.devices.title'),
+      subtitle: t('kiosk.devices.menuSubtitle'),
+      icon: 'cloud-sync-outline',
+      route: 'Devices',
+      permissions: DEVICES_PERMISSIONS,
     },
   ],
   Overlay: KioskProjectSelector,

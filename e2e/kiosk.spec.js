@@ -1,0 +1,100 @@
+const { test, expect, signIn, submitSignIn } = require('./support/test');
+
+const getSearchField = (page) => page.getByRole('searchbox', { name: 'Name or badge code' });
+
+async function createCrew(festival, deviceRole) {
+  const company = await festival.createCompany('Quayside Staff');
+  const fields = { company_id: company.id };
+  return {
+    zoe: await festival.createUser('Zoë Smit', 'crew', { ...fields, badge_code: '00417' }),
+    soren: await festival.createUser('Søren Berg', 'crew', { ...fields, badge_code: '00418' }),
+    operator: await festival.createUser('Crew Gate', deviceRole, fields),
+  };
+}
+
+async function listEntries(festival) {
+  return (await festival.admin.get(`/time-entries?project_id=${festival.project.id}`)).items;
+}
+
+/** Types as a keyboard-type scanner does: into whatever has the focus, ending with Enter. */
+async function scanBadge(page, badgeCode) {
+  await page.keyboard.type(badgeCode);
+  await page.keyboard.press('Enter');
+}
+
+async function enterPin(page, pin) {
+  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
+}
+
+test('acceptance check 6: kiosk', async ({ page, festival }) => {
+  const { zoe, operator } = await createCrew(festival, 'kiosk');
+  await submitSignIn(page, operator);
+
+  await getSearchField(page).fill('00417');
+  await page.getByRole('button', { name: 'Clock in, Zoë Smit' }).click();
+
+  await expect(page.getByText('Back to search in 5 seconds')).toBeVisible();
+  await expect(page.getByText('Clocked in at')).toBeVisible();
+  await expect(getSearchField(page)).toHaveValue('');
+  await expect
+    .poll(() => listEntries(festival))
+    .toMatchObject([{ user_id: zoe.id, source: 'kiosk' }]);
+});
+
+test('a keyboard-type scanner clocks each person once, also offline', async ({
+  page,
+  festival,
+}) => {
+  const { operator } = await createCrew(festival, 'kiosk');
+  await submitSignIn(page, operator);
+  await expect(getSearchField(page)).toBeFocused();
+  await page.context().setOffline(true);
+
+  await scanBadge(page, '00417');
+  await expect(page.getByText('Zoë Smit')).toBeVisible();
+  await expect(page.getByText('1 to sync')).toBeVisible();
+  await scanBadge(page, '00418');
+  await expect(page.getByText('2 to sync')).toBeVisible();
+  await scanBadge(page, '00417');
+  await expect(page.getByText('You are already clocked in since')).toBeVisible();
+  await page.context().setOffline(false);
+
+  await expect
+    .poll(() => listEntries(festival))
+    .toMatchObject([{ status: 'open' }, { status: 'open' }]);
+});
+
+test("the back button and addresses do not leave a lead's kiosk, but the PIN does", async ({
+  page,
+  festival,
+}) => {
+  const { operator } = await createCrew(festival, 'lead');
+  await signIn(page, operator);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Start kiosk' }).click();
+  await enterPin(page, '25802580');
+  await expect(getSearchField(page)).toBeVisible();
+
+  await page.goBack();
+  await expect(getSearchField(page)).toBeVisible();
+  await page.goto('/app/more');
+  await expect(getSearchField(page)).toBeVisible();
+  await page.getByRole('button', { name: 'Exit' }).click();
+  await enterPin(page, '2580');
+
+  await expect(page.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test('a running kiosk appears under Devices', async ({ page, openDevice, festival }) => {
+  const { operator } = await createCrew(festival, 'kiosk');
+  await submitSignIn(page, operator);
+  await expect(getSearchField(page)).toBeVisible();
+  const path = `/devices?project_id=${festival.project.id}`;
+  await expect.poll(async () => (await festival.admin.get(path)).items).toHaveLength(1);
+  const office = await openDevice();
+  await signIn(office, festival.admin);
+
+  await office.goto('/app/devices');
+
+  await expect(office.getByText('In contact')).toBeVisible();
+});
