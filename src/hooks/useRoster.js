@@ -34,7 +34,7 @@ export function useRoster() {
 
   return {
     data: state?.directory ?? undefined,
-    error: state?.error ?? null,
+    error: state?.errorByPart.directory ?? null,
     fetchedAt: state?.directory?.fetchedAt,
     clockStates: state?.clockStates ?? null,
     refetch: () => roster.refreshRoster(0),

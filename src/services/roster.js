@@ -4,7 +4,7 @@ import { createRosterStorage } from '../stores/rosterStorage';
 import { addSearchKey, indexPeople } from '../utils/rosterSearch';
 
 const ACCESS_DENIED_STATUSES = [403, 404];
-const EMPTY_STATE = { scope: null, directory: null, clockStates: null, error: null };
+const EMPTY_STATE = { scope: null, directory: null, clockStates: null, errorByPart: {} };
 
 // A part is downloaded, stored and replaced as a whole. Its maximum age grows with its number of
 // pages, so a device's data use does not grow with the size of the festival.
@@ -31,7 +31,7 @@ const PARTS = {
 
 /**
  * The people whom the user may clock, kept on the device for one project at a time. `store` has
- * `{scope, directory, clockStates, error}`; both parts are null until loaded, and have `fetchedAt`.
+ * `{scope, directory, clockStates, errorByPart}`; both parts are null until loaded, and have `fetchedAt`.
  */
 export function createRoster({ api, storage, createId }) {
   const store = createStore(() => EMPTY_STATE);
@@ -65,6 +65,10 @@ export function createRoster({ api, storage, createId }) {
     store.setState({ [name]: { fetchedAt, pageCount, ...PARTS[name].createIndex(lists) } });
   }
 
+  function setError(name, error) {
+    store.setState(({ errorByPart }) => ({ errorByPart: { ...errorByPart, [name]: error } }));
+  }
+
   async function restoreParts(owner) {
     for (const name of ['clockStates', 'directory']) {
       const snapshot = await rosterStorage.loadSnapshot(name, owner.scope);
@@ -77,13 +81,15 @@ export function createRoster({ api, storage, createId }) {
       const snapshot = await fetchSnapshot(name, owner);
       if (owner !== selection) return;
       applySnapshot(name, snapshot);
-      store.setState({ error: null });
+      setError(name, null);
       await rosterStorage.saveSnapshot(name, snapshot);
     } catch (error) {
       if (owner !== selection) return;
-      const isDenied = ACCESS_DENIED_STATUSES.includes(error.status);
-      store.setState(isDenied ? { directory: null, clockStates: null, error } : { error });
-      if (isDenied) await rosterStorage.removeSnapshots();
+      setError(name, error);
+      if (ACCESS_DENIED_STATUSES.includes(error.status)) {
+        store.setState({ directory: null, clockStates: null });
+        await rosterStorage.removeSnapshots();
+      }
     }
   }
 
