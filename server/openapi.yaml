@@ -408,6 +408,27 @@ paths:
                 $ref: "#/components/schemas/SetupRemoval"
         default:
           $ref: "#/components/responses/Error"
+  /devices:
+    get:
+      operationId: listDevices
+      summary: Lists the kiosks' and leads' devices that last synced in a project,
+        kiosks first.
+      x-permission:
+        - hours.approve
+        - hours.correct
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of devices.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DevicePage"
+        default:
+          $ref: "#/components/responses/Error"
   /export:
     get:
       operationId: exportHours
@@ -3206,6 +3227,54 @@ components:
             validate: omitnil,notblank,min=1,max=200
         is_archived:
           type: boolean
+    Device:
+      type: object
+      required:
+        - user_id
+        - device_id
+        - display_name
+        - app_role
+        - last_sync_at
+        - queue_length
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        device_id:
+          type: string
+        display_name:
+          type: string
+        app_role:
+          allOf:
+            - $ref: "#/components/schemas/AppRole"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=admin planner company_manager hours_checker lead crew kiosk
+        last_sync_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        queue_length:
+          type: integer
+          description: The records that the device still held at its last sync.
+    DevicePage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Device"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
     ExportPreview:
       type: object
       required:

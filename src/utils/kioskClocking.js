@@ -1,7 +1,8 @@
 // What a kiosk knows about one person, and the record that each action sends.
+import { MINUTE_MS } from './duration';
+import { isOverlongEntry } from './ownEntries';
 
-const REPEAT_WINDOW_MS = 60_000;
-const OVERDUE_AFTER_MS = 16 * 60 * 60_000;
+const REPEAT_WINDOW_MS = MINUTE_MS;
 
 // The absolute value covers a clock-in that came from a device whose clock is ahead.
 const isRecent = (instant, now) => Math.abs(now - Date.parse(instant)) < REPEAT_WINDOW_MS;
@@ -25,14 +26,9 @@ export function getClockState(userId, serverClockIn, records) {
   return state;
 }
 
-/** Returns whether an entry has been open for so long that its clock-out was probably forgotten. */
-export function isOverdue(clockIn, now) {
-  return now - Date.parse(clockIn) > OVERDUE_AFTER_MS;
-}
-
-/** Returns 'clockIn' or 'clockOut'. */
+/** Returns 'clockIn' or 'clockOut'. An overlong entry suggests a forgotten clock-out. */
 export function getLikelyAction({ clockIn }, now) {
-  return clockIn && !isOverdue(clockIn, now) ? 'clockOut' : 'clockIn';
+  return clockIn && !isOverlongEntry({ clock_in: clockIn }, now) ? 'clockOut' : 'clockIn';
 }
 
 export function getOtherAction(action) {

@@ -7,14 +7,14 @@ import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
+import { findClockInShift } from '../../utils/ownEntries';
 import { formatDay, formatTimeRange, getDay } from '../../utils/projectTime';
-import { findCurrentShift } from '../../utils/shiftSelection';
 
 /** Tells an arriving person where to go, and anyone without a current shift when their next one is. */
 export function ShiftDirections({ shifts, isArriving }) {
   const { postById, jobRoleById, timeZone } = useProject();
   const now = useNow();
-  const currentShift = isArriving ? findCurrentShift(shifts, now) : null;
+  const currentShift = isArriving ? findClockInShift(shifts, now) : null;
   const shift = currentShift ?? shifts.find((item) => Date.parse(item.starts_at) > now);
 
   if (!shift) {

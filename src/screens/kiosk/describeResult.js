@@ -1,4 +1,4 @@
-import { isOverdue } from '../../utils/kioskClocking';
+import { isOverlongEntry } from '../../utils/ownEntries';
 
 /**
  * Returns `{name, time, canEndOpenEntry}` for a result of useKioskClock. `name` is a key of
@@ -18,7 +18,7 @@ export function describeResult({ type, action, time, earlierClockIn }, answer) {
     ? answer.outcome === 'conflict' && answer.open_entry_clock_in
     : earlierClockIn;
   if (openClockIn) {
-    const canEndOpenEntry = isOverdue(openClockIn, Date.parse(time));
+    const canEndOpenEntry = isOverlongEntry({ clock_in: openClockIn }, Date.parse(time));
     return { name: 'alreadyIn', time: openClockIn, canEndOpenEntry };
   }
   return { name: answer?.outcome === 'conflict' ? 'keptForReview' : 'clockedIn', time };

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useMutation } from '../../hooks/useMutation';
 import { useProject } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
+import { useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { formatDay, getDay } from '../../utils/projectTime';
@@ -108,10 +108,11 @@ function ActiveNotice({ createdAt }) {
 }
 
 function NewAddress({ url }) {
+  const { clipboard } = useServices();
   const { showSnackbar } = useFeedback();
 
   async function copyAddress() {
-    const isCopied = await setStringAsync(url);
+    const isCopied = await clipboard.copyText(url);
     showSnackbar(t(isCopied ? 'myShifts.calendar.copied' : 'myShifts.calendar.notCopied'));
   }
 

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { useOwnSchedule } from '../../hooks/useOwnSchedule';
 import { useProject } from '../../hooks/useProject';
 import { useRemindersEnabled } from '../../hooks/useRemindersEnabled';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -9,6 +8,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { isOpenEntry } from '../../utils/ownEntries';
 import { formatTime } from '../../utils/projectTime';
 import { useDescribeWork } from './useDescribeWork';
+import { useOwnSchedule } from './useOwnSchedule';
 
 const BEFORE_SHIFT_MS = HOUR_MS;
 const AFTER_SHIFT_MS = 30 * MINUTE_MS;

@@ -6,8 +6,7 @@ import { statusByEntryStatus } from '../../constants/statuses';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { countMinutes, formatDuration } from '../../utils/duration';
-import { isOverdue } from '../../utils/kioskClocking';
-import { isOpenEntry } from '../../utils/ownEntries';
+import { isOpenEntry, isOverdueEntry } from '../../utils/ownEntries';
 import { formatTime } from '../../utils/projectTime';
 import { RowDetails, RowNote, RowSummary } from './RowParts';
 import { useDescribeWork } from './useDescribeWork';
@@ -25,7 +24,11 @@ export function WorkedRow({ entry, shift, now }) {
         title={<WorkedTimes entry={entry} shift={shift} />}
         subtitle={describeWork(work)}
       >
-        {entry ? <EntryTotal entry={entry} now={now} /> : <UnworkedBadge shift={shift} />}
+        {entry ? (
+          <EntryTotal entry={entry} shift={shift} now={now} />
+        ) : (
+          <UnworkedBadge shift={shift} />
+        )}
       </RowSummary>
       {reason || shift?.note ? (
         <RowDetails>
@@ -49,9 +52,11 @@ function WorkedTimes({ entry, shift }) {
   );
 }
 
-function EntryTotal({ entry, now }) {
+function EntryTotal({ entry, shift, now }) {
+  const { project } = useProject();
   const isOpen = isOpenEntry(entry);
-  if (isOpen && isOverdue(entry.clock_in, now)) return <StatusChip status="noClockOut" />;
+  if (isOpen && isOverdueEntry(entry, { shift, project, now }))
+    return <StatusChip status="noClockOut" />;
   const minutes = isOpen
     ? Math.max(0, countMinutes(entry.clock_in, now))
     : (entry.worked_minutes ?? 0);
