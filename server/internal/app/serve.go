@@ -63,7 +63,7 @@ func Serve(ctx context.Context, settings config.Server, services Services) error
 	}
 
 	worker, err := jobs.NewWorker(settings, jobs.Tasks{
-		Pool: pool, Mail: services.Mail, PublicURL: settings.PublicURL, Now: time.Now,
+		Pool: pool, Mail: services.Mail, Media: services.Media, PublicURL: settings.PublicURL, Now: time.Now,
 	})
 	if err != nil {
 		return err

@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,15 +17,18 @@ import (
 
 	"tentpole/internal/config"
 	"tentpole/internal/mail"
+	"tentpole/internal/media"
 )
 
 const (
 	deliverMailTask = "mail:deliver"
+	deleteMediaTask = "media:delete_expired"
 
-	concurrency     = 4
-	mailInterval    = 2 * time.Second
-	taskTimeout     = 2 * time.Minute
-	shutdownTimeout = 3 * time.Second
+	concurrency       = 4
+	mailInterval      = 2 * time.Second
+	retentionInterval = 15 * time.Minute
+	taskTimeout       = 2 * time.Minute
+	shutdownTimeout   = 3 * time.Second
 )
 
 // Tasks holds the idempotent operations that the worker runs, and what they use.
@@ -32,6 +36,7 @@ type Tasks struct {
 	// Pool is the application pool. Without a request context it reaches only the job functions.
 	Pool      *gorm.DB
 	Mail      mail.Sender
+	Media     media.Storage
 	PublicURL string
 	Now       func() time.Time
 }
@@ -77,7 +82,16 @@ func (w *Worker) Run(ctx context.Context) error {
 
 	client := asynq.NewClient(w.redis)
 	defer func() { _ = client.Close() }()
-	repeatUntilDone(ctx, deliverMailTask, mailInterval, func() error { return w.enqueueDueMails(ctx, client) })
+	var group sync.WaitGroup
+	group.Go(func() {
+		repeatUntilDone(ctx, deliverMailTask, mailInterval, func() error { return w.enqueueDueMails(ctx, client) })
+	})
+	group.Go(func() {
+		repeatUntilDone(ctx, deleteMediaTask, retentionInterval, func() error {
+			return w.enqueueTask(ctx, client, asynq.NewTask(deleteMediaTask, nil))
+		})
+	})
+	group.Wait()
 	return nil
 }
 
@@ -89,6 +103,9 @@ func (w *Worker) newHandler() asynq.Handler {
 			return err
 		}
 		return w.tasks.DeliverMail(ctx, userID)
+	})
+	handler.HandleFunc(deleteMediaTask, func(ctx context.Context, _ *asynq.Task) error {
+		return w.tasks.DeleteExpiredMedia(ctx)
 	})
 	return handler
 }
