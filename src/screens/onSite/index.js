@@ -1,1 +1,30 @@
-export const onSiteFeature = {};
+import { t } from '../../i18n';
+import { OnSiteOverlay } from './OnSiteOverlay';
+import { OnSiteScreen } from './OnSiteScreen';
+import { RollCallScreen } from './rollCall/RollCallScreen';
+
+const permissions = ['presence.view'];
+
+export const onSiteFeature = {
+  screens: [
+    {
+      name: 'OnSite',
+      path: 'on-site',
+      component: OnSiteScreen,
+      permissions,
+      tab: { title: t('onSite.title'), icon: 'map-marker-radius', audience: 'staff' },
+    },
+    { name: 'RollCall', path: 'roll-call', component: RollCallScreen, permissions },
+  ],
+  menuItems: [
+    {
+      section: 'project',
+      title: t('onSite.rollCall.title'),
+      subtitle: t('onSite.rollCall.menuSubtitle'),
+      icon: 'exit-run',
+      route: 'RollCall',
+      permissions,
+    },
+  ],
+  Overlay: OnSiteOverlay,
+};

@@ -1,0 +1,147 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CardSegment } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Icon } from '../../../components/Icon';
+import { Row } from '../../../components/Layout';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../constants/theme';
+import { useProject } from '../../../hooks/useProject';
+import { useRefreshControl } from '../../../hooks/useRefreshControl';
+import { t } from '../../../i18n';
+import { formatTime } from '../../../utils/projectTime';
+import { CREW_STATUS_ICONS } from '../presenceText';
+import { useCallPerson } from '../useCallPerson';
+import { ComingRow, SettledRow } from './CrewRows';
+
+const GROUP_NAMES = ['coming', 'present', 'no_show', 'clocked_out'];
+
+function listRows(groups) {
+  return GROUP_NAMES.filter((name) => groups[name].length > 0).flatMap((groupName) => {
+    const members = groups[groupName];
+    const memberRows = members.map((member, index) => ({
+      type: groupName === 'coming' ? 'coming' : 'settled',
+      key: member.user_id,
+      member,
+      isFirst: index === 0,
+      isLast: index === members.length - 1,
+    }));
+    return [{ type: 'header', key: groupName, groupName, members }, ...memberRows];
+  });
+}
+
+/** Returns what the viewer can do with a person, as options whose value is the action. */
+function listMenuOptions(member, { canCheckIn, actions, callPerson }) {
+  const isPresent = member.status === 'present';
+  const createOption = (icon, labelKey, action) => ({
+    icon,
+    label: t(labelKey, { name: member.display_name }),
+    value: labelKey,
+    runAction: () => action(member),
+  });
+  const leadOptions = [
+    !isPresent && createOption('account-check-outline', 'onSite.bar.checkIn', actions.checkIn),
+    isPresent && createOption('logout', 'onSite.bar.clockOut', actions.clockOutPerson),
+    isPresent &&
+      member.check_in_id &&
+      createOption('undo', 'onSite.bar.undoCheckIn', actions.undoCheckIn),
+    member.status === 'coming' &&
+      !member.arrived_at &&
+      createOption('account-off-outline', 'onSite.bar.markNoShow', () =>
+        actions.setNoShow(member, true),
+      ),
+    member.status === 'no_show' &&
+      createOption('walk', 'onSite.bar.clearNoShow', () => actions.setNoShow(member, false)),
+  ];
+  const callOption = member.phone && createOption('phone-outline', 'onSite.call', callPerson);
+  return [...(canCheckIn ? leadOptions : []), callOption].filter(Boolean);
+}
+
+/** The crew of useBarView by status, with those still coming on top. */
+export function CrewGroups({ bar, actions, header }) {
+  const callPerson = useCallPerson();
+  const [menuMember, setMenuMember] = useState(null);
+  const { canCheckIn } = bar;
+  const menuOptions =
+    menuMember && listMenuOptions(menuMember, { canCheckIn, actions, callPerson });
+
+  function renderRow({ item }) {
+    if (item.type === 'header')
+      return <GroupHeader groupName={item.groupName} members={item.members} />;
+    const { member, isFirst, isLast } = item;
+    const onOpenMenu = canCheckIn || member.phone ? () => setMenuMember(member) : undefined;
+    return (
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {item.type === 'coming' ? (
+          <ComingRow
+            {...{ member, isFirst, onOpenMenu }}
+            now={bar.now}
+            dueAt={bar.groups.coming[0].due_at}
+            onCheckIn={canCheckIn ? () => actions.checkIn(member) : undefined}
+          />
+        ) : (
+          <SettledRow member={member} onOpenMenu={onOpenMenu} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  return (
+    <>
+      <FlashList
+        data={listRows(bar.groups)}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        refreshControl={useRefreshControl(bar.query.refetch)}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="glass-mug-variant"
+            title={t('onSite.bar.emptyTitle')}
+            message={t('onSite.bar.emptyMessage')}
+          />
+        }
+      />
+      {menuMember && (
+        <OptionSheet
+          title={menuMember.display_name}
+          options={menuOptions}
+          onChange={(value) => menuOptions.find((option) => option.value === value).runAction()}
+          onClose={() => setMenuMember(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function GroupHeader({ groupName, members }) {
+  const { timeZone } = useProject();
+  const details = {
+    coming: () => t('onSite.person.due', { time: formatTime(members[0].due_at, timeZone) }),
+    present: () => t('onSite.bar.latestFirst'),
+  };
+  return (
+    <Row style={styles.header}>
+      <Icon {...CREW_STATUS_ICONS[groupName]} size={18} />
+      <Text role="heading" aria-level={2} variant="denseTitle" style={styles.title}>
+        {t(`onSite.bar.groups.${groupName}`)}
+        <Text color="onSurfaceVariant" tabular>{`  ${members.length}`}</Text>
+      </Text>
+      <Text variant="small" color="onSurfaceVariant" tabular>
+        {details[groupName]?.()}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.screen, paddingTop: 2, paddingBottom: spacing.xxl * 2 },
+  header: { paddingHorizontal: 2, paddingTop: spacing.row, paddingBottom: 6 },
+  title: { flex: 1 },
+});

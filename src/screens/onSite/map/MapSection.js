@@ -1,0 +1,174 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { QueryState } from '../../../components/QueryState';
+import { spacing } from '../../../constants/theme';
+import { useColors } from '../../../hooks/useColors';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useProject } from '../../../hooks/useProject';
+import { useQuery } from '../../../hooks/useQuery';
+import { usePermission } from '../../../hooks/useUser';
+import { t } from '../../../i18n';
+import { OnSiteFrame } from '../OnSiteFrame';
+import { MapToolbar } from './MapToolbar';
+import { MAP_SHADOW } from './PinFaces';
+import { PositionPanel } from './PositionPanel';
+import { PostList } from './PostList';
+import { PostPanel } from './PostPanel';
+import { SiteMap } from './SiteMap';
+import { isPositioned, usePostPositions } from './usePostPositions';
+
+const NO_PRESENCE = { required: 0, present_count: 0, users: [] };
+
+export function MapSection({ navigation, postId, openSection }) {
+  const { projectId } = useProject();
+  const canEdit = usePermission('schedule.edit');
+  const [isEditing, setIsEditing] = useState(false);
+  const query = useQuery(
+    '/posts/presence',
+    { query: { project_id: projectId } },
+    { topics: ['presence', 'schedule'] },
+  );
+
+  const action = isEditing ? (
+    <Button size="compact" label={t('common.done')} onPress={() => setIsEditing(false)} />
+  ) : (
+    <IconButton
+      icon="map-marker-plus-outline"
+      label={t('onSite.map.edit')}
+      onPress={() => setIsEditing(true)}
+    />
+  );
+
+  return (
+    <OnSiteFrame section="map" openSection={openSection} action={canEdit && action}>
+      {query.data === undefined && <View style={styles.gap} />}
+      <QueryState query={query}>
+        {({ items }) => (
+          <MapContent
+            presenceItems={items}
+            isEditing={isEditing}
+            selectedPostId={postId}
+            onSelect={(id) => navigation.setParams({ postId: id })}
+            onOpenBar={(id) => openSection('bars', id)}
+          />
+        )}
+      </QueryState>
+    </OnSiteFrame>
+  );
+}
+
+/** Returns a stable function that saves a position and offers to undo it. */
+function useUndoableMove(posts, savePosition) {
+  const { showSnackbar } = useFeedback();
+  const postsRef = useRef(posts);
+  useEffect(() => {
+    postsRef.current = posts;
+  });
+
+  return useCallback(
+    async (postId, position) => {
+      const { name, map_x = null, map_y = null } = postsRef.current.find(({ id }) => id === postId);
+      if (!(await savePosition(postId, position))) return;
+      showSnackbar(
+        t(isPositioned(position) ? 'onSite.map.moved' : 'onSite.map.takenOff', { name }),
+        {
+          actionLabel: t('common.undo'),
+          onAction: () => savePosition(postId, { map_x, map_y }),
+        },
+      );
+    },
+    [savePosition, showSnackbar],
+  );
+}
+
+function MapContent({ presenceItems, isEditing, selectedPostId, onSelect, onOpenBar }) {
+  const colors = useColors();
+  const isWide = useIsWide();
+  const { project, posts: projectPosts } = useProject();
+  const { posts: movedPosts, savePosition } = usePostPositions(projectPosts);
+  const movePost = useUndoableMove(movedPosts, savePosition);
+  const [panelHeight, setPanelHeight] = useState(0);
+
+  const presenceByPostId = new Map(presenceItems.map((item) => [item.post_id, item]));
+  const posts = movedPosts.map((post) => ({
+    ...post,
+    ...(presenceByPostId.get(post.id) ?? NO_PRESENCE),
+  }));
+  const selectedPost = posts.find(({ id }) => id === selectedPostId);
+  const clearSelection = () => onSelect(undefined);
+
+  let panel = isWide ? <PostList posts={posts} onSelect={onSelect} /> : null;
+  if (isEditing) {
+    panel = (
+      <PositionPanel
+        {...{ posts, selectedPost, onSelect }}
+        onMove={movePost}
+        onNudge={savePosition}
+      />
+    );
+  } else if (selectedPost) {
+    panel = (
+      <PostPanel
+        key={selectedPost.id}
+        post={selectedPost}
+        onOpenBar={onOpenBar}
+        onClose={clearSelection}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.content}>
+      <View style={styles.map}>
+        <SiteMap
+          imageKey={project.map_image_key}
+          posts={posts.filter(isPositioned)}
+          selectedPostId={selectedPostId}
+          coveredHeight={panel && !isWide ? panelHeight : 0}
+          onSelect={onSelect}
+          onMove={isEditing ? movePost : undefined}
+          onTap={
+            isEditing && selectedPost
+              ? (position) => movePost(selectedPost.id, position)
+              : clearSelection
+          }
+        />
+        <MapToolbar posts={posts} onSelect={onSelect} />
+      </View>
+      {panel && (
+        <View
+          onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+          style={[
+            isWide
+              ? styles.sidePanel
+              : [styles.bottomPanel, isEditing ? styles.editPanel : styles.postPanel],
+            { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          ]}
+        >
+          {panel}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: spacing.sm },
+  content: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
+  map: { flex: 1 },
+  sidePanel: { width: 360, borderLeftWidth: 1 },
+  bottomPanel: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    boxShadow: MAP_SHADOW,
+  },
+  postPanel: { height: '42%', minHeight: 190 },
+  editPanel: { maxHeight: '60%' },
+});

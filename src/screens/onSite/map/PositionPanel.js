@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { Row } from '../../../components/Layout';
+import { OptionSheet } from '../../../components/OptionSheet';
+import { ScrollContent } from '../../../components/Screen';
+import { SelectField } from '../../../components/SelectField';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../constants/theme';
+import { useFeedback } from '../../../hooks/useFeedback';
+import { useMutation } from '../../../hooks/useMutation';
+import { useProject } from '../../../hooks/useProject';
+import { useServices } from '../../../hooks/useRuntime';
+import { t } from '../../../i18n';
+import { clamp } from './mapCamera';
+import { isPositioned } from './usePostPositions';
+
+const NUDGE_DISTANCE = 0.02;
+const NUDGE_DIRECTIONS = { left: [-1, 0], up: [0, -1], down: [0, 1], right: [1, 0] };
+
+/** The controls for positioning a post without dragging, and for the map's image. */
+export function PositionPanel({ posts, selectedPost, onSelect, onMove, onNudge }) {
+  const options = posts.map((post) => ({
+    value: post.id,
+    label: post.name,
+    description: isPositioned(post) ? undefined : t('onSite.map.notOnMap'),
+  }));
+
+  return (
+    <ScrollContent style={styles.content}>
+      <SelectField
+        label={t('onSite.map.post')}
+        value={selectedPost?.id}
+        options={options}
+        emptyLabel={t('onSite.map.choosePost')}
+        onChange={(postId) => onSelect(postId ?? undefined)}
+      />
+      {selectedPost && <PositionButtons post={selectedPost} onMove={onMove} onNudge={onNudge} />}
+      <Row>
+        <Text variant="small" color="onSurfaceVariant" style={styles.hint}>
+          {t(selectedPost ? 'onSite.map.editSelectedHint' : 'onSite.map.editHint', {
+            name: selectedPost?.name,
+          })}
+        </Text>
+        <MapImageButton />
+      </Row>
+    </ScrollContent>
+  );
+}
+
+function PositionButtons({ post, onMove, onNudge }) {
+  if (!isPositioned(post)) {
+    return (
+      <Button
+        mode="tonal"
+        size="compact"
+        icon="map-marker-plus-outline"
+        label={t('onSite.map.putInCentre')}
+        onPress={() => onMove(post.id, { map_x: 0.5, map_y: 0.5 })}
+      />
+    );
+  }
+
+  const nudgePost = ([stepX, stepY]) =>
+    onNudge(post.id, {
+      map_x: clamp(post.map_x + stepX * NUDGE_DISTANCE, 0, 1),
+      map_y: clamp(post.map_y + stepY * NUDGE_DISTANCE, 0, 1),
+    });
+
+  return (
+    <Row justify="space-between">
+      <Row>
+        {Object.entries(NUDGE_DIRECTIONS).map(([direction, step]) => (
+          <IconButton
+            key={direction}
+            icon={`arrow-${direction}`}
+            label={t(`onSite.map.nudge.${direction}`)}
+            isTonal
+            onPress={() => nudgePost(step)}
+          />
+        ))}
+      </Row>
+      <IconButton
+        icon="map-marker-off-outline"
+        label={t('onSite.map.takeOff')}
+        color="error"
+        onPress={() => onMove(post.id, { map_x: null, map_y: null })}
+      />
+    </Row>
+  );
+}
+
+function MapImageButton() {
+  const { project } = useProject();
+  const { files } = useServices();
+  const { showSnackbar } = useFeedback();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const putImage = (api, key) =>
+    api.put('/projects/{id}/map-image', { path: { id: project.id }, body: { key } });
+  const { mutate: restoreImage } = useMutation(putImage);
+  const { mutate: changeImage, isPending } = useMutation(
+    async (api, file) => {
+      const fields = { project_id: project.id, purpose: 'site_map' };
+      const upload = file && (await api.upload('/media', { fields, file }));
+      await putImage(api, upload?.key);
+    },
+    {
+      onSuccess: () =>
+        showSnackbar(t('onSite.map.imageChanged'), {
+          actionLabel: t('common.undo'),
+          onAction: () => restoreImage(project.map_image_key),
+        }),
+    },
+  );
+
+  async function uploadImage() {
+    try {
+      const picked = await files.pickImage();
+      if (picked) await changeImage(picked.file);
+    } catch {
+      showSnackbar(t('common.unexpectedError'));
+    }
+  }
+
+  const options = [
+    {
+      value: 'upload',
+      icon: 'image-plus',
+      label: t('onSite.map.upload'),
+      description: t('onSite.map.uploadHint'),
+    },
+    project.map_image_key && {
+      value: 'default',
+      icon: 'map-outline',
+      label: t('onSite.map.useDefault'),
+    },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Button
+        mode="outlined"
+        size="compact"
+        icon="image-outline"
+        label={t('onSite.map.image')}
+        isLoading={isPending}
+        onPress={() => setIsMenuOpen(true)}
+      />
+      {isMenuOpen && (
+        <OptionSheet
+          title={t('onSite.map.image')}
+          options={options}
+          onChange={(choice) => (choice === 'upload' ? uploadImage() : changeImage())}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingTop: spacing.lg }, hint: { flex: 1 } });
