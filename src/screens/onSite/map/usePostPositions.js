@@ -40,12 +40,18 @@ export function usePostPositions(projectPosts) {
     [api, cache, showSnackbar],
   );
 
-  // A saved move is needed only until the project has been read again.
+  // A saved move applies until the server reports a new position: its own, or a colleague's.
   const [lastPosts, setLastPosts] = useState(projectPosts);
   if (lastPosts !== projectPosts) {
+    const formatPosition = (posts, postId) => {
+      const post = posts.find(({ id }) => id === postId);
+      return `${post?.map_x},${post?.map_y}`;
+    };
+    const isOutdated = ([postId, move]) =>
+      move?.isSaved && formatPosition(lastPosts, postId) !== formatPosition(projectPosts, postId);
     setLastPosts(projectPosts);
     setMoveByPostId(
-      Object.fromEntries(Object.entries(moveByPostId).filter(([, move]) => move && !move.isSaved)),
+      Object.fromEntries(Object.entries(moveByPostId).filter((entry) => !isOutdated(entry))),
     );
   }
 
