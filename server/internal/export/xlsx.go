@@ -4,6 +4,7 @@ import (
 	"archive/zip"
 	"errors"
 	"io"
+	"runtime"
 	"strconv"
 	"time"
 
@@ -17,6 +18,9 @@ import (
 const (
 	hoursSheetName  = "Hours"
 	totalsSheetName = "Totals"
+	// excelize keeps a buffer of up to 32 MB for each sheet. The collector would let garbage grow in
+	// proportion to it, which doubles the memory of a large export.
+	rowsPerCollection = 4000
 )
 
 var (
@@ -95,6 +99,9 @@ func (s *sheet) appendRow(cells []any) error {
 		return errTooManyRows
 	}
 	s.rowCount++
+	if s.rowCount%rowsPerCollection == 0 {
+		runtime.GC()
+	}
 	return s.writer.SetRow("A"+strconv.Itoa(s.rowCount), cells)
 }
 

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { Column } from '../../components/Layout';
+import { Chip } from '../../components/Chip';
+import { Column, Row } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
+import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 
 const createOptions = (textKey, values) =>
@@ -23,12 +25,22 @@ export function FileFormatChoice({ value, onChange }) {
         onChange={(format) => onChange({ ...value, format })}
       />
       {value.format === 'csv' && (
-        <SegmentedControl
-          label={t('payroll.delimiter')}
-          options={DELIMITER_OPTIONS}
-          value={value.delimiter}
-          onChange={(delimiter) => onChange({ ...value, delimiter })}
-        />
+        <Row role="radiogroup" aria-label={t('payroll.delimiter')} wrap style={styles.delimiters}>
+          <Text color="onSurfaceVariant" style={styles.delimiterLabel}>
+            {t('payroll.delimiter')}
+          </Text>
+          {DELIMITER_OPTIONS.map(({ value: delimiter, label }) => (
+            <Chip
+              key={delimiter}
+              role="radio"
+              aria-checked={delimiter === value.delimiter}
+              label={label}
+              icon={delimiter === value.delimiter ? 'check' : undefined}
+              isSelected={delimiter === value.delimiter}
+              onPress={() => onChange({ ...value, delimiter })}
+            />
+          ))}
+        </Row>
       )}
     </Column>
   );
@@ -61,4 +73,8 @@ export function ApprovedOnlySwitch({ value, totals, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ switchRow: { paddingHorizontal: 2, paddingVertical: 0 } });
+const styles = StyleSheet.create({
+  delimiters: { paddingLeft: 2 },
+  delimiterLabel: { flexGrow: 1 },
+  switchRow: { paddingHorizontal: 2, paddingVertical: 0 },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { getErrorMessage } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateTimeFields';
@@ -25,10 +26,13 @@ import { RecentExports } from './RecentExports';
 import { useExportSelection } from './useExportSelection';
 
 const DEFAULT_FILE_FORMAT = { format: 'csv', delimiter: 'comma' };
+// Below this width, at normal text size, the full label wraps beside the Print button.
+const FULL_LABEL_MIN_WIDTH = 350;
 
 /** `route.params.day` is the last day to export at first. */
 export function ExportScreen({ route }) {
   const { project } = useProject();
+  const { width, fontScale } = useWindowDimensions();
   const { files } = useServices();
   const { askConfirmation, showSnackbar } = useFeedback();
   const [fileFormat, setFileFormat] = usePreference('exportFileFormat', DEFAULT_FILE_FORMAT);
@@ -67,7 +71,10 @@ export function ExportScreen({ route }) {
       />
       <Button
         icon="tray-arrow-up"
-        label={t('payroll.export')}
+        label={t(
+          width / fontScale < FULL_LABEL_MIN_WIDTH ? 'payroll.exportShort' : 'payroll.export',
+        )}
+        aria-label={t('payroll.export')}
         onPress={exportHours}
         isLoading={download.isPending}
         isDisabled={isDisabled}
