@@ -16,7 +16,12 @@ module.exports = defineConfig({
     timezoneId: 'America/New_York',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Each new context would precache the whole build; browser.spec.js turns the worker on.
+    serviceWorkers: 'block',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-software-rasterizer'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'e2e', testMatch: '*.spec.js' },

@@ -1,6 +1,8 @@
 const { BASE_URL } = require('./support/environment');
 const { test, expect, signIn } = require('./support/test');
 
+test.use({ serviceWorkers: 'allow' });
+
 async function waitForServiceWorker(page) {
   await expect
     .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).active.state))

@@ -4,6 +4,7 @@ import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Screen, ScrollContent } from '../components/Screen';
 import { SectionHeader } from '../components/SectionHeader';
+import { useProject } from '../hooks/useProject';
 import { useUser } from '../hooks/useUser';
 import { t } from '../i18n';
 import { joinDetails } from '../utils/joinDetails';
@@ -15,7 +16,11 @@ const SECTIONS = ['work', 'project', 'organization', 'account'];
 /** Lists the menu items of every feature that the user may open. */
 export function MoreScreen({ navigation }) {
   const user = useUser();
-  const menuItems = listAllowedEntries('menuItems', user);
+  const isPractice = useProject().project.is_practice;
+  // The organization's screens change real accounts, so a practice project does not offer them.
+  const menuItems = listAllowedEntries('menuItems', user).filter(
+    ({ section }) => !isPractice || section !== 'organization',
+  );
   const sections = SECTIONS.map((name) => ({
     name,
     items: menuItems.filter((item) => item.section === name),
