@@ -1,0 +1,147 @@
+import { useState } from 'react';
+import { getErrorMessage } from '../../api/ApiError';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SelectField } from '../../components/SelectField';
+import { useMutation } from '../../hooks/useMutation';
+import { useProject } from '../../hooks/useProject';
+import { useServices } from '../../hooks/useRuntime';
+import { t } from '../../i18n';
+import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { listCompanyOptions } from './accountOptions';
+import { ImportPreview } from './ImportPreview';
+import { ImportProgress } from './ImportProgress';
+import { countOutcomes } from './importRows';
+
+const MAX_FILE_BYTES = 10 * 1024 * 1024;
+
+export function ImportScreen({ navigation }) {
+  const { project } = useProject();
+  const { files } = useServices();
+  const [companyId, setCompanyId] = useState(null);
+  const [checked, setChecked] = useState(null);
+  const [errorMessage, setErrorMessage] = useState(null);
+  const onError = (error) => setErrorMessage(getErrorMessage(error));
+
+  async function uploadList(api, pickedFile, isDryRun) {
+    setErrorMessage(null);
+    const fields = { project_id: project.id, company_id: companyId ?? '', dry_run: isDryRun };
+    const result = await api.upload('/users/import', { fields, file: pickedFile.file });
+    setChecked({ pickedFile, result, isSaved: !isDryRun });
+  }
+
+  const check = useMutation((api, pickedFile) => uploadList(api, pickedFile, true), { onError });
+  const save = useMutation((api) => uploadList(api, checked.pickedFile, false), { onError });
+
+  async function pickList() {
+    const pickedFile = await files.pickDocument();
+    if (!pickedFile) return;
+    setChecked(null);
+    if (pickedFile.size > MAX_FILE_BYTES) setErrorMessage(t('users.import.tooLarge'));
+    else await check.mutate(pickedFile);
+  }
+
+  const counts = checked && countOutcomes(checked.result.rows);
+  const saveCount = counts && counts.new + counts.updated;
+  const header = (
+    <ScreenHeader
+      title={t('users.import.title')}
+      subtitle={checked?.pickedFile.name ?? project.name}
+    />
+  );
+
+  if (!checked) {
+    return (
+      <Screen
+        background="surface"
+        header={header}
+        errorMessage={errorMessage}
+        footer={
+          <Button
+            icon="tray-arrow-up"
+            label={t(check.isPending ? 'users.import.checking' : 'users.import.choose')}
+            isLoading={check.isPending}
+            onPress={pickList}
+            grow
+          />
+        }
+      >
+        <Instructions companyId={companyId} onChangeCompany={setCompanyId} />
+      </Screen>
+    );
+  }
+  if (save.isPending) {
+    return (
+      <Screen header={header}>
+        <ImportProgress totalCount={saveCount} />
+      </Screen>
+    );
+  }
+
+  const primaryAction = checked.isSaved
+    ? { label: t('users.onboarding.title'), onPress: () => navigation.replace('Onboarding') }
+    : {
+        label: t('users.import.submit', { count: saveCount }),
+        isDisabled: saveCount === 0,
+        onPress: save.mutate,
+      };
+  return (
+    <Screen
+      header={header}
+      errorMessage={errorMessage}
+      footer={
+        <>
+          <Button mode="outlined" label={t('users.import.chooseAnother')} onPress={pickList} />
+          <Button {...primaryAction} grow />
+        </>
+      }
+    >
+      <ImportPreview result={checked.result} counts={counts} isSaved={checked.isSaved} />
+    </Screen>
+  );
+}
+
+function Instructions({ companyId, onChangeCompany }) {
+  const { companies } = useProject();
+  const { files } = useServices();
+  const template = useMutation(async (api) =>
+    files.shareFile(await api.download('/users/import/template')),
+  );
+
+  return (
+    <ScrollContent>
+      <EmptyState
+        icon="table-account"
+        title={t('users.import.introTitle')}
+        message={t('users.import.introMessage')}
+      />
+      {companies.length > 0 && (
+        <SelectField
+          label={t('users.import.defaultCompany')}
+          emptyLabel={t('common.noCompany')}
+          options={listCompanyOptions(companies)}
+          value={companyId}
+          onChange={onChangeCompany}
+        />
+      )}
+      <SectionHeader title={t('users.import.columnsTitle')} />
+      <Card divided>
+        <ListRow
+          icon="table-column"
+          title={t('users.import.requiredColumns')}
+          subtitle={t('users.import.optionalColumns')}
+        />
+        <ListRow
+          icon="tray-arrow-down"
+          title={t('users.import.template')}
+          titleColor="primaryText"
+          onPress={template.mutate}
+        />
+      </Card>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,49 @@
+import { t } from '../../i18n';
+
+export const APP_ROLES = [
+  'crew',
+  'lead',
+  'company_manager',
+  'planner',
+  'hours_checker',
+  'kiosk',
+  'admin',
+];
+
+export const getRoleLabel = (appRole) => t(`common.appRoles.${appRole}`);
+
+export const roleOptions = APP_ROLES.map((value) => ({
+  value,
+  label: getRoleLabel(value),
+  description: t(`users.roleDescriptions.${value}`),
+}));
+
+const SIGN_IN_LOOKS = {
+  has_password: { tone: 'success', icon: 'check-circle' },
+  invited: { tone: 'primary', icon: 'email-check-outline' },
+  invitation_queued: { tone: 'neutral', icon: 'email-fast-outline' },
+  invitation_failed: { tone: 'error', icon: 'email-alert-outline' },
+  not_invited: { tone: 'warning', icon: 'email-off-outline' },
+  badge_only: { tone: 'neutral', icon: 'badge-account-outline' },
+};
+
+export const SIGN_IN_STATES = Object.keys(SIGN_IN_LOOKS);
+
+/** Returns Badge's props for a SignInState. */
+export function getSignInLook(state) {
+  return { ...SIGN_IN_LOOKS[state], label: t(`users.signInStates.${state}`) };
+}
+
+/** Returns Badge's props for a user. */
+export function getAccountLook(user) {
+  if (user.active) return getSignInLook(user.sign_in_state);
+  return { tone: 'error', icon: 'account-off-outline', label: t('users.deactivated') };
+}
+
+export function servesPosts(appRole) {
+  return appRole === 'lead' || appRole === 'kiosk';
+}
+
+export function listCompanyOptions(companies) {
+  return companies.map(({ id, name }) => ({ value: id, label: name }));
+}
