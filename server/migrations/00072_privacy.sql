@@ -10,7 +10,10 @@ CREATE INDEX media_objects_expiry_index ON media_objects (project_id, created_at
 CREATE FUNCTION queue_media_deletion() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
-  INSERT INTO media_deletions VALUES (OLD.key) ON CONFLICT DO NOTHING;
+  -- A copied project shares the site map of its source.
+  INSERT INTO media_deletions SELECT OLD.key
+  WHERE OLD.purpose = 'clock_photo' OR NOT EXISTS (SELECT FROM projects WHERE map_image_key = OLD.key)
+  ON CONFLICT DO NOTHING;
   RETURN NULL;
 END $$;
 

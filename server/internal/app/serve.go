@@ -74,6 +74,10 @@ func Serve(ctx context.Context, settings config.Server, services Services) error
 		broker.Run(ctx)
 		return nil
 	})
+	group.Go(func() error {
+		broker.WatchSessions(ctx, pool, realtime.SessionCheckInterval)
+		return nil
+	})
 	group.Go(func() error { return worker.Run(ctx) })
 	group.Go(func() error { return serveHTTP(ctx, settings.ListenAddress, handler) })
 	return group.Wait()

@@ -9,6 +9,8 @@ import (
 	"gorm.io/gorm"
 )
 
+var punctuationConverter = strings.NewReplacer("’", "'", "‘", "'", "´", "'", "–", "-")
+
 // person is a user with their membership of the import's project. Absent values are empty.
 type person struct {
 	ID             uuid.UUID `json:"id"`
@@ -138,6 +140,7 @@ func areDifferent(first, second string) bool {
 	return first != "" && second != "" && first != second
 }
 
+// getNameKey ignores case, spacing, and the punctuation that word processors substitute.
 func getNameKey(name string) string {
-	return strings.ToLower(cleanCell(name))
+	return punctuationConverter.Replace(strings.ToLower(cleanCell(name)))
 }

@@ -74,7 +74,7 @@ func newList(rows []row) (*List, error) {
 	list := &List{header: header, isEncodingSure: true}
 	for _, row := range rows[headerIndex+1:] {
 		// A list that was pasted together from several repeats its header.
-		if !slices.Equal(row.cells, rows[headerIndex].cells) {
+		if !slices.Equal(row.cells, rows[headerIndex].cells) && header.hasValues(row) {
 			list.records = append(list.records, header.parseRecord(row))
 		}
 	}

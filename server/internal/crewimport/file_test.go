@@ -143,6 +143,10 @@ func TestReadFile_Windows1250TakenForWindows1252IsRefusedWithAdvice(t *testing.T
 	assert.ErrorContains(t, err, "row 2 can't be read, because the file's text encoding is unclear."+saveAsAdvice)
 }
 
+func TestReadFile_SkipsRowsThatFillOnlyIgnoredColumns(t *testing.T) {
+	assert.Len(t, readRecords(t, []byte("No.,Name\n1,Sem de Boer\n2,\n")), 1)
+}
+
 func TestReadFile_JoinsFirstAndLastName(t *testing.T) {
 	records := readRecords(t, []byte("Achternaam;Tussenvoegsel;Voornaam\nBoer;de;Sem\n"))
 

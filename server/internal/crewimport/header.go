@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"strings"
 	"unicode"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 // The fields of a row. Those that POST /users has carry its names, so that its refusals map to columns.
@@ -94,6 +96,16 @@ func (h header) hasField(field string) bool {
 	return isPresent
 }
 
+// hasValues is false for a row that fills only ignored columns, such as a running number.
+func (h header) hasValues(source row) bool {
+	for _, index := range h.columnIndexes {
+		if index < len(source.cells) && source.cells[index] != "" {
+			return true
+		}
+	}
+	return false
+}
+
 // getHeading returns the field's heading in the file, or in the template when the file lacks it.
 func (h header) getHeading(field string) string {
 	if h.hasField(field) {
@@ -109,5 +121,5 @@ func keepLetters(text string) string {
 			return unicode.ToLower(character)
 		}
 		return -1
-	}, text)
+	}, norm.NFKC.String(text))
 }

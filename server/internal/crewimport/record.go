@@ -49,7 +49,9 @@ type fault struct {
 // cleanCell collapses white space, and drops invisible characters that pasted text brings along.
 func cleanCell(cell string) string {
 	visible := strings.Map(func(character rune) rune {
-		if unicode.Is(unicode.Cf, character) || (character < ' ' && !unicode.IsSpace(character)) {
+		// Joiners are invisible too, but some scripts need them.
+		isFormatMark := unicode.Is(unicode.Cf, character) && !unicode.Is(unicode.Join_Control, character)
+		if isFormatMark || (character < ' ' && !unicode.IsSpace(character)) {
 			return -1
 		}
 		return character
