@@ -1,0 +1,262 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createRefusal, createResponse } from '../../../test/fakeApi';
+import { createPage } from '../../../test/fixtures';
+import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
+
+const zoe = {
+  id: 'zoe',
+  display_name: 'Zoë Brandsma',
+  app_role: 'crew',
+  active: true,
+  email: 'zoe@example.org',
+  badge_code: '00417',
+  company_id: 'tapline',
+  sign_in_state: 'has_password',
+  memberships: [
+    {
+      project_id: 'project',
+      project_name: 'Harbour Lights 2027',
+      company_id: 'tapline',
+      company_name: 'Tapline Crew',
+      can_clock_all_companies: false,
+      post_ids: [],
+      upcoming_shift_count: 2,
+    },
+  ],
+};
+
+const userRoutes = {
+  'GET /users': ({ query }) => createPage(query.search ? [] : [zoe]),
+  'GET /users/zoe': zoe,
+  'POST /users': createResponse(201, zoe),
+  'PATCH /users/{id}': zoe,
+};
+
+const openScreen = (route, params, routes) =>
+  renderApp({ route, params, routes: { ...userRoutes, ...routes } });
+const listBodies = (api, route) => api.listRequests(route).map(({ body }) => body);
+
+async function chooseOption(fieldLabel, optionLabel) {
+  await pressControl(new RegExp(`^${fieldLabel}:`));
+  await pressControl(new RegExp(`^${optionLabel}`), 'radio');
+}
+
+describe('list', () => {
+  test('a search without a match can be cleared', async () => {
+    await openScreen('Users');
+    await fillField('Name, e-mail or badge code', 'nobody');
+    await advanceTime(300);
+
+    await pressControl('Clear filters');
+    await advanceTime(300);
+
+    expect(screen.getByText('Zoë Brandsma')).toBeVisible();
+  });
+
+  test('the status filter asks for deactivated people', async () => {
+    const { api } = await openScreen('Users');
+
+    await chooseOption('Status', 'Deactivated');
+
+    expect(api.listRequests('GET /users').at(-1).query).toMatchObject({ active: 'false' });
+  });
+});
+
+describe('editor', () => {
+  test('crew without an e-mail address get a badge code and no invitation', async () => {
+    const { api } = await openScreen('UserEditor');
+    await fillField('Name', 'Inès Müller');
+    await chooseOption('Company', 'Tapline Crew');
+
+    await pressControl('Save');
+
+    expect(listBodies(api, 'POST /users')).toMatchObject([
+      { company_id: 'tapline', generate_badge_code: true, send_invitation: false },
+    ]);
+  });
+
+  test('a kiosk is asked whom it serves and at which posts', async () => {
+    const { api } = await openScreen('UserEditor');
+    await fillField('Name', 'Gate kiosk');
+    await fillField('E-mail', 'kiosk@example.org');
+    await chooseOption('Role', 'Kiosk');
+    await chooseOption('Whom it serves', 'All companies');
+    await pressControl('Main Gate', 'checkbox');
+
+    await pressControl('Save');
+
+    const [body] = listBodies(api, 'POST /users');
+    expect(body).toMatchObject({ can_clock_all_companies: true, post_ids: ['main-gate'] });
+    expect(body).not.toHaveProperty('company_id');
+  });
+
+  test('only changed fields are sent', async () => {
+    const { api } = await openScreen('UserEditor', { userId: 'zoe' });
+    await fillField('Phone', '06 5550 0101');
+
+    await pressControl('Save');
+
+    expect(listBodies(api, 'PATCH /users/zoe')).toEqual([{ phone: '06 5550 0101' }]);
+  });
+
+  test('a duplicate badge code is refused beside its field', async () => {
+    const message = 'Someone else already has this badge code.';
+    const refusal = createRefusal(409, 'duplicate_badge_code', message, { badge_code: message });
+    await openScreen('UserEditor', { userId: 'zoe' }, { 'PATCH /users/{id}': refusal });
+    await fillField('Badge code', '00418');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByLabelText('Badge code')).toHaveDisplayValue('00418');
+  });
+
+  test('a company move names the shifts that it frees before saving', async () => {
+    const { api } = await openScreen('UserEditor', { userId: 'zoe' });
+    await chooseOption('Company', 'Quayside Staff');
+
+    await pressControl('Save');
+
+    expect(screen.getByText(/taken off 2 upcoming shifts/)).toBeOnTheScreen();
+    expect(api.listRequests('PATCH /users/zoe')).toHaveLength(0);
+  });
+});
+
+describe('person', () => {
+  test('deactivation is sent after a confirmation', async () => {
+    const { api } = await openScreen('User', { userId: 'zoe' });
+
+    await pressControl(/^Deactivate/);
+    await pressControl('Yes, deactivate');
+
+    expect(listBodies(api, 'PATCH /users/zoe')).toEqual([{ active: false }]);
+  });
+
+  test('the data export is handed to the share sheet', async () => {
+    const headers = { 'Content-Disposition': 'attachment; filename="data.zip"' };
+    const routes = { 'GET /users/zoe/personal-data': createResponse(200, 'zip', headers) };
+    const { services } = await openScreen('User', { userId: 'zoe' }, routes);
+
+    await pressControl(/^Export personal data/);
+
+    expect(services.files.shareFile.mock.calls).toMatchObject([[{ name: 'data.zip' }]]);
+  });
+});
+
+describe('permissions', () => {
+  const items = [
+    ...['view', 'edit', 'staff', 'finalize'].map((action) => `schedule.${action}`),
+    ...['view', 'correct', 'approve', 'export'].map((action) => `hours.${action}`),
+    ...['shifts.claim', 'clock.self', 'clock.others', 'presence.view', 'people.contact'],
+    ...['projects.manage', 'audit.view', 'users.manage'],
+  ].map((permission) => ({
+    app_role: 'planner',
+    permission,
+    allowed: false,
+    is_locked: permission !== 'hours.export',
+  }));
+  const routes = { 'GET /permissions': { items }, 'PUT /permissions': { items } };
+
+  test('a locked permission has no switch', async () => {
+    await openScreen('Permissions', undefined, routes);
+
+    expect(screen.getAllByRole('switch')).toHaveLength(1);
+  });
+
+  test('a change is saved at once and can be undone', async () => {
+    const { api } = await openScreen('Permissions', undefined, routes);
+
+    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    await advanceTime(300);
+    await pressControl('Undo');
+
+    expect(listBodies(api, 'PUT /permissions').map((body) => body.items)).toEqual([
+      [{ app_role: 'planner', permission: 'hours.export', allowed: true }],
+      [{ app_role: 'planner', permission: 'hours.export', allowed: false }],
+    ]);
+  });
+});
+
+describe('invitations and badges', () => {
+  const onboarding = {
+    person_count: 3,
+    sign_in_counts: { invitation_queued: 3 },
+    badge_count: 1,
+    missing_badge_count: 0,
+    is_mail_delayed: true,
+    mail_error: 'connection refused',
+  };
+
+  test('delayed mail is shown with its cause', async () => {
+    await openScreen('Onboarding', undefined, { 'GET /onboarding': onboarding });
+
+    expect(screen.getByText(/Last error: connection refused/)).toBeVisible();
+  });
+
+  test('a badge sheet has a QR code and shows markup as typed', async () => {
+    const { services } = await openScreen('Onboarding', undefined, {
+      'GET /onboarding': onboarding,
+      'GET /users': createPage([{ ...zoe, display_name: '<b>late</b>' }]),
+    });
+
+    await pressControl('Print 1 badge');
+
+    const [sheet] = services.printer.printHtml.mock.calls[0];
+    expect(sheet).toContain('&lt;b&gt;late&lt;/b&gt;');
+    expect(sheet).toMatch(/<path[^>]+d="M0 0\.5h7/);
+  });
+});
+
+describe('import', () => {
+  const result = {
+    rows: [
+      { row_number: 2, outcome: 'new', display_name: 'Sem de Boer' },
+      {
+        row_number: 3,
+        outcome: 'error',
+        display_name: 'Jan Smit',
+        error: { column: 'Badge', message: 'This badge code is also in row 2.' },
+      },
+      { row_number: 4, outcome: 'new', display_name: 'Inès Müller', needs_name_check: true },
+    ],
+    new_companies: [],
+    ignored_columns: [],
+    ignored_sheets: [],
+  };
+
+  async function chooseList(routes) {
+    const app = await openScreen('UserImport', undefined, routes);
+    app.services.files.pickDocument.mockResolvedValue({ name: 'crew.csv', size: 9, file: 'rows' });
+    await pressControl('Choose file');
+    return app;
+  }
+
+  test('the preview lists accented names of a non-Unicode file first, then errors', async () => {
+    await chooseList({ 'POST /users/import': result });
+
+    const names = screen.getAllByText(/^(Sem|Jan|Inès) /).map((text) => text.props.children);
+
+    expect(names).toEqual(['Inès Müller', 'Jan Smit', 'Sem de Boer']);
+  });
+
+  test("a running import shows the server's progress", async () => {
+    const { api } = await chooseList({
+      'POST /users/import': result,
+      'GET /users/import/progress': { saved_count: 1, total_count: 2 },
+    });
+    delete api.routes['POST /users/import'];
+
+    await pressControl('Import 2 people');
+    await advanceTime(600);
+
+    expect(screen.getByLabelText('people imported')).toHaveAccessibilityValue({ now: 1, max: 2 });
+  });
+
+  test('an unreadable file shows the cause', async () => {
+    const refusal = createRefusal(422, 'unreadable_file', 'The file is empty.');
+
+    await chooseList({ 'POST /users/import': refusal });
+
+    expect(screen.getByText('The file is empty.')).toBeVisible();
+  });
+});
