@@ -64,6 +64,42 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
     .toMatchObject([{ status: 'open' }, { status: 'open' }]);
 });
 
+test('the scanner still works after buttons were pressed', async ({ page, festival }) => {
+  const { operator } = await createCrew(festival, 'kiosk');
+  await submitSignIn(page, operator);
+  await page.getByRole('button', { name: 'Set PIN' }).click();
+  await enterPin(page, '25802580');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(getSearchField(page)).toBeFocused();
+
+  await scanBadge(page, '00417');
+  await page.getByRole('button', { name: 'Clock out instead' }).click();
+  await expect(page.getByText('Clocked out at')).toBeVisible();
+  await scanBadge(page, '00418');
+
+  await expect(page.getByText('Søren Berg')).toBeVisible();
+});
+
+test('the camera reports a badge that the browser detects', async ({ page, festival }) => {
+  const { operator } = await createCrew(festival, 'kiosk');
+  // Chromium on Linux has no BarcodeDetector, and the machine has no camera.
+  await page.addInitScript(() => {
+    window.BarcodeDetector = class {
+      detect = async () => [{ rawValue: '00417' }];
+    };
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 300, 150), 100);
+      return canvas.captureStream();
+    };
+  });
+  await submitSignIn(page, operator);
+
+  await page.getByRole('button', { name: 'Scan a badge' }).click();
+
+  await expect.poll(() => listEntries(festival)).toMatchObject([{ status: 'open' }]);
+});
+
 test("the back button and addresses do not leave a lead's kiosk, but the PIN does", async ({
   page,
   festival,

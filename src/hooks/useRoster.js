@@ -5,8 +5,9 @@ import { useRuntime } from './useRuntime';
 import { useUser } from './useUser';
 
 const POLL_INTERVAL_MS = 10_000;
-// After a start, a network return or a write, a roster of a few pages is downloaded again at once.
-const INVALIDATED_AGE_PER_PAGE_MS = 1000;
+// Two earlier expiries: for a screen that needs the roster now, and for a network return or a write.
+const REQUESTED_AGE_PER_PAGE_MS = 1000;
+const INVALIDATED_AGE_PER_PAGE_MS = 10_000;
 
 /**
  * Returns the people whom the user may clock, as a query for QueryState that also works offline:
@@ -21,11 +22,12 @@ export function useRoster() {
   const state = useStore(roster.store, (current) => (current.scope === scope ? current : null));
 
   useEffect(() => {
-    const refreshUnlessRecent = () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS);
     roster.selectRoster(scope, projectId);
-    refreshUnlessRecent();
+    roster.refreshRoster(REQUESTED_AGE_PER_PAGE_MS);
     const timer = setInterval(() => roster.refreshRoster(), POLL_INTERVAL_MS);
-    const unsubscribe = cache.subscribeToInvalidation((topics) => topics ?? refreshUnlessRecent());
+    const unsubscribe = cache.subscribeToInvalidation((topics) => {
+      if (!topics) roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS);
+    });
     return () => {
       clearInterval(timer);
       unsubscribe();
@@ -38,6 +40,6 @@ export function useRoster() {
     fetchedAt: state?.directory?.fetchedAt,
     clockStates: state?.clockStates ?? null,
     refetch: () => roster.refreshRoster(0),
-    refetchUnlessRecent: () => roster.refreshRoster(INVALIDATED_AGE_PER_PAGE_MS),
+    refetchUnlessRecent: () => roster.refreshRoster(REQUESTED_AGE_PER_PAGE_MS),
   };
 }

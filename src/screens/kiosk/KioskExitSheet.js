@@ -42,9 +42,12 @@ export function KioskExitSheet({ pin, purpose, onClose }) {
 
   async function savePin(digits) {
     await pin.setPin(digits);
-    showSnackbar(t('kiosk.pin.saved'));
-    if (purpose === 'exit') await unlockKiosk('menu');
-    else onClose();
+    if (purpose === 'exit') {
+      await unlockKiosk('menu');
+    } else {
+      showSnackbar(t('kiosk.pin.saved'));
+      onClose();
+    }
   }
 
   return (

@@ -60,6 +60,7 @@ export function KioskResult({ clock, shiftById }) {
     <>
       {/* A keystroke restarts the countdown, so that a reset never splits a scanned code. */}
       <ScannerInput
+        resultKey={result.key}
         onScan={scanBadge}
         onKeystroke={() => setKeystrokeCount((count) => count + 1)}
       />
@@ -111,7 +112,9 @@ function ResultBanner({ name, personName, time }) {
   const timeText = time ? formatRecentTime(time, now, timeZone) : '';
   const announcement = `${title}. ${message} ${timeText}`.trim();
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   return (
     <Column
@@ -148,8 +151,13 @@ function ResultBanner({ name, personName, time }) {
 }
 
 /** An invisible field that takes a keyboard-type scanner's input without the on-screen keyboard. */
-function ScannerInput({ onScan, onKeystroke }) {
+function ScannerInput({ resultKey, onScan, onKeystroke }) {
   const inputRef = useRef(null);
+
+  // A pressed button takes the focus in a browser, and the scanner's Enter would press it again.
+  useEffect(() => {
+    inputRef.current.focus();
+  }, [resultKey]);
 
   function submitCode({ nativeEvent: { text } }) {
     inputRef.current.clear();
@@ -160,7 +168,6 @@ function ScannerInput({ onScan, onKeystroke }) {
     <TextInput
       ref={inputRef}
       aria-label={t('kiosk.nextBadge')}
-      autoFocus
       inputMode="none"
       showSoftInputOnFocus={false}
       autoCapitalize="none"

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
 import { createRefusal } from '../../../test/fakeApi';
 import { createPage, createUser, NOW } from '../../../test/fixtures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
@@ -74,6 +75,15 @@ describe('start', () => {
     const { services } = await renderKiosk();
 
     expect(services.keepAwake.isActive).toBe(true);
+  });
+
+  test('the hardware back button does not close the app', async () => {
+    const exitApp = jest.spyOn(BackHandler, 'exitApp');
+    await renderKiosk();
+
+    DeviceEventEmitter.emit('hardwareBackPress');
+
+    expect(exitApp).not.toHaveBeenCalled();
   });
 
   test('a roster that was never downloaded offers a retry', async () => {

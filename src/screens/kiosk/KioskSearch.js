@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Pressable, StyleSheet, TextInput } from 'react-native';
 import { Anchor } from '../../components/Anchor';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -84,7 +84,9 @@ export function KioskSearch({ directory, clock, camera, isActive }) {
         {text.trim() ? (
           <SearchResults matches={matches} clock={clock} />
         ) : (
-          <IdlePrompt camera={camera} />
+          <Pressable accessible={false} tabIndex={-1} onPress={clearText} style={styles.idleArea}>
+            <IdlePrompt camera={camera} />
+          </Pressable>
         )}
       </ScrollContent>
     </>
@@ -199,6 +201,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  idleArea: { flexGrow: 1 },
   prompt: { flexGrow: 1, paddingBottom: spacing.xxl },
   hint: { maxWidth: 280 },
   scanButton: { minHeight: 72, width: '100%', maxWidth: 360 },

@@ -56,7 +56,7 @@ export function PinPad({ prompt, error, isDisabled, onComplete }) {
         variant="input"
         color={errorText ? 'error' : 'onSurfaceVariant'}
         align="center"
-        tabular
+        tabular={isDisabled}
       >
         {errorText || prompt}
       </Text>

@@ -1,5 +1,6 @@
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
 import { StatusChip } from '../../components/StatusChip';
 import { TimeRange } from '../../components/TimeRange';
 import { Touchable } from '../../components/Touchable';
@@ -24,13 +25,18 @@ export function ShiftRow({ shift, change, isNext, now, confirmation, onOpen }) {
         <RowSummary
           day={shift.day}
           title={<TimeRange start={shift.starts_at} end={shift.ends_at} timeZone={timeZone} />}
-          subtitle={describeWork(shift)}
+          subtitle={
+            <>
+              {describeWork(shift)}
+              {shift.note && !isNext ? <NoteMark /> : null}
+            </>
+          }
         >
           <ShiftBadge shift={shift} change={change} now={now} />
         </RowSummary>
-        {shift.note ? (
+        {shift.note && isNext ? (
           <RowDetails>
-            <RowNote text={shift.note} numberOfLines={isNext ? 4 : 1} />
+            <RowNote text={shift.note} numberOfLines={4} />
           </RowDetails>
         ) : null}
       </Touchable>
@@ -46,6 +52,15 @@ export function ShiftRow({ shift, change, isNext, now, confirmation, onOpen }) {
           />
         </RowDetails>
       )}
+    </>
+  );
+}
+
+function NoteMark() {
+  return (
+    <>
+      {' '}
+      <Icon name="note-text-outline" size={14} />
     </>
   );
 }
