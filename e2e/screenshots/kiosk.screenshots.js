@@ -45,7 +45,7 @@ test('kiosk results, exit and devices', async ({ page, openDevice, festival }) =
     await expect(page.getByRole('button', { name: 'Next person' })).toBeVisible();
     await captureScreen(page, name);
   }
-  const showNextPerson = () => page.getByRole('button', { name: 'Next person' }).click();
+  const showNextPerson = () => page.getByRole('button', { name: 'Next person' }).press('Enter');
 
   await captureScan('00417', 'kiosk-clocked-in');
   await showNextPerson();

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -21,6 +21,7 @@ import { ShiftDirections } from './ShiftDirections';
 
 const RESET_SECONDS = 5;
 const DECISION_RESET_SECONDS = 15;
+const MIN_HEIGHT_FOR_ICON = 720;
 
 const SUCCESS = { ...fixedColors.confirmation, icon: 'check-bold' };
 const DEPARTURE = {
@@ -47,7 +48,8 @@ const LOOKS = {
 };
 
 /** Shows `clock.result` until the countdown ends or the next badge is scanned. */
-export function KioskResult({ clock, shiftById }) {
+export function KioskResult({ clock, shiftById, hasCameraAbove }) {
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_ICON || hasCameraAbove;
   const { result, clockPerson, scanBadge, clearResult } = clock;
   const { person, action, record } = result;
   const answer = useRecordAnswer(record);
@@ -65,7 +67,12 @@ export function KioskResult({ clock, shiftById }) {
         onKeystroke={() => setKeystrokeCount((count) => count + 1)}
       />
       <ScrollContent>
-        <ResultBanner name={name} personName={person?.display_name} time={time} />
+        <ResultBanner
+          name={name}
+          personName={person?.display_name}
+          time={time}
+          hasIcon={!isCompact}
+        />
         {canEndOpenEntry && (
           <Button
             mode="tonal"
@@ -102,7 +109,7 @@ export function KioskResult({ clock, shiftById }) {
   );
 }
 
-function ResultBanner({ name, personName, time }) {
+function ResultBanner({ name, personName, time, hasIcon }) {
   const colors = useColors();
   const { timeZone } = useProject();
   const now = useNow();
@@ -125,9 +132,11 @@ function ResultBanner({ name, personName, time }) {
       justify="center"
       style={[styles.banner, { backgroundColor: colors[fill] ?? fill }]}
     >
-      <View style={[styles.disc, { backgroundColor: colors[label] ?? label }]}>
-        <Icon name={icon} size={52} color={fill} />
-      </View>
+      {hasIcon && (
+        <View style={[styles.disc, { backgroundColor: colors[label] ?? label }]}>
+          <Icon name={icon} size={52} color={fill} />
+        </View>
+      )}
       <Text variant="figure" color={label} align="center" maxFontSizeMultiplier={1.3}>
         {title}
       </Text>

@@ -75,7 +75,11 @@ export function KioskScreen() {
         />
       )}
       {clock.result ? (
-        <KioskResult clock={clock} shiftById={roster.data?.shiftById} />
+        <KioskResult
+          clock={clock}
+          hasCameraAbove={camera.isOpen}
+          shiftById={roster.data?.shiftById}
+        />
       ) : (
         <QueryState query={roster}>{renderSearch}</QueryState>
       )}

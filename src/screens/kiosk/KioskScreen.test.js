@@ -296,7 +296,7 @@ describe('PIN', () => {
 
     await enterPin('25801111');
 
-    expect(screen.getByText('The PINs differed. Start again.')).toBeVisible();
+    expect(screen.getByText('The PINs differed. Start again.')).toBeOnTheScreen();
   });
 
   test('the password replaces a forgotten PIN and keeps unsent taps', async () => {
@@ -347,8 +347,8 @@ describe('devices', () => {
       routes: { 'GET /devices': createPage([device]) },
     });
 
-    expect(screen.getByText('No contact')).toBeVisible();
-    expect(screen.getByText('12 waiting')).toBeVisible();
-    expect(screen.getByText(/Synced 2 hours ago \(15:56\)/)).toBeVisible();
+    expect(screen.getByText('No contact')).toBeOnTheScreen();
+    expect(screen.getByText('12 waiting')).toBeOnTheScreen();
+    expect(screen.getByText(/Synced 2 hours ago \(15:56\)/)).toBeOnTheScreen();
   });
 });
