@@ -89,7 +89,7 @@ function MoveShowForm({ show, onSelectShow }) {
         <SelectField
           label={t('planning.moveShow.newDay')}
           value={start.day}
-          options={createDayOptions(days, projectValue, 'medium')}
+          options={createDayOptions(days, projectValue, 'dayMonth')}
           onChange={(day) => setStart({ ...start, day })}
           grow
         />

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormField } from '../../../components/FormField';
 import { IconButton } from '../../../components/IconButton';
@@ -60,24 +61,26 @@ export function ShiftEditor({ defaultValues, baseShift, latestShift, onRebase })
   return (
     <Screen background="surface" header={header} footer={footer} errorMessage={errorMessage}>
       <ScrollContent>
-        <Row gap="md" align="flex-start">
-          <FormField
-            form={form}
-            name="job_role_id"
-            as={SelectField}
-            label={t('planning.role')}
-            options={createRecordOptions(projectValue.jobRoleById, defaultValues.job_role_id)}
-            grow
-          />
-          <FormField
-            form={form}
-            name="post_id"
-            as={SelectField}
-            label={t('planning.post')}
-            emptyLabel={t('common.noPost')}
-            options={createRecordOptions(projectValue.postById, defaultValues.post_id)}
-            grow
-          />
+        <Row gap="md" align="flex-start" wrap>
+          <View style={styles.pairedField}>
+            <FormField
+              form={form}
+              name="job_role_id"
+              as={SelectField}
+              label={t('planning.role')}
+              options={createRecordOptions(projectValue.jobRoleById, defaultValues.job_role_id)}
+            />
+          </View>
+          <View style={styles.pairedField}>
+            <FormField
+              form={form}
+              name="post_id"
+              as={SelectField}
+              label={t('planning.post')}
+              emptyLabel={t('common.noPost')}
+              options={createRecordOptions(projectValue.postById, defaultValues.post_id)}
+            />
+          </View>
         </Row>
         <FormField
           form={form}
@@ -163,3 +166,5 @@ function ConflictButtons({ writes, onUseTheirs }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ pairedField: { flexGrow: 1, flexShrink: 1, flexBasis: 155 } });

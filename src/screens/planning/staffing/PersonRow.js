@@ -27,7 +27,7 @@ export function PersonRow({ person, workload, detail, isSelected, children, ...p
       ]}
     >
       <Row gap="md">
-        <Avatar name={person.display_name} tone={isSelected ? 'primary' : 'neutral'} />
+        <Avatar name={person.display_name} />
         <Column gap="none" grow>
           <Text variant="denseTitle" numberOfLines={2}>
             {person.display_name}

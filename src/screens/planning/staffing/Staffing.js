@@ -72,8 +72,8 @@ export function Staffing({ shiftId, Frame, onClose, closesWhenDone }) {
 
 function formatSubtitle(shift, projectValue) {
   return joinDetails(
-    shift.post_id && getRoleName(shift, projectValue),
     formatDay(shift.day, 'short'),
     formatTimeRange(shift.starts_at, shift.ends_at, projectValue.timeZone),
+    shift.post_id && getRoleName(shift, projectValue),
   );
 }

@@ -33,6 +33,7 @@ export function formatAvailability(workload, timeZone) {
 }
 
 export function formatPlannedHours(workload) {
+  if (workload.planned_minutes === 0) return t('planning.staffing.noPlannedHours');
   return t('planning.staffing.plannedHours', {
     duration: formatDuration(workload.planned_minutes),
   });
