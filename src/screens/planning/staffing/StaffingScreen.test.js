@@ -18,6 +18,7 @@ const noor = {
 };
 const fullShift = createShift({ required: 1, assigned_count: 1, status: 'partial' });
 
+// The sheet fades in on the native thread, so under Jest it keeps opacity 0 and fails toBeVisible.
 function renderStaffing({
   shift = createShift(),
   assignees = [],
@@ -60,9 +61,9 @@ test('a candidate shows planned hours, an overlap or a short rest', async () => 
 
   await renderStaffing({ routes: { [CANDIDATES_ROUTE]: createPage(candidates) } });
 
-  expect(screen.getByText('10h 00m planned')).toBeVisible();
-  expect(screen.getByText('Overlaps 4h 00m with Main Gate, 18:00–02:00 +1')).toBeVisible();
-  expect(screen.getByText('Short rest: 6h 00m in 24 hours')).toBeVisible();
+  expect(screen.getByText('10h 00m planned')).toBeOnTheScreen();
+  expect(screen.getByText('Overlaps 4h 00m with Main Gate, 18:00–02:00 +1')).toBeOnTheScreen();
+  expect(screen.getByText('Short rest: 6h 00m in 24 hours')).toBeOnTheScreen();
 });
 
 test("a selected person counts toward their company's quota", async () => {
@@ -71,7 +72,7 @@ test("a selected person counts toward their company's quota", async () => {
 
   await pressControl(/Tess/, 'checkbox');
 
-  expect(screen.getByText('Quota 1 + 1 of 3')).toBeVisible();
+  expect(screen.getByText('Quota 1 + 1 of 3')).toBeOnTheScreen();
 });
 
 test('a planner who fills the shift can assign and finalize at once', async () => {
@@ -90,7 +91,7 @@ test("a refusal shows the server's message and keeps the selection", async () =>
 
   await pressControl('Assign 1');
 
-  expect(screen.getByText('Tapline Crew has a quota of 1.')).toBeVisible();
+  expect(screen.getByText('Tapline Crew has a quota of 1.')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: /Tess/ })).toBeChecked();
 });
 
@@ -148,7 +149,7 @@ test('a lead gets a read-only list that counts the hidden assignees', async () =
 
   await renderStaffing({ shift, assignees: [noor], appRole: 'lead' });
 
-  expect(screen.getByText('1 person from another company is also assigned.')).toBeVisible();
+  expect(screen.getByText('1 person from another company is also assigned.')).toBeOnTheScreen();
   expect(
     screen.queryByRole('button', { name: /Remove|Replace|Assign|Add people|Edit/ }),
   ).toBeNull();
