@@ -2,6 +2,7 @@ package schedule
 
 import (
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -51,13 +52,7 @@ func loadAssignees(tx *gorm.DB, shifts []api.Shift) (map[uuid.UUID][]assignee, e
 // markConflicts fills ConflictNames of items, judging each person's schedule as it is once every
 // placement has been made.
 func markConflicts(tx *gorm.DB, shiftProject model.Project, placements []placement, items []api.BulkItem) error {
-	var userIDs database.UUIDArray
-	for _, placed := range placements {
-		for _, person := range placed.assignees {
-			userIDs = append(userIDs, person.UserID)
-		}
-	}
-	bookingsByUser, err := loadBookings(tx, shiftProject.ID, userIDs)
+	bookingsByUser, err := loadNearbyBookings(tx, shiftProject.ID, placements, items)
 	if err != nil {
 		return err
 	}
@@ -78,6 +73,24 @@ func markConflicts(tx *gorm.DB, shiftProject model.Project, placements []placeme
 		}
 	}
 	return nil
+}
+
+// loadNearbyBookings loads the bookings that can conflict with placements: those within one rest
+// window of them.
+func loadNearbyBookings(tx *gorm.DB, projectID uuid.UUID, placements []placement, items []api.BulkItem) (map[uuid.UUID][]booking, error) {
+	if len(placements) == 0 {
+		return nil, nil
+	}
+	var userIDs database.UUIDArray
+	var times []time.Time
+	for _, placed := range placements {
+		times = append(times, items[placed.itemIndex].StartsAt, items[placed.itemIndex].EndsAt)
+		for _, person := range placed.assignees {
+			userIDs = append(userIDs, person.UserID)
+		}
+	}
+	earliest, latest := slices.MinFunc(times, time.Time.Compare), slices.MaxFunc(times, time.Time.Compare)
+	return loadBookings(tx.Where("ends_at > ? AND starts_at < ?", earliest.Add(-restWindow), latest.Add(restWindow)), projectID, userIDs)
 }
 
 func listShiftIDs(shifts []api.Shift) database.UUIDArray {

@@ -22,14 +22,13 @@ type booking struct {
 	EndsAt    time.Time
 }
 
-// loadBookings returns each person's shifts in the project, in order of time.
-func loadBookings(tx *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
+// loadBookings returns each person's shifts in the project that match query, in order of time.
+func loadBookings(query *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
 	var bookings []booking
-	err := tx.Raw(`
-		SELECT user_id, shift_id, job_role_id, post_id, starts_at, ends_at
-		FROM assignments JOIN shifts ON shifts.id = shift_id
-		WHERE assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived
-		ORDER BY starts_at`, projectID, userIDs).Scan(&bookings).Error
+	err := query.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
+		Joins("JOIN shifts ON shifts.id = shift_id AND shifts.project_id = assignments.project_id").
+		Where("assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived", projectID, userIDs).
+		Order("starts_at").Scan(&bookings).Error
 	bookingsByUser := map[uuid.UUID][]booking{}
 	for _, booked := range bookings {
 		bookingsByUser[booked.UserID] = append(bookingsByUser[booked.UserID], booked)
