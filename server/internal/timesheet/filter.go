@@ -48,7 +48,8 @@ func filterPeople(query *gorm.DB, viewer *model.Viewer, filter Filter, tableAlia
 	}
 	if filter.Search != nil {
 		for word := range strings.FieldsSeq(*filter.Search) {
-			query = query.Where("strpos("+tableAlias+".search_name, normalize_search(?)) > 0", word)
+			// The subquery normalizes word once; a prepared statement would do so for each row.
+			query = query.Where("strpos("+tableAlias+".search_name, (SELECT normalize_search(?))) > 0", word)
 		}
 	}
 	return query
