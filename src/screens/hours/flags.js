@@ -40,15 +40,23 @@ export function listFlags(entry) {
     }));
 }
 
-/** Returns Badge props: the entry's most serious flag and how many follow, or else its status. */
+/** Returns Badge props: the entry's most serious flag, or else its status. */
 export function getEntryBadge(entry) {
-  const [flag, ...otherFlags] = listFlags(entry);
-  if (!flag) {
-    const status = statusByEntryStatus[entry.status];
-    return { ...statuses[status], label: t(`common.statuses.${status}`) };
-  }
-  const label = otherFlags.length > 0 ? `${flag.label} +${otherFlags.length}` : flag.label;
-  return { icon: flag.icon, tone: flag.tone, label };
+  const status = statusByEntryStatus[entry.status];
+  const statusBadge = { ...statuses[status], label: t(`common.statuses.${status}`) };
+  const { icon, tone, label } = listFlags(entry)[0] ?? statusBadge;
+  return { icon, tone, label };
+}
+
+export function getEventBadge(event) {
+  const label = t(event.outcome === 'unmatched' ? 'hours.event.unmatched' : 'hours.event.refused');
+  return { icon: 'gesture-tap', tone: 'error', label };
+}
+
+export function getUnclockedBadge(assignment) {
+  return assignment.state === 'no_show'
+    ? { ...statuses.noShow, label: t('common.statuses.noShow') }
+    : { icon: 'account-question', tone: 'warning', label: t('hours.neverClocked') };
 }
 
 export function isLocked(entry) {

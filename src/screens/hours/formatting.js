@@ -23,6 +23,11 @@ export function getRecordNames(record, { jobRoleById, postById, companyById }) {
   };
 }
 
+/** A clock event can name a person who is not in the project. */
+export function getPersonName(record) {
+  return record.display_name ?? t('hours.event.unknownPerson');
+}
+
 /** Returns "Stagehand · Main Stage · Kade Rigging". */
 export function formatWorkplace(record, project) {
   const { role, post, company } = getRecordNames(record, project);

@@ -20,7 +20,6 @@ import { createPlannedBar, TimeBars } from './TimeBars';
 import { useClockEvent } from './useClockEvent';
 
 function listBars(event, entry) {
-  const tappedTime = event[getEventField(event)];
   const isPeriod = Date.parse(event.clock_in) <= Date.parse(event.clock_out);
   return [
     createPlannedBar(entry.planned_start, entry.planned_end),
@@ -33,7 +32,7 @@ function listBars(event, entry) {
     // A lone clock-out has no period to draw.
     (isPeriod || !event.clock_out) && {
       label: t('hours.bars.event'),
-      start: isPeriod ? event.clock_in : tappedTime,
+      start: event.clock_in,
       end: event.clock_out,
       color: 'error',
       textColor: 'error',

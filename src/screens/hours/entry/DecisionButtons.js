@@ -17,6 +17,7 @@ export function ApproveButton({ entry, onDone }) {
   });
   return (
     <Button
+      mode={entry.flags.length > 0 ? 'tonal' : 'filled'}
       icon="check"
       label={t('hours.approve')}
       isDisabled={!isApprovable(entry)}

@@ -107,15 +107,15 @@ function HistoryItem({ item, entryDay, isLast }) {
         {!isLast && <View style={[styles.connector, { backgroundColor: colors.outlineVariant }]} />}
       </Column>
       <Column gap="none" grow style={styles.itemText}>
-        <Text weight="semibold" tabular>
+        <Text weight="semibold">
           {t(`hours.history.${item.kind}`, { time: tappedTime && formatItemTime(tappedTime) })}
         </Text>
         {lines.map((line) => (
-          <Text key={line} variant="small" tabular>
+          <Text key={line} variant="small">
             {line}
           </Text>
         ))}
-        <Text variant="caption" color="onSurfaceVariant" tabular>
+        <Text variant="caption" color="onSurfaceVariant">
           {joinDetails(
             item.actor_name,
             item.source && t(`common.sources.${item.source}`),

@@ -2,15 +2,14 @@ import { Avatar } from '../../../components/Avatar';
 import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { useProject } from '../../../hooks/useProject';
-import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatDay } from '../../../utils/projectTime';
-import { formatWorkplace } from '../formatting';
+import { formatWorkplace, getPersonName } from '../formatting';
 
 /** The person, day and workplace of an entry, assignment or clock event. */
 export function PersonHeading({ record }) {
   const project = useProject();
-  const name = record.display_name ?? t('hours.event.unknownPerson');
+  const name = getPersonName(record);
   return (
     <Row gap="md">
       <Avatar name={name} size={40} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardSegment } from '../../../components/Card';
@@ -8,18 +9,28 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { EntryTableHeader, EntryTableRow } from './EntryTable';
 import { EntryRow, EventRow, UnclockedRow } from './ReviewRows';
 
+const ITEM_TYPES = {
+  entry: { PhoneRow: EntryRow, route: 'TimeEntry', idParam: 'entryId' },
+  event: { PhoneRow: EventRow, route: 'ClockEvent', idParam: 'eventId' },
+  unclocked: {
+    PhoneRow: UnclockedRow,
+    route: 'AddTimeEntry',
+    idParam: 'assignmentId',
+    needsCorrectPermission: true,
+  },
+};
+
 /** Shows `rows` of listRows as cards, or as one table when `isWide`. `selection` may be null. */
 export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps }) {
-  const hasTableHeader = isWide && rows.some((row) => row.type === 'entry');
-
   function renderRow({ item: row, index }) {
     if (isWide) {
       return (
-        <CardSegment isFirst={index === 0 && !hasTableHeader} isLast={index === rows.length - 1}>
+        <CardSegment isLast={index === rows.length - 1}>
           <RowContent row={row} isWide {...rowProps} />
         </CardSegment>
       );
@@ -34,7 +45,7 @@ export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps
 
   return (
     <>
-      {hasTableHeader && (
+      {isWide && rows.length > 0 && (
         <CardSegment isFirst style={styles.tableHeader}>
           <EntryTableHeader showsDay={rowProps.showsDay} selection={rowProps.selection} />
         </CardSegment>
@@ -52,25 +63,29 @@ export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps
 }
 
 function RowContent({ row, isWide, showsDay, selection, onChangeStatus }) {
-  const Entry = isWide ? EntryTableRow : EntryRow;
-  switch (row.type) {
-    case 'header':
-      return <TableSectionHeader {...row} />;
-    case 'event':
-      return <EventRow event={row.item} />;
-    case 'unclocked':
-      return <UnclockedRow assignment={row.item} showsDay={showsDay} />;
-    case 'showAll':
-      return (
-        <ListRow
-          title={t('hours.showAll', { count: row.count })}
-          titleColor="primaryText"
-          onPress={() => onChangeStatus(row.status)}
-        />
-      );
-    default:
-      return <Entry entry={row.item} showsDay={showsDay} selection={selection} />;
+  const navigation = useNavigation();
+  const canCorrect = usePermission('hours.correct');
+  const { type, item } = row;
+  if (type === 'header') return <TableSectionHeader {...row} />;
+  if (type === 'showAll') {
+    return (
+      <ListRow
+        title={t('hours.showAll', { count: row.count })}
+        titleColor="primaryText"
+        onPress={() => onChangeStatus(row.status)}
+      />
+    );
   }
+
+  const { PhoneRow, route, idParam, needsCorrectPermission } = ITEM_TYPES[type];
+  const ItemRow = isWide ? EntryTableRow : PhoneRow;
+  const openItem = () => navigation.navigate(route, { [idParam]: item.id });
+  return (
+    <ItemRow
+      {...{ type, item, showsDay, selection }}
+      onPress={canCorrect || !needsCorrectPermission ? openItem : undefined}
+    />
+  );
 }
 
 function CardHeader({ name, count, selection }) {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
@@ -6,16 +5,14 @@ import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { TimeRange } from '../../../components/TimeRange';
 import { Touchable } from '../../../components/Touchable';
-import { statuses } from '../../../constants/statuses';
 import { spacing } from '../../../constants/theme';
 import { useProject } from '../../../hooks/useProject';
-import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatDay, formatTime } from '../../../utils/projectTime';
-import { getEntryBadge } from '../flags';
-import { formatEvent, formatWorkedMinutes, getRecordNames } from '../formatting';
-import { SelectionCheckbox } from './SelectionCheckbox';
+import { getEntryBadge, getEventBadge, getUnclockedBadge } from '../flags';
+import { formatEvent, formatWorkedMinutes, getPersonName, getRecordNames } from '../formatting';
+import { EntryCheckbox } from './SelectionCheckbox';
 
 /** A name and a `badge`, above `details` and a `duration`. Long texts wrap below one another. */
 function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
@@ -37,7 +34,7 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
             {badge && <Badge {...badge} />}
           </Row>
           <Row justify="space-between">
-            <Text variant="small" color="onSurfaceVariant" tabular>
+            <Text variant="small" color="onSurfaceVariant">
               {details}
             </Text>
             {badge && durationText}
@@ -50,7 +47,7 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
   );
 }
 
-function PlaceAndTime({ record, start, end, showsDay }) {
+function PostAndTime({ record, start, end, showsDay }) {
   const project = useProject();
   const { timeZone } = project;
   const { post, role } = getRecordNames(record, project);
@@ -67,15 +64,14 @@ function PlaceAndTime({ record, start, end, showsDay }) {
   );
 }
 
-export function EntryRow({ entry, showsDay, selection }) {
-  const navigation = useNavigation();
+export function EntryRow({ item: entry, showsDay, selection, onPress }) {
   const hasBadge = entry.flags.length > 0 || entry.status === 'corrected';
   return (
     <ReviewRow
       name={entry.display_name}
       badge={hasBadge ? getEntryBadge(entry) : undefined}
       details={
-        <PlaceAndTime
+        <PostAndTime
           record={entry}
           start={entry.clock_in}
           end={entry.clock_out}
@@ -85,53 +81,40 @@ export function EntryRow({ entry, showsDay, selection }) {
       duration={formatWorkedMinutes(entry)}
       checkbox={
         selection && entry.section === 'ready' ? (
-          <SelectionCheckbox
-            label={t('hours.select', { name: entry.display_name })}
-            isChecked={selection.isSelected(entry)}
-            onPress={() => selection.toggleEntry(entry)}
-          />
+          <EntryCheckbox entry={entry} selection={selection} />
         ) : undefined
       }
-      onPress={() => navigation.navigate('TimeEntry', { entryId: entry.id })}
+      onPress={onPress}
     />
   );
 }
 
-export function EventRow({ event }) {
-  const navigation = useNavigation();
+export function EventRow({ item: event, onPress }) {
   const { timeZone } = useProject();
-  const label = t(event.outcome === 'unmatched' ? 'hours.event.unmatched' : 'hours.event.refused');
   return (
     <ReviewRow
-      name={event.display_name ?? t('hours.event.unknownPerson')}
-      badge={{ icon: 'gesture-tap', tone: 'error', label }}
+      name={getPersonName(event)}
+      badge={getEventBadge(event)}
       details={formatEvent(event, timeZone)}
-      onPress={() => navigation.navigate('ClockEvent', { eventId: event.id })}
+      onPress={onPress}
     />
   );
 }
 
-export function UnclockedRow({ assignment, showsDay }) {
-  const navigation = useNavigation();
-  const canCorrect = usePermission('hours.correct');
-  const badge =
-    assignment.state === 'no_show'
-      ? { ...statuses.noShow, label: t('common.statuses.noShow') }
-      : { icon: 'account-question', tone: 'warning', label: t('hours.neverClocked') };
-  const addEntry = () => navigation.navigate('AddTimeEntry', { assignmentId: assignment.id });
+export function UnclockedRow({ item: assignment, showsDay, onPress }) {
   return (
     <ReviewRow
       name={assignment.display_name}
-      badge={badge}
+      badge={getUnclockedBadge(assignment)}
       details={
-        <PlaceAndTime
+        <PostAndTime
           record={assignment}
           start={assignment.starts_at}
           end={assignment.ends_at}
           showsDay={showsDay}
         />
       }
-      onPress={canCorrect ? addEntry : undefined}
+      onPress={onPress}
     />
   );
 }

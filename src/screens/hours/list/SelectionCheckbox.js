@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { CheckMark } from '../../../components/CheckMark';
 import { Touchable } from '../../../components/Touchable';
 import { sizes } from '../../../constants/theme';
+import { t } from '../../../i18n';
 
 export function SelectionCheckbox({ label, isChecked, onPress }) {
   return (
@@ -14,6 +15,16 @@ export function SelectionCheckbox({ label, isChecked, onPress }) {
     >
       <CheckMark isChecked={isChecked} />
     </Touchable>
+  );
+}
+
+export function EntryCheckbox({ entry, selection }) {
+  return (
+    <SelectionCheckbox
+      label={t('hours.select', { name: entry.display_name })}
+      isChecked={selection.isSelected(entry)}
+      onPress={() => selection.toggleEntry(entry)}
+    />
   );
 }
 

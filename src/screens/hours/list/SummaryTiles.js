@@ -109,7 +109,7 @@ function WideTile({ icon, tone, label, figure, duration, isSelected, touchablePr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   strip: { flexDirection: 'row' },
-  compactTile: { flex: 1, paddingLeft: spacing.row, paddingVertical: spacing.sm },
+  compactTile: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
   divider: { position: 'absolute', left: 0, top: spacing.md, bottom: spacing.md, width: 1 },
   wideTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.row },
   iconBox: {
