@@ -10,7 +10,6 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useNow } from '../../../hooks/useNow';
 import { useProject } from '../../../hooks/useProject';
-import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
 import { getNearestProjectDay } from '../../../utils/projectTime';
 import { ReasonField } from '../ReasonField';
@@ -19,7 +18,7 @@ import { PendingSheet } from './PendingSheet';
 import { PersonField } from './PersonField';
 import { PersonHeading } from './PersonHeading';
 import { createEditedBar, createPlannedBar, TimeBars } from './TimeBars';
-import { useClockEvent, useLastData } from './useClockEvent';
+import { useClockEvent, useUnclockedAssignment } from './useFormSources';
 import { createEntrySchema, useEntryForm } from './useEntryForm';
 
 const schema = createEntrySchema('add', { person: mixed().required(t('hours.choosePerson')) });
@@ -27,13 +26,7 @@ const schema = createEntrySchema('add', { person: mixed().required(t('hours.choo
 /** Params: a `day`, or the `assignmentId` or `eventId` that gives the person and times. */
 export function AddEntryScreen({ route: { params: { day, assignmentId, eventId } = {} } }) {
   const eventQuery = useClockEvent(eventId);
-  const assignmentQuery = useLastData(
-    useQuery(
-      '/unclocked-assignments/{id}',
-      { path: { id: assignmentId } },
-      { isEnabled: Boolean(assignmentId) },
-    ),
-  );
+  const assignmentQuery = useUnclockedAssignment(assignmentId);
   const sourceQuery = (eventId && eventQuery) || (assignmentId && assignmentQuery);
 
   if (sourceQuery && !sourceQuery.data) {

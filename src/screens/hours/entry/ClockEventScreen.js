@@ -17,7 +17,7 @@ import { ReasonSheet } from '../ReasonSheet';
 import { PendingSheet } from './PendingSheet';
 import { PersonHeading } from './PersonHeading';
 import { createPlannedBar, TimeBars } from './TimeBars';
-import { useClockEvent } from './useClockEvent';
+import { useClockEvent } from './useFormSources';
 
 function listBars(event, entry) {
   const isPeriod = Date.parse(event.clock_in) <= Date.parse(event.clock_out);

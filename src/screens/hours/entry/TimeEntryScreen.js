@@ -12,7 +12,7 @@ import { ApproveButton, RejectButton, ReopenButton } from './DecisionButtons';
 import { EntryHistory } from './EntryHistory';
 import { EntryOverview } from './EntryOverview';
 import { PendingSheet } from './PendingSheet';
-import { useClockEvent } from './useClockEvent';
+import { useClockEvent } from './useFormSources';
 
 /** Params: `entryId`, and the `eventId` of a clock event to apply to it. */
 export function TimeEntryScreen({ route: { params } }) {

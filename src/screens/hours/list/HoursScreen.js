@@ -9,6 +9,7 @@ import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
+import { Skeleton } from '../../../components/Skeleton';
 import { spacing } from '../../../constants/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
@@ -117,7 +118,13 @@ export function HoursScreen() {
             selection={canApprove ? selection : null}
             onChangeStatus={changeStatus}
             header={!isWide && rows.length > 0 ? overview : null}
-            emptyState={<HoursEmptyState filters={filters} onClear={clearFilters} />}
+            emptyState={
+              queries.hasPendingList ? (
+                <Skeleton />
+              ) : (
+                <HoursEmptyState filters={filters} onClear={clearFilters} />
+              )
+            }
           />
         )}
       </QueryState>

@@ -25,6 +25,7 @@ export function useHoursQueries({ filters: { status }, scopeQuery, isReady }) {
     ...lists,
     summary,
     entryQuery,
+    hasPendingList: Object.values(lists).some((query) => !query.data && !query.error),
     main: {
       ...main,
       // A failed side read must not pass for "nothing to check".
