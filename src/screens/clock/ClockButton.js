@@ -1,23 +1,19 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Anchor } from '../../components/Anchor';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { fixedColors, radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
-const DIAMETER = 224;
-const SHORT_WINDOW = { maxHeight: 740, diameter: 164 };
 const LOOKS = {
   clockIn: { ...fixedColors.clockIn, icon: 'login', halo: 'primaryContainer' },
   clockOut: { ...fixedColors.clockOut, icon: 'logout', halo: 'warningContainer' },
 };
 
 /** The round button with the likely action. `action` is 'clockIn' or 'clockOut'. */
-export function ClockButton({ action, label, isDisabled, onPress }) {
+export function ClockButton({ action, label, diameter, isDisabled, onPress }) {
   const colors = useColors();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW.maxHeight;
-  const diameter = isShortWindow ? SHORT_WINDOW.diameter : DIAMETER;
   const look = LOOKS[action];
 
   return (

@@ -7,10 +7,12 @@ import { useProject } from '../../hooks/useProject';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { describeRecord, isPhotoRecord, isRefusedRecord } from '../../utils/clockRecords';
-import { formatAge } from '../../utils/duration';
+import { formatAge, HOUR_MS } from '../../utils/duration';
 import { formatTime } from '../../utils/projectTime';
 
-/** The most urgent of: an unsent tap, refused taps, and the age of the shown state. */
+const REFUSAL_NOTICE_MS = 12 * HOUR_MS;
+
+/** The most urgent of: an unsent tap, recently refused taps, and the age of the shown state. */
 export function ClockNotice({ clock }) {
   const navigation = useNavigation();
   const { timeZone } = useProject();
@@ -18,7 +20,10 @@ export function ClockNotice({ clock }) {
   const userId = useUser().id;
   const isOwnTap = (record) => record.payload.user_id === userId && !isPhotoRecord(record);
   const pendingRecord = usePendingRecords().filter(isOwnTap).at(-1);
-  const refusedCount = useAnsweredRecords().filter(isOwnTap).filter(isRefusedRecord).length;
+  const refusedCount = useAnsweredRecords()
+    .filter((record) => clock.now - record.answeredAt < REFUSAL_NOTICE_MS)
+    .filter(isOwnTap)
+    .filter(isRefusedRecord).length;
   const { fetchedAt, error } = clock.query;
 
   if (pendingRecord) {

@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import { sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useRuntime } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
@@ -16,6 +16,7 @@ import { ClockShiftCard } from './ClockShiftCard';
 import { ClockStatus } from './ClockStatus';
 import { DoubleClockInSheet } from './DoubleClockInSheet';
 import { useClockActions } from './useClockActions';
+import { useClockLayout } from './useClockLayout';
 import { useClockState } from './useClockState';
 
 const NOTICE_HEIGHT = 58;
@@ -46,8 +47,10 @@ export function ClockScreen() {
   const { clockSync } = useRuntime();
   const clock = useClockState();
   const actions = useClockActions(clock);
+  const { diameter, isTall, isShort } = useClockLayout();
   const { action, label, hint, other } = getChoices(clock);
   const postId = clock.openEntry ? clock.postId : (actions.chosenPostId ?? clock.postId);
+  const shiftCard = <ClockShiftCard clock={clock} postId={postId} />;
 
   return (
     <Screen header={<ScreenHeader title={t('clock.title')} />}>
@@ -56,7 +59,7 @@ export function ClockScreen() {
         onRefresh={() => Promise.all([clockSync.syncNow(), clock.query.refetch()])}
         style={styles.content}
       >
-        <ClockShiftCard clock={clock} postId={postId} />
+        {!isShort && shiftCard}
         {clock.isOverlong && (
           <Notice
             tone="error"
@@ -65,11 +68,12 @@ export function ClockScreen() {
             message={t('clock.overlongMessage')}
           />
         )}
-        <Column align="center" justify="center" style={styles.center}>
+        <Column align="center" justify={isTall ? 'center' : 'flex-start'} style={styles.center}>
           <ClockStatus clock={clock} />
           <ClockButton
             action={action}
             label={t(`clock.${label}`)}
+            diameter={diameter}
             isDisabled={actions.isGuarded}
             onPress={actions[action]}
           />
@@ -85,10 +89,11 @@ export function ClockScreen() {
             />
           </Row>
         </Column>
-        <Column justify="flex-end" style={styles.noticeSlot}>
+        <Column justify="flex-end" style={isTall && styles.noticeSlot}>
           <ClockNotice clock={clock} />
         </Column>
         <ClockOptions clock={clock} actions={actions} postId={postId} />
+        {isShort && shiftCard}
       </ScrollContent>
       {actions.doubleClockIn && (
         <DoubleClockInSheet
@@ -117,13 +122,8 @@ export function ClockScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: sizes.sheetWidth,
-    alignSelf: 'center',
-    paddingBottom: spacing.md,
-  },
+  content: { paddingBottom: spacing.md },
   center: { flexGrow: 1, paddingTop: spacing.xs },
-  // The space stays reserved, so a notice never moves the button under a thumb.
+  // Without reserved space, a notice would move the centred button under a thumb.
   noticeSlot: { minHeight: NOTICE_HEIGHT },
 });

@@ -33,8 +33,8 @@ export function ClockShiftCard({ clock, postId }) {
   return (
     <Card divided>
       <Column gap="none" style={styles.summary}>
-        <Row justify="space-between" wrap>
-          <Text variant="small" color="onSurfaceVariant">
+        <Row justify="space-between">
+          <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>
             {joinDetails(
               t(isCurrent ? 'clock.shift.current' : 'clock.shift.next'),
               formatDay(shift.day),
@@ -68,7 +68,7 @@ function Countdown({ shift, now }) {
   }
   const duration = formatMinutes(Math.abs(minutesLeft));
   return (
-    <Text variant="small" color="onSurfaceVariant" tabular>
+    <Text variant="small" color="onSurfaceVariant" tabular style={styles.countdown}>
       {t(minutesLeft >= 0 ? 'clock.shift.left' : 'clock.shift.ended', { duration })}
     </Text>
   );
@@ -114,5 +114,6 @@ function NoShiftCard({ clock, postName }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  countdown: { flexShrink: 0 },
   note: { paddingHorizontal: spacing.row, paddingVertical: spacing.sm },
 });

@@ -5,11 +5,25 @@ import { Text } from '../../components/Text';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { countMinutes } from '../../utils/duration';
-import { formatTime, formatZoneName } from '../../utils/projectTime';
+import {
+  formatDay,
+  formatTime,
+  formatZoneName,
+  getDay,
+  getWallTime,
+} from '../../utils/projectTime';
+
+/** Returns "17:56", or "Thu 17:56" for another day than today. */
+function formatClockIn(clockIn, now, timeZone) {
+  const { day, time } = getWallTime(clockIn, timeZone);
+  return day === getDay(now, timeZone) ? time : `${formatDay(day, 'weekday')} ${time}`;
+}
 
 function describeStatus({ openEntry, breakEntry, workedMinutes, now }, timeZone) {
   if (openEntry) {
-    const label = t('clock.clockedInSince', { time: formatTime(openEntry.clock_in, timeZone) });
+    const label = t('clock.clockedInSince', {
+      time: formatClockIn(openEntry.clock_in, now, timeZone),
+    });
     const badge = { tone: 'success', icon: 'check-circle', label };
     return { badge, minutes: workedMinutes, caption: t('clock.workedSoFar') };
   }
@@ -28,7 +42,7 @@ export function ClockStatus({ clock }) {
   const { timeZone } = useProject();
   const { badge, minutes, caption } = describeStatus(clock, timeZone);
   return (
-    <Column gap="none" align="center">
+    <Column gap="xs" align="center">
       <Column aria-live="polite">
         <Badge {...badge} isPill />
       </Column>

@@ -1,0 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const MIN_DIAMETER = 168;
+const MAX_DIAMETER = 224;
+// The header, tab bar, shift card, status and options together.
+const OTHER_CONTENT_HEIGHT = 560;
+const TALL_HEIGHT = 840;
+const SHORT_HEIGHT = 680;
+
+/**
+ * Keeps the round button and its confirmation in view without scrolling: a short window gets a
+ * smaller button, and the shortest gets the shift card below it.
+ */
+export function useClockLayout() {
+  const insets = useSafeAreaInsets();
+  const height = useWindowDimensions().height - insets.top - insets.bottom;
+  return {
+    diameter: Math.min(MAX_DIAMETER, Math.max(MIN_DIAMETER, height - OTHER_CONTENT_HEIGHT)),
+    isTall: height >= TALL_HEIGHT,
+    isShort: height < SHORT_HEIGHT,
+  };
+}
