@@ -3,13 +3,18 @@ import { Text } from './Text';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
+/** Returns the raised "+1" that follows a time on a later day, or '' for the same day. */
+export function formatDayOffset(dayOffset) {
+  if (dayOffset <= 0) return '';
+  return `\u200a⁺${String(dayOffset).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit])}`;
+}
+
 /** Shows "18:00–02:00" in `timeZone`, with a raised "+1" past midnight. Other props go to Text. */
 export function TimeRange({ start, end, timeZone, ...textProps }) {
   const { text, dayOffset } = getTimeRange(start, end, timeZone);
-  const raisedOffset = String(dayOffset).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[digit]);
   return (
     <Text variant="denseTitle" tabular {...textProps}>
-      {dayOffset > 0 ? `${text}\u200a⁺${raisedOffset}` : text}
+      {text + formatDayOffset(dayOffset)}
     </Text>
   );
 }

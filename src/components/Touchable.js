@@ -3,19 +3,10 @@ import { Pressable, StyleSheet } from 'react-native';
 /** A pressable area that shows the press. Its role defaults to button. */
 export function Touchable({ style, role = 'button', ...props }) {
   return (
-    <Pressable
-      {...props}
-      role={role}
-      style={({ pressed, hovered }) => [
-        style,
-        hovered && styles.hovered,
-        pressed && styles.pressed,
-      ]}
-    />
+    <Pressable {...props} role={role} style={({ pressed }) => [style, pressed && styles.pressed]} />
   );
 }
 
 const styles = StyleSheet.create({
-  hovered: { opacity: 0.92 },
   pressed: { opacity: 0.6 },
 });
