@@ -1,27 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { t } from '../i18n';
+import { VirtualList } from './VirtualList';
 
 /**
- * A FlashList with pull to refresh that loads the next page of a usePagedQuery `query`. Pass `data`
+ * A VirtualList with pull to refresh that loads the next page of a usePagedQuery `query`. Pass `data`
  * when the rows differ from `query.items`, as with section headers.
  */
 export function PagedList({ query, ...listProps }) {
   const colors = useColors();
   return (
-    <FlashList
+    <VirtualList
       data={query.items}
       keyExtractor={(item) => item.id}
       refreshControl={useRefreshControl(query.refetch)}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // Anchoring would scroll past rows that a filter or a live update adds at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListFooterComponent={
         query.hasMore && !query.error ? (
