@@ -4,7 +4,7 @@ import (
 	"archive/zip"
 	"errors"
 	"io"
-	"runtime"
+	"runtime/debug"
 	"strconv"
 	"time"
 
@@ -18,9 +18,9 @@ import (
 const (
 	hoursSheetName  = "Hours"
 	totalsSheetName = "Totals"
-	// excelize keeps a buffer of up to 32 MB for each sheet. The collector would let garbage grow in
-	// proportion to it, which doubles the memory of a large export.
-	rowsPerCollection = 4000
+	// excelize keeps a buffer of up to 32 MB for each sheet. Unless memory is released regularly,
+	// garbage grows in proportion to those buffers and doubles the memory of a large export.
+	rowsPerMemoryRelease = 4000
 )
 
 var (
@@ -99,8 +99,8 @@ func (s *sheet) appendRow(cells []any) error {
 		return errTooManyRows
 	}
 	s.rowCount++
-	if s.rowCount%rowsPerCollection == 0 {
-		runtime.GC()
+	if s.rowCount%rowsPerMemoryRelease == 0 {
+		debug.FreeOSMemory()
 	}
 	return s.writer.SetRow("A"+strconv.Itoa(s.rowCount), cells)
 }
