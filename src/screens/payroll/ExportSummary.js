@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/joinDetails';
 
+const NO_BREAK_SPACE = '\u00a0';
 const FORMAT_ICONS = { csv: 'file-delimited', xlsx: 'file-table' };
 
 /** Describes the file that the current choices give. */
@@ -28,7 +29,7 @@ export function ExportSummary({ totals, fileStem, format, isLoading }) {
           <Text variant="headline" tabular>
             {joinDetails(
               t('payroll.rows', { count: totals.row_count }),
-              formatDuration(totals.minutes),
+              formatDuration(totals.minutes).replace(' ', NO_BREAK_SPACE),
             )}
           </Text>
           <Text variant="small" color="onSurfaceVariant">

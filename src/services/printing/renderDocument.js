@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { html, trustHtml } from '../../utils/html';
-import { paginateSections, PRINT_METRICS } from './paginateSections';
+import { PRINT_METRICS } from './layOutSections';
+import { paginateSections } from './paginateSections';
 
 const { pageWidth, fontSize, lineHeight, cellPadding, headingHeight } = PRINT_METRICS;
 
@@ -21,28 +22,38 @@ const STYLES = trustHtml(`<style>
     font-size: 11pt; line-height: 14pt; page-break-after: avoid;
   }
   .list-page table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-  .list-page tr { page-break-inside: avoid; }
+  .list-page tbody { page-break-inside: avoid; border-bottom: 0.75pt solid #ccc; }
   .list-page th, .list-page td {
-    padding: ${cellPadding}pt; border-bottom: 0.75pt solid #ccc; text-align: left;
+    padding: ${cellPadding}pt; text-align: left;
     vertical-align: top; white-space: pre-line; overflow-wrap: anywhere;
   }
-  .list-page th { border-bottom-color: #000; }
+  .list-page th { border-bottom: 0.75pt solid #000; }
+  .list-page .detail { padding-top: 0; color: #333; }
   .list-page .right { text-align: right; }
   .list-page .center { text-align: center; }
   .list-page .right + .left { padding-left: ${3 * cellPadding}pt; }
 </style>`);
 
-function renderTable({ heading, columns, widths, rows, isContinued }) {
+function renderTable({ heading, columns, widths, blocks, isContinued }) {
   const alignments = columns.map(({ align }) => align ?? 'left');
   const renderLabel = ({ label }, index) => {
     const percentage = ((100 * widths[index]) / pageWidth).toFixed(2);
     return html`<th class="${alignments[index]}" style="width: ${percentage}%">${label}</th>`;
   };
   const renderCell = (cell, index) => html`<td class="${alignments[index]}">${cell}</td>`;
-  const renderRow = (row) =>
-    html`<tr>
-      ${row.map(renderCell)}
+  const renderDetail = ({ label, text }) => {
+    const cell = html`<td class="detail" colspan="${columns.length}"><i>${label}:</i> ${text}</td>`;
+    return html`<tr>
+      ${cell}
     </tr>`;
+  };
+  const renderBlock = ({ cells, details }) =>
+    html`<tbody>
+      <tr>
+        ${cells.map(renderCell)}
+      </tr>
+      ${details.map(renderDetail)}
+    </tbody>`;
 
   return html`
     ${heading && html`<h2>${isContinued ? t('printing.continued', { heading }) : heading}</h2>`}
@@ -52,9 +63,7 @@ function renderTable({ heading, columns, widths, rows, isContinued }) {
           ${columns.map(renderLabel)}
         </tr>
       </thead>
-      <tbody>
-        ${rows.map(renderRow)}
-      </tbody>
+      ${blocks.map(renderBlock)}
     </table>
   `;
 }
