@@ -3,7 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { TimeRange } from '../../../components/TimeRange';
+import { formatDayOffset, TimeRange } from '../../../components/TimeRange';
 import { tones } from '../../../constants/theme';
 import { t } from '../../../i18n';
 import { countMinutes, formatDuration } from '../../../utils/duration';
@@ -31,8 +31,7 @@ function formatClockTime(instant, record, timeZone) {
   if (!instant) return '–';
   const { day, time } = getWallTime(instant, timeZone);
   const dayOffset = countDaysBetween(record.day ?? day, day);
-  if (dayOffset === 0) return time;
-  return `${time} ${dayOffset > 0 ? '+' : '−'}${Math.abs(dayOffset)}`;
+  return dayOffset < 0 ? `${time} −${-dayOffset}` : time + formatDayOffset(dayOffset);
 }
 
 /** `flag` emphasizes the text in its tone. */
