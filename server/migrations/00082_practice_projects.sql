@@ -84,14 +84,13 @@ BEGIN
   RETURN new_id;
 END $$;
 
--- Deletes the viewer's practice project, and returns the keys of its media.
-CREATE FUNCTION delete_practice_project() RETURNS SETOF text
+-- Deletes the viewer's practice project, if any.
+CREATE FUNCTION delete_practice_project() RETURNS void
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   practice_id uuid;
 BEGIN
   SELECT id INTO practice_id FROM projects WHERE practice_owner_id = viewer_id() FOR UPDATE;
-  RETURN QUERY SELECT key FROM media_objects WHERE project_id = practice_id;
   -- These tables protect the rows that they refer to, so the cascade alone would stop at them.
   DELETE FROM time_entries WHERE project_id = practice_id;
   DELETE FROM shifts WHERE project_id = practice_id;
@@ -102,3 +101,9 @@ END $$;
 
 CREATE TRIGGER check_practice BEFORE INSERT OR UPDATE OF project_id, user_id ON project_members
   FOR EACH ROW EXECUTE FUNCTION check_practice_membership();
+
+-- Deleting the fictional crew and their shifts checks these foreign keys, across all projects.
+CREATE INDEX shifts_finalizer_index ON shifts (finalized_by) WHERE finalized_by IS NOT NULL;
+CREATE INDEX media_objects_uploader_index ON media_objects (uploader_id);
+CREATE INDEX check_ins_person_index ON check_ins (user_id);
+CREATE INDEX check_ins_project_shift_index ON check_ins (project_id, shift_id);

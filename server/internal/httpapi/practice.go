@@ -17,11 +17,6 @@ func (s *server) GetPracticeTour(ctx context.Context, _ api.GetPracticeTourReque
 func (s *server) StartPracticeTour(ctx context.Context, request api.StartPracticeTourRequestObject) (api.StartPracticeTourResponseObject, error) {
 	scope := getScope(ctx)
 	input := *cmp.Or(request.Body, &api.PracticeInput{})
-	if input.Restart != nil && *input.Restart {
-		if err := practice.DeleteProject(ctx, scope.tx, scope.viewer, s.Media); err != nil {
-			return nil, err
-		}
-	}
 	started, isNew, err := practice.Start(scope.tx, scope.viewer, input, scope.now)
 	if isNew {
 		return api.StartPracticeTour201JSONResponse(started), err
@@ -31,7 +26,7 @@ func (s *server) StartPracticeTour(ctx context.Context, request api.StartPractic
 
 func (s *server) DeletePracticeProject(ctx context.Context, _ api.DeletePracticeProjectRequestObject) (api.DeletePracticeProjectResponseObject, error) {
 	scope := getScope(ctx)
-	return api.DeletePracticeProject204Response{}, practice.DeleteProject(ctx, scope.tx, scope.viewer, s.Media)
+	return api.DeletePracticeProject204Response{}, practice.DeleteProject(scope.tx, scope.viewer)
 }
 
 func (s *server) DeclinePracticeTour(ctx context.Context, _ api.DeclinePracticeTourRequestObject) (api.DeclinePracticeTourResponseObject, error) {

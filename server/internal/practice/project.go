@@ -2,31 +2,30 @@ package practice
 
 import (
 	"cmp"
-	"context"
 	"encoding/json"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
-	"tentpole/internal/apperror"
 	"tentpole/internal/database"
 	"tentpole/internal/localtime"
-	"tentpole/internal/media"
 	"tentpole/internal/model"
 	"tentpole/internal/project"
 )
 
 const defaultTimeZone = "UTC"
 
-var errStorageUnavailable = apperror.Unavailable("Your practice photos couldn't be deleted right now, so nothing was. Try again.")
-
 // Start returns the viewer's practice project, and whether it had to be created.
 func Start(tx *gorm.DB, viewer *model.Viewer, input api.PracticeInput, now time.Time) (_ api.Project, isNew bool, err error) {
 	if err := lockTour(tx, viewer); err != nil {
 		return api.Project{}, false, err
+	}
+	if input.Restart != nil && *input.Restart {
+		if err := DeleteProject(tx, viewer); err != nil {
+			return api.Project{}, false, err
+		}
 	}
 	if input.ClockMethod != nil {
 		if err := storeClockMethod(tx, viewer, *input.ClockMethod); err != nil {
@@ -44,22 +43,13 @@ func Start(tx *gorm.DB, viewer *model.Viewer, input api.PracticeInput, now time.
 	return created, true, err
 }
 
-// DeleteProject deletes the viewer's practice project, if any, and its media. The media go before
-// the commit: when storage fails the project stays, so no photo is left without a record.
-func DeleteProject(ctx context.Context, tx *gorm.DB, viewer *model.Viewer, storage media.Storage) error {
+// DeleteProject deletes the viewer's practice project, if any. A trigger queues its media for the
+// job that removes them from storage.
+func DeleteProject(tx *gorm.DB, viewer *model.Viewer) error {
 	if err := lockTour(tx, viewer); err != nil {
 		return err
 	}
-	var mediaKeys []string
-	if err := tx.Raw("SELECT delete_practice_project()").Scan(&mediaKeys).Error; err != nil {
-		return err
-	}
-	for _, key := range mediaKeys {
-		if err := storage.Delete(ctx, key); err != nil {
-			return errors.Join(errStorageUnavailable, err)
-		}
-	}
-	return nil
+	return tx.Exec("SELECT delete_practice_project()").Error
 }
 
 // lockTour makes concurrent starts and deletions by one user run in turn.
