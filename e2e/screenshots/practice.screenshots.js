@@ -24,7 +24,7 @@ test('practice tour', async ({ page, festival }) => {
   await waitForCard(page, 'Assign someone');
   await captureScreen(page, 'tour-assign');
   await page
-    .getByRole('button', { name: /Bar runner, \d\d:\d\d–/ })
+    .getByRole('button', { name: /^Bar runner, .* assigned/ })
     .first()
     .click();
   await page.getByRole('checkbox', { name: 'Gabi Woods' }).click();

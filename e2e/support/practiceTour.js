@@ -60,7 +60,7 @@ const tasks = {
   async assignPerson(page) {
     await waitForCard(page, 'Assign someone');
     await page
-      .getByRole('button', { name: /Bar runner, \d\d:\d\d–/ })
+      .getByRole('button', { name: /^Bar runner, .* assigned/ })
       .first()
       .click();
     await page.getByRole('checkbox', { name: 'Gabi Woods' }).click();
