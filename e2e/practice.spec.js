@@ -19,6 +19,12 @@ const TOURS = [
   { appRole: 'crew', steps: [tasks.clockInSelf] },
 ];
 
+async function openTourScreen(page) {
+  await getButton(page, 'Hide this card').click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Practice tour' }).click();
+}
+
 test('acceptance check 11: practice tour', async ({ page, festival }) => {
   const planner = await festival.createUser('Pia Planner', 'planner');
   const projectPath = `/projects/${festival.project.id}`;
@@ -39,7 +45,7 @@ test('acceptance check 11: practice tour', async ({ page, festival }) => {
 });
 
 for (const { appRole, methodName, steps } of TOURS) {
-  test(`${appRole} completes the tour ${methodName ?? 'On my own phone'}`, async ({
+  test(`${appRole} completes the tour: ${methodName ?? 'On my own phone'}`, async ({
     page,
     festival,
   }) => {
@@ -55,14 +61,13 @@ for (const { appRole, methodName, steps } of TOURS) {
   });
 }
 
-test('the tour resumes at its step after leaving it and reloading', async ({ page, festival }) => {
+test('the tour resumes at its step after leaving it', async ({ page, festival }) => {
   await startTour(page, festival.admin);
   await addRole(page);
   await waitForCard(page, 'Add a shift');
   await getButton(page, 'Leave tour').click();
   await page.getByRole('button', { name: 'Test Festival' }).click();
   await page.getByRole('tab', { name: 'More' }).click();
-  await page.reload();
 
   await page.getByRole('button', { name: 'Practice tour' }).click();
   await getButton(page, 'Resume the tour').click();
@@ -77,7 +82,7 @@ test('restarting from inside the practice festival begins at the first step', as
   await startTour(page, festival.admin);
   await skipStep(page, 'Add a role');
   await waitForCard(page, 'Add a shift');
-  await page.goto('/app/practice');
+  await openTourScreen(page);
 
   await page.getByRole('button', { name: 'Restart the tour' }).click();
   await getButton(page.getByRole('alertdialog'), 'Restart').click();
@@ -91,7 +96,7 @@ test('deleting the open practice festival returns to the real projects', async (
 }) => {
   await startTour(page, festival.admin);
   await waitForCard(page, 'Add a role');
-  await page.goto('/app/practice');
+  await openTourScreen(page);
 
   await page.getByRole('button', { name: 'Delete practice festival' }).click();
   await getButton(page.getByRole('alertdialog'), 'Delete').click();

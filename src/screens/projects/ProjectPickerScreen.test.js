@@ -35,7 +35,7 @@ describe('project picker', () => {
   test('shows both years of a project across New Year', async () => {
     await renderPicker('planner', [createProject('Winter', '2027-12-30', '2028-01-02')]);
 
-    expect(screen.getByText('30 Dec 2027 – 2 Jan 2028')).toBeVisible();
+    expect(screen.getByText(/^30 Dec 2027 – 2 Jan 2028/)).toBeVisible();
   });
 
   test('an admin without a project can create one', async () => {

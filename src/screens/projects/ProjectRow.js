@@ -2,12 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { Icon } from '../../components/Icon';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
+import { joinDetails } from '../../utils/joinDetails';
 import { countDaysBetween, getProjectDay } from '../../utils/projectTime';
 import { formatProjectDates } from './formatProjectDates';
 
@@ -42,17 +43,16 @@ export function ProjectRow({ row: { project, section, isFirst, isLast }, now, is
             {project.name}
           </Text>
           <Text variant="small" color="onSurfaceVariant" tabular>
-            {formatProjectDates(project)}
+            {joinDetails(formatProjectDates(project), project.time_zone)}
           </Text>
-          <Text variant="small" color="onSurfaceVariant">
-            {project.time_zone}
-          </Text>
+          {(timing || isOpen) && (
+            <Row wrap style={styles.badges}>
+              {timing && <Badge tone={tone} label={timing} />}
+              {isOpen && <Badge tone="primary" icon="check" label={t('projects.isOpen')} isPlain />}
+            </Row>
+          )}
         </Column>
-        <Column gap="xs" align="flex-end">
-          {timing && <Badge tone={tone} label={timing} />}
-          {isOpen && <Badge tone="primary" icon="check" label={t('projects.isOpen')} isPlain />}
-          {!timing && !isOpen && <Icon name="chevron-right" size={22} />}
-        </Column>
+        <Icon name="chevron-right" size={22} />
       </Touchable>
     </CardSegment>
   );
@@ -60,6 +60,7 @@ export function ProjectRow({ row: { project, section, isFirst, isLast }, now, is
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.row },
+  badges: { paddingTop: 6 },
   tile: {
     width: 48,
     height: 48,
