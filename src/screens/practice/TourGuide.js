@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { radii, spacing } from '../../constants/theme';
 import { useProject } from '../../hooks/useProject';
@@ -34,7 +34,7 @@ export function TourGuide() {
 function TourLayer({ tour, stepIndex, onClose }) {
   const layerRef = useRef(null);
   const survey = useScreenSurvey(layerRef);
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const area = { width, height, insets: useSafeAreaInsets() };
   const [isMinimized, setIsMinimized] = useState(false);
   const cardProps = { tour, onMinimize: () => setIsMinimized(true) };
@@ -54,8 +54,13 @@ function TourLayer({ tour, stepIndex, onClose }) {
   }
 
   return (
-    <View ref={layerRef} collapsable={false} style={styles.layer}>
-      {allowsCard && renderCard()}
+    <View
+      ref={layerRef}
+      collapsable={false}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
+      style={styles.layer}
+    >
+      {width > 0 && allowsCard && renderCard()}
     </View>
   );
 }

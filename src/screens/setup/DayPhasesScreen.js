@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/ApiError';
@@ -7,6 +6,7 @@ import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -55,7 +55,7 @@ export function DayPhasesScreen({ navigation }) {
       footer={<Button label={t('setup.days.save')} isLoading={isPending} onPress={mutate} grow />}
       errorMessage={error && getErrorMessage(error)}
     >
-      <FlashList
+      <VirtualList
         data={days}
         extraData={phaseByDay}
         keyExtractor={(day) => day}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSegment } from '../../components/Card';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { StaleDataNotice } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useProject } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
@@ -61,7 +61,7 @@ export function RecordList({ kind, sections, describeRecord }) {
   return (
     <>
       <StaleDataNotice query={projectQuery} />
-      <FlashList
+      <VirtualList
         data={listRows(sections)}
         keyExtractor={(row) => row.id}
         getItemType={(row) => (row.record ? 'record' : 'section')}
