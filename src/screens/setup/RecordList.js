@@ -67,7 +67,6 @@ export function RecordList({ kind, sections, describeRecord }) {
         getItemType={(row) => (row.record ? 'record' : 'section')}
         renderItem={renderRow}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListEmptyComponent={
           <EmptyState
