@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { useUser } from '../hooks/useUser';
 import { listTabs } from './routes';
+import { renderSceneLayout } from './SceneLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -11,6 +12,7 @@ export function HomeTabs() {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
+      screenLayout={renderSceneLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 import { useServices } from '../hooks/useRuntime';
 import { t } from '../i18n';
+import { renderSceneLayout } from './SceneLayout';
 
 const Stack = createStackNavigator();
 
@@ -41,7 +42,7 @@ export function StackContainer({ screens, linking, ignoresAddress, children }) {
       documentTitle={DOCUMENT_TITLE}
     >
       <Portal.Host>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator screenLayout={renderSceneLayout} screenOptions={SCREEN_OPTIONS}>
           {screens.map(({ name, component, isSheet }) => (
             <Stack.Screen
               key={name}
