@@ -27,6 +27,8 @@ import { TourTarget } from './TourTarget';
 import { useBoardShifts } from './useBoard';
 
 const MIN_COLUMN_WIDTH = 100;
+// A line holds a tile for every day, so FlashList's default would mount hundreds off screen.
+const DRAW_DISTANCE = 150;
 
 /** Returns how many day columns fit in the view that gets `onLayout`. */
 export function useGridDayCount() {
@@ -108,6 +110,7 @@ export function ShiftGrid({ board, days, selectedShiftId, onOpenShift }) {
           data={rows}
           renderItem={renderRow}
           getItemType={(row) => row.type}
+          drawDistance={DRAW_DISTANCE}
           contentContainerStyle={styles.list}
         />
       </Card>
