@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardSegment } from '../../../components/Card';
@@ -9,6 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { TimeRange } from '../../../components/TimeRange';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
@@ -46,7 +46,7 @@ export function BulkChangeScreen({ textKey, change, emptyMessage, allowsNoShifts
       errorMessage={change.errorMessage}
     >
       {preview && <StaleDataNotice query={preview} />}
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={(item) => item.shift_id}
         renderItem={({ item, index }) => (
@@ -54,7 +54,6 @@ export function BulkChangeScreen({ textKey, change, emptyMessage, allowsNoShifts
             <PreviewRow item={item} />
           </CardSegment>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Column gap="md" style={styles.fields}>

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { usePermission } from '../../../hooks/useUser';
@@ -49,12 +49,11 @@ export function AssigneeList({ staffing, selection, actions, onRefresh }) {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={assignees}
       keyExtractor={({ assignment }) => assignment.id}
       renderItem={renderAssignee}
       refreshControl={useRefreshControl(onRefresh)}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<StaffingSummary staffing={staffing} selection={selection} />}
       ListEmptyComponent={
         shift.assigned_count === 0 ? (
