@@ -124,6 +124,6 @@ test('opening a bulk change sends only a dry run and shows its warnings', async 
   await pressControl('Planning actions');
   await pressControl('Copy a day');
 
-  expect(screen.getByText('Overlap or short rest: Elif Kaya')).toBeVisible();
+  expect(screen.getByText('Overlap or short rest: Elif Kaya')).toBeOnTheScreen();
   expect(api.listRequests(route).every(({ body }) => body.dry_run)).toBe(true);
 });

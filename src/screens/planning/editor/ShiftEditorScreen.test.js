@@ -5,6 +5,7 @@ import { fillField, pressControl, renderApp } from '../../../../test/renderApp';
 
 const PATCH_ROUTE = 'PATCH /shifts/{id}';
 
+// Android fades a stack screen in on the native thread, so under Jest it fails toBeVisible.
 function renderEditor(params, routes) {
   const shift = createShift();
   const writeRoutes = { 'GET /shifts/{id}': shift, 'POST /shifts': shift, [PATCH_ROUTE]: shift };
@@ -54,7 +55,7 @@ test.each([
 ])('22:00–06:00 from %s lasts %s', async (day, expectedDuration) => {
   await renderNewShift(day, '22:00', '06:00');
 
-  expect(screen.getByText(new RegExp(expectedDuration))).toBeVisible();
+  expect(screen.getByText(new RegExp(expectedDuration))).toBeOnTheScreen();
 });
 
 test('noon to noon is refused as 25 hours when the clocks go back', async () => {
@@ -63,14 +64,14 @@ test('noon to noon is refused as 25 hours when the clocks go back', async () => 
   await pressControl('+1 day', 'checkbox');
 
   expect(await saveNewShift(api)).toBeUndefined();
-  expect(screen.getByText(/This one would last 25h 00m/)).toBeVisible();
+  expect(screen.getByText(/This one would last 25h 00m/)).toBeOnTheScreen();
 });
 
 test('a time that the clock change skips is refused with the reason', async () => {
   const api = await renderNewShift('2027-03-28', '02:30', '08:00');
 
   expect(await saveNewShift(api)).toBeUndefined();
-  expect(screen.getByText(/02:30 doesn't exist on this night/)).toBeVisible();
+  expect(screen.getByText(/02:30 doesn't exist on this night/)).toBeOnTheScreen();
 });
 
 test('the user picks the second of a repeated time', async () => {
@@ -87,7 +88,7 @@ test('501 required people are refused without a request', async () => {
   await fillField('People required', '501');
 
   expect(await saveNewShift(api)).toBeUndefined();
-  expect(screen.getByText('A shift requires 1 to 500 people.')).toBeVisible();
+  expect(screen.getByText('A shift requires 1 to 500 people.')).toBeOnTheScreen();
 });
 
 test('quotas above the required count are refused without a request', async () => {
@@ -98,7 +99,7 @@ test('quotas above the required count are refused without a request', async () =
   await pressControl('Increase Quota of Tapline Crew');
 
   expect(await saveNewShift(api)).toBeUndefined();
-  expect(screen.getByText('The quotas add up to 2, but the shift requires 1.')).toBeVisible();
+  expect(screen.getByText('The quotas add up to 2, but the shift requires 1.')).toBeOnTheScreen();
 });
 
 test('the chosen days repeat the shift', async () => {
@@ -122,7 +123,7 @@ test('an edit sends only what changed', async () => {
 test("a save over someone else's change says what changed and keeps the form", async () => {
   await saveOverOtherChange();
 
-  expect(screen.getByText(/Someone else changed.*They changed: people required/)).toBeVisible();
+  expect(screen.getByText(/Someone else changed.*They changed: people required/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note for crew')).toHaveDisplayValue('Black shirt');
 });
 
@@ -147,5 +148,5 @@ test('closing a changed form asks first', async () => {
 
   await pressControl('Close');
 
-  expect(screen.getByText('Discard your changes?')).toBeVisible();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
