@@ -65,12 +65,11 @@ test('a deactivated user is signed out at the next sync and keeps unsent records
   const crew = await festival.createUser('Noor Visser', 'crew');
   await signIn(page, crew);
   await page.getByRole('tab', { name: 'Clock' }).click();
+  const clockButton = page.getByRole('button', { name: 'Clock in', exact: true });
+  await expect(clockButton).toBeVisible();
   await page.context().setOffline(true);
-  await page
-    .getByRole('button', { name: /^Clock in/ })
-    .first()
-    .click();
-  await expect(page.getByText('Saved, will sync').first()).toBeVisible();
+  await clockButton.click();
+  await expect(page.getByText('Saved, will sync').last()).toBeVisible();
 
   await festival.admin.patch(`/users/${crew.id}`, { active: false });
   await page.context().setOffline(false);

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
@@ -7,6 +6,7 @@ import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing, tones } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
@@ -26,10 +26,9 @@ export function ImportPreview({ result, counts, isSaved }) {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => String(row.row_number)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column style={styles.header}>
