@@ -7,7 +7,7 @@ import (
 	"io"
 	"slices"
 
-	_ "golang.org/x/image/webp"
+	_ "golang.org/x/image/webp" // Registers WebP in the same way.
 
 	"tentpole/internal/apperror"
 )
