@@ -929,8 +929,8 @@ paths:
   /projects/{id}/map-image:
     put:
       operationId: setMapImage
-      summary: Uses an uploaded site_map image of this project as its map. Pins keep
-        their positions.
+      summary: Uses an uploaded site_map image as the project's map. Pins keep their
+        positions.
       x-permission:
         - schedule.edit
       parameters:

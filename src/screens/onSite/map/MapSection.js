@@ -50,6 +50,7 @@ export function MapSection({ navigation, postId, openSection }) {
           <MapContent
             presenceItems={items}
             isEditing={isEditing}
+            onEdit={canEdit ? () => setIsEditing(true) : undefined}
             selectedPostId={postId}
             onSelect={(id) => navigation.setParams({ postId: id })}
             onOpenBar={(id) => openSection('bars', id)}
@@ -84,7 +85,7 @@ function useUndoableMove(posts, savePosition) {
   );
 }
 
-function MapContent({ presenceItems, isEditing, selectedPostId, onSelect, onOpenBar }) {
+function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect, onOpenBar }) {
   const colors = useColors();
   const isWide = useIsWide();
   const { project, posts: projectPosts } = useProject();
@@ -115,6 +116,7 @@ function MapContent({ presenceItems, isEditing, selectedPostId, onSelect, onOpen
         key={selectedPost.id}
         post={selectedPost}
         onOpenBar={onOpenBar}
+        onPosition={onEdit}
         onClose={clearSelection}
       />
     );

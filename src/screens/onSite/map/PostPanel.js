@@ -26,9 +26,10 @@ import {
   getCompanyName,
 } from '../presenceText';
 import { useCallPerson } from '../useCallPerson';
+import { isPositioned } from './usePostPositions';
 
 /** The post detail: who is late, expected and present. `post` includes its PostPresence fields. */
-export function PostPanel({ post, onOpenBar, onClose }) {
+export function PostPanel({ post, onOpenBar, onPosition, onClose }) {
   const { timeZone } = useProject();
   const query = usePagedQuery(
     '/posts/{id}/crew',
@@ -77,6 +78,15 @@ export function PostPanel({ post, onOpenBar, onClose }) {
           onPress={onClose}
         />
       </Row>
+      {!isPositioned(post) && (
+        <Notice
+          icon="map-marker-question-outline"
+          message={t('onSite.map.notOnMap')}
+          actionLabel={onPosition && t('onSite.map.position')}
+          onAction={onPosition}
+          style={styles.positionNotice}
+        />
+      )}
       {query.data ? crewList : <ScrollContent style={styles.placeholder}>{crewList}</ScrollContent>}
     </>
   );
@@ -156,6 +166,7 @@ const styles = StyleSheet.create({
   title: { rowGap: 0 },
   placeholder: { paddingHorizontal: 0 },
   notice: { margin: spacing.screen },
+  positionNotice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
   row: { minHeight: 46 },
   callButton: { marginRight: -spacing.md },
 });
