@@ -1,11 +1,12 @@
 import { t } from '../../i18n';
-import { MINUTE_MS } from '../../utils/duration';
+import { formatDuration, MINUTE_MS } from '../../utils/duration';
 import { formatDay, formatTime, getProjectDay, listDays } from '../../utils/projectTime';
 
-/** The Icon props of each PostCrewMember status. */
+/** The Icon props of each PostCrewMember status, and of the Bar view's `later` group. */
 export const CREW_STATUS_ICONS = {
   present: { name: 'account-check', color: 'success' },
   coming: { name: 'walk', color: 'primaryText' },
+  later: { name: 'calendar-blank-outline', color: 'onSurfaceVariant' },
   no_show: { name: 'account-off', color: 'error' },
   clocked_out: { name: 'logout', color: 'onSurfaceVariant' },
 };
@@ -28,6 +29,12 @@ export function formatShortage(count) {
 export function countLateMinutes(member, now) {
   const isDue = member.status === 'coming' && member.due_at;
   return isDue ? Math.max(0, Math.floor((now - Date.parse(member.due_at)) / MINUTE_MS)) : 0;
+}
+
+export function formatLateness(minuteCount) {
+  return minuteCount < 60
+    ? t('common.statuses.late', { count: minuteCount })
+    : t('onSite.person.late', { duration: formatDuration(minuteCount) });
 }
 
 /** Returns what is known of where a PostCrewMember is, for somebody who is not at the post. */

@@ -59,6 +59,30 @@ test('a lead lands on the current bar, day and show', async () => {
   expect(screen.queryByText('Daan Mulder')).toBeNull();
 });
 
+test('somebody who stays on after their shift counts for the next show', async () => {
+  await renderBar();
+
+  await advanceTime(5 * 60_000);
+
+  expect(screen.getByText('2 of 3 present')).toBeOnTheScreen();
+  expect(screen.getByText('Daan Mulder')).toBeOnTheScreen();
+});
+
+test('people of a shift that is hours away are listed apart', async () => {
+  const nightShift = createCheckInShift({
+    id: 'night',
+    show_id: undefined,
+    starts_at: getInstant('22:00'),
+  });
+  const crew = [createCrewMember('Hugo Bos', { shift_id: 'night', due_at: nightShift.starts_at })];
+  const list = { ...checkInList, shifts: [afternoonShift, nightShift], crew };
+
+  await renderBar({ routes: { 'GET /posts/{id}/check-in-list': list } });
+
+  expect(screen.getByRole('heading', { name: /^Later/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('heading', { name: /^Coming/ })).toBeNull();
+});
+
 test('one tap sends a check-in for the post and shift', async () => {
   const { api } = await renderBar();
 

@@ -14,15 +14,17 @@ import { t } from '../../../i18n';
 import { formatTime } from '../../../utils/projectTime';
 import { CREW_STATUS_ICONS } from '../presenceText';
 import { useCallPerson } from '../useCallPerson';
+import { isExpectedGroup } from './checkInList';
 import { ComingRow, SettledRow } from './CrewRows';
 
-const GROUP_NAMES = ['coming', 'present', 'no_show', 'clocked_out'];
+const GROUP_NAMES = ['coming', 'present', 'later', 'no_show', 'clocked_out'];
 
 function listRows(groups) {
   return GROUP_NAMES.filter((name) => groups[name].length > 0).flatMap((groupName) => {
     const members = groups[groupName];
     const memberRows = members.map((member, index) => ({
-      type: groupName === 'coming' ? 'coming' : 'settled',
+      type: isExpectedGroup(groupName) ? 'coming' : 'settled',
+      dueAt: members[0].due_at,
       key: member.user_id,
       member,
       isFirst: index === 0,
@@ -76,9 +78,10 @@ export function CrewGroups({ bar, actions, header }) {
       <CardSegment isFirst={isFirst} isLast={isLast}>
         {item.type === 'coming' ? (
           <ComingRow
-            {...{ member, isFirst, onOpenMenu }}
+            {...{ member, onOpenMenu }}
+            isTourTarget={member === bar.groups.coming[0]}
             now={bar.now}
-            dueAt={bar.groups.coming[0].due_at}
+            dueAt={item.dueAt}
             onCheckIn={canCheckIn ? () => actions.checkIn(member) : undefined}
           />
         ) : (
@@ -122,10 +125,6 @@ export function CrewGroups({ bar, actions, header }) {
 
 function GroupHeader({ groupName, members }) {
   const { timeZone } = useProject();
-  const details = {
-    coming: () => t('onSite.person.due', { time: formatTime(members[0].due_at, timeZone) }),
-    present: () => t('onSite.bar.latestFirst'),
-  };
   return (
     <Row style={styles.header}>
       <Icon {...CREW_STATUS_ICONS[groupName]} size={18} />
@@ -134,7 +133,9 @@ function GroupHeader({ groupName, members }) {
         <Text color="onSurfaceVariant" tabular>{`  ${members.length}`}</Text>
       </Text>
       <Text variant="small" color="onSurfaceVariant" tabular>
-        {details[groupName]?.()}
+        {isExpectedGroup(groupName) &&
+          t('onSite.person.due', { time: formatTime(members[0].due_at, timeZone) })}
+        {groupName === 'present' && t('onSite.bar.latestFirst')}
       </Text>
     </Row>
   );

@@ -12,12 +12,17 @@ import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatTime } from '../../../utils/projectTime';
-import { countLateMinutes, describeWhereabouts, getCompanyName } from '../presenceText';
+import {
+  countLateMinutes,
+  describeWhereabouts,
+  formatLateness,
+  getCompanyName,
+} from '../presenceText';
 
 const MIN_WIDTH_WITH_AVATAR = 360;
 
 /** A person who is expected. `dueAt` is the time that the group's header already gives. */
-export function ComingRow({ member, now, dueAt, isFirst, onCheckIn, onOpenMenu }) {
+export function ComingRow({ member, now, dueAt, isTourTarget, onCheckIn, onOpenMenu }) {
   const project = useProject();
   const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_WITH_AVATAR;
   const lateMinutes = countLateMinutes(member, now);
@@ -48,11 +53,13 @@ export function ComingRow({ member, now, dueAt, isFirst, onCheckIn, onOpenMenu }
           <Text variant="small" color="onSurfaceVariant">
             {details}
           </Text>
-          {lateMinutes > 0 && <StatusChip status="late" count={lateMinutes} isPlain />}
+          {lateMinutes > 0 && (
+            <StatusChip status="late" label={formatLateness(lateMinutes)} isPlain />
+          )}
         </Column>
         {onOpenMenu && <Icon name="dots-vertical" />}
       </Person>
-      {isFirst && button ? <Anchor name="checkInButton">{button}</Anchor> : button}
+      {isTourTarget && button ? <Anchor name="checkInButton">{button}</Anchor> : button}
     </Row>
   );
 }

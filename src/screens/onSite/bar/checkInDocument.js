@@ -2,6 +2,7 @@ import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatDay, formatTime, formatZoneName } from '../../../utils/projectTime';
 import { getCompanyName } from '../presenceText';
+import { isExpectedGroup } from './checkInList';
 
 /** Returns the print document of the crew that useBarView shows, in name order. */
 export function createCheckInDocument({ post, day, show, groups }, projectValue) {
@@ -9,7 +10,7 @@ export function createCheckInDocument({ post, day, show, groups }, projectValue)
   const formatOptionalTime = (instant) => (instant ? formatTime(instant, timeZone) : '');
   const describeStatus = (member, groupName) => {
     const time = { present: member.arrived_at, clocked_out: member.left_at }[groupName];
-    return groupName === 'coming'
+    return isExpectedGroup(groupName)
       ? ''
       : joinDetails(t(`onSite.bar.groups.${groupName}`), formatOptionalTime(time));
   };

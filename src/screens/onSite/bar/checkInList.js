@@ -3,7 +3,8 @@ import { MINUTE_MS } from '../../../utils/duration';
 
 /** How long before its start a shift counts towards the bar's headcount. */
 const HANDOVER_MS = 30 * MINUTE_MS;
-const STATUS_ORDER = ['present', 'coming', 'no_show', 'clocked_out'];
+/** A person with several shifts is listed in the first of these groups that applies. */
+const GROUP_PRIORITY = ['present', 'coming', 'later', 'no_show', 'clocked_out'];
 
 const hasEnded = (shift, now) => Date.parse(shift.ends_at) <= now;
 const hasStarted = (shift, now) => Date.parse(shift.starts_at) <= now;
@@ -83,24 +84,36 @@ export function applyClockRecords(crew, records, postId) {
   return records.reduce((current, record) => applyRecord(current, record, postId), crew);
 }
 
+export const isExpectedGroup = (groupName) => groupName === 'coming' || groupName === 'later';
+
+/** Whoever stays on after their shift has ended helps at the bar, whichever show is selected. */
+function listPresenceShifts(list, shifts, now) {
+  return list.shifts.filter((shift) => shifts.includes(shift) || hasEnded(shift, now));
+}
+
 /**
- * Returns the people of `shifts` and the walk-ins as `{coming, present, no_show, clocked_out}`, each
- * person once. Somebody who never came to a shift that has ended counts as a no-show.
+ * Returns the people of the selected `shifts` and the walk-ins, each once, under the keys of
+ * GROUP_PRIORITY. Somebody who never came to a shift that has ended counts as a no-show.
  */
-export function groupCrew(crew, shifts, now) {
-  const shiftById = new Map(shifts.map((shift) => [shift.id, shift]));
-  const groups = Object.fromEntries(STATUS_ORDER.map((status) => [status, []]));
-  const getGroupName = ({ status, shift_id: shiftId }) =>
-    status === 'coming' && hasEnded(shiftById.get(shiftId), now) ? 'no_show' : status;
-  for (const member of crew) {
-    if (!member.shift_id || shiftById.has(member.shift_id))
-      groups[getGroupName(member)].push(member);
+export function groupCrew({ list, crew, shifts, now }) {
+  const presenceShifts = listPresenceShifts(list, shifts, now);
+  const currentShifts = listCurrentShifts(shifts, now);
+
+  function getGroupName({ status, shift_id: shiftId }) {
+    if (!shiftId) return status;
+    const shift = (status === 'present' ? presenceShifts : shifts).find(({ id }) => id === shiftId);
+    if (!shift) return null;
+    if (status !== 'coming' || currentShifts.includes(shift)) return status;
+    return hasEnded(shift, now) ? 'no_show' : 'later';
   }
+
+  const groups = Object.fromEntries(GROUP_PRIORITY.map((name) => [name, []]));
+  for (const member of crew) groups[getGroupName(member)]?.push(member);
 
   const listedUserIds = new Set();
   const isFirstRow = ({ user_id: userId }) =>
     !listedUserIds.has(userId) && listedUserIds.add(userId);
-  for (const status of STATUS_ORDER) groups[status] = groups[status].filter(isFirstRow);
+  for (const name of GROUP_PRIORITY) groups[name] = groups[name].filter(isFirstRow);
   groups.present.sort(
     (first, second) => Date.parse(second.arrived_at) - Date.parse(first.arrived_at),
   );
@@ -109,7 +122,9 @@ export function groupCrew(crew, shifts, now) {
 
 /** Returns the true totals of `shifts`, including people whom the viewer cannot see by name. */
 export function countCrew({ list, shifts, groups, now }) {
-  const unnamedCount = sumField(shifts, 'unnamed_present_count') + list.unnamed_walk_in_count;
+  const unnamedCount =
+    sumField(listPresenceShifts(list, shifts, now), 'unnamed_present_count') +
+    list.unnamed_walk_in_count;
   const presentCount = groups.present.length + unnamedCount;
   const runningShifts = shifts.filter((shift) => hasStarted(shift, now) && !hasEnded(shift, now));
   return {

@@ -54,7 +54,7 @@ export function useBarView(linkedPostId) {
   );
   const show = shows.find(({ id }) => id === showId);
   const shifts = listShowShifts(list.shifts, show);
-  const groups = groupCrew(crew, shifts, now);
+  const groups = groupCrew({ list, crew, shifts, now });
 
   return {
     ...{ query, now, posts, post, day, shows, show, groups, isToday, rememberPost },

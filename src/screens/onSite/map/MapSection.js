@@ -129,7 +129,7 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
           imageKey={project.map_image_key}
           posts={posts.filter(isPositioned)}
           selectedPostId={selectedPostId}
-          coveredHeight={panel && !isWide ? panelHeight : 0}
+          coveredHeight={panel ? panelHeight : 0}
           onSelect={onSelect}
           onMove={isEditing ? movePost : undefined}
           onTap={
@@ -142,7 +142,7 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
       </View>
       {panel && (
         <View
-          onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => setPanelHeight(isWide ? 0 : event.nativeEvent.layout.height)}
           style={[
             isWide
               ? styles.sidePanel

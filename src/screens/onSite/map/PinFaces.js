@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
@@ -48,8 +49,10 @@ function DotFace({ post }) {
 
 /** `tailLeft` is the distance from the label's left edge to the post's point. */
 function LabelFace({ post, tailLeft, isSelected }) {
-  const colors = useColors();
-  const borderColor = isSelected ? colors.primary : colors.surface;
+  const { colors, dark } = useTheme();
+  // A shadow does not show on the dark map.
+  const restingBorderColor = dark ? colors.outlineVariant : colors.surface;
+  const borderColor = isSelected ? colors.primary : restingBorderColor;
   const names = formatNames(post);
   const shortage = formatShortage(countShortage(post));
   return (

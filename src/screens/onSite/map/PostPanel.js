@@ -22,6 +22,7 @@ import {
   CREW_STATUS_ICONS,
   countShortage,
   describeWhereabouts,
+  formatLateness,
   formatPresence,
   getCompanyName,
 } from '../presenceText';
@@ -44,27 +45,9 @@ export function PostPanel({ post, onOpenBar, onPosition, onClose }) {
   return (
     <>
       <Row gap="none" style={styles.header}>
-        <Column gap="none" grow>
-          <Row wrap style={styles.title}>
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={2}>
-              {post.name}
-            </Text>
-            {shortage > 0 && <StatusChip status="short" count={shortage} />}
-          </Row>
-          <Text variant="small" color="onSurfaceVariant" tabular>
-            {formatPresence(post)}
-            {post.starts_at && ' · '}
-            {post.starts_at && (
-              <TimeRange
-                start={post.starts_at}
-                end={post.ends_at}
-                timeZone={timeZone}
-                variant="small"
-                color="onSurfaceVariant"
-              />
-            )}
-          </Text>
-        </Column>
+        <Text role="heading" aria-level={2} variant="title" numberOfLines={2} style={styles.title}>
+          {post.name}
+        </Text>
         <Button
           mode="tonal"
           size="compact"
@@ -77,6 +60,22 @@ export function PostPanel({ post, onOpenBar, onPosition, onClose }) {
           color="onSurfaceVariant"
           onPress={onClose}
         />
+      </Row>
+      <Row wrap style={styles.subtitle}>
+        {shortage > 0 && <StatusChip status="short" count={shortage} />}
+        <Text variant="small" color="onSurfaceVariant" tabular>
+          {formatPresence(post)}
+          {post.starts_at && ' · '}
+          {post.starts_at && (
+            <TimeRange
+              start={post.starts_at}
+              end={post.ends_at}
+              timeZone={timeZone}
+              variant="small"
+              color="onSurfaceVariant"
+            />
+          )}
+        </Text>
       </Row>
       {!isPositioned(post) && (
         <Notice
@@ -134,7 +133,7 @@ function CrewRow({ member, now }) {
           {details}
         </Text>
       </Column>
-      {lateMinutes > 0 && <StatusChip status="late" count={lateMinutes} />}
+      {lateMinutes > 0 && <StatusChip status="late" label={formatLateness(lateMinutes)} />}
       {isExpected && (
         <StatusChip
           status="coming"
@@ -160,10 +159,10 @@ const styles = StyleSheet.create({
   header: {
     paddingLeft: spacing.screen,
     paddingRight: spacing.xs,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.xs,
+    paddingTop: spacing.sm,
   },
-  title: { rowGap: 0 },
+  title: { flex: 1 },
+  subtitle: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   placeholder: { paddingHorizontal: 0 },
   notice: { margin: spacing.screen },
   positionNotice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },

@@ -4,7 +4,8 @@ export const MAX_ZOOM = 8;
 const ANIMATION_MS = 180;
 // Leaves room above the map for the floating buttons and the labels of the topmost pins.
 const TOP_MARGIN = 56;
-const REVEAL_MARGIN = 80;
+// The room that a revealed pin needs: its label and the floating buttons above, a gap below.
+const REVEAL_MARGIN = { top: 124, bottom: 20 };
 
 export const clamp = (value, minimum, maximum) => Math.min(maximum, Math.max(minimum, value));
 
@@ -75,9 +76,9 @@ export function createMapCamera(viewport, aspectRatio) {
     revealPosition(position, coveredHeight) {
       const point = getPoint(position);
       const isBeside = point.x < 0 || point.x > viewport.width;
-      const lowestY = Math.max(REVEAL_MARGIN, viewport.height - coveredHeight - REVEAL_MARGIN / 4);
+      const lowestY = viewport.height - coveredHeight - REVEAL_MARGIN.bottom;
       const deltaX = isBeside ? viewport.width / 2 - point.x : 0;
-      const deltaY = clamp(point.y, REVEAL_MARGIN, lowestY) - point.y;
+      const deltaY = clamp(point.y, REVEAL_MARGIN.top, lowestY) - point.y;
       if (deltaX || deltaY) setView({ ...view, x: view.x + deltaX, y: view.y + deltaY }, true);
     },
   };

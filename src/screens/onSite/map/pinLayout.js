@@ -90,7 +90,8 @@ export function layOutPins(posts, { width, height }, selectedPostId) {
     pin.box = boxes.find(isFree) ?? pin.box;
   }
 
-  for (const pin of pins) {
+  // A post at which nobody is required or present stays a dot unless its whole label fits.
+  for (const pin of pins.filter(({ post }) => post.required + post.present_count > 0)) {
     enlargePin(pin, [createCentredBox('count', pin, getCountWidth(pin.post), COUNT_HEIGHT)]);
   }
   for (const pin of pins) enlargePin(pin, listLabelBoxes(pin, width));
