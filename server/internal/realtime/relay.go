@@ -57,12 +57,15 @@ func (r *relay) runPublisher(ctx context.Context) {
 // runSubscriber makes every socket refetch after each failed attempt, because changes on other
 // processes go unnoticed meanwhile. Screens therefore stay current throughout a Redis outage.
 func (r *relay) runSubscriber(ctx context.Context) {
-	for {
+	for isFirstAttempt := true; ; isFirstAttempt = false {
 		err := r.receiveMessages(ctx)
 		if ctx.Err() != nil {
 			return
 		}
-		slog.Warn("subscribe to live changes at REDIS_URL", "error", err)
+		// One line for each outage.
+		if isFirstAttempt || !r.sockets.isDelayed.Load() {
+			slog.Warn("subscribe to live changes at REDIS_URL", "error", err)
+		}
 		r.sockets.resynchronize(true)
 		sleep(ctx, redisRetryInterval)
 	}
