@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
@@ -7,6 +6,7 @@ import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useProject } from '../../../hooks/useProject';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
@@ -93,14 +93,12 @@ export function CrewGroups({ bar, actions, header }) {
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={listRows(bar.groups)}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         refreshControl={useRefreshControl(bar.query.refetch)}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
@@ -6,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
@@ -98,7 +98,7 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
     <View style={styles.grid}>
       <HeadcountSummary totals={totals} pager={pager} />
       <HeaderRow {...rowProps} cells={sliceSlots(totals)} />
-      <FlashList
+      <VirtualList
         data={posts}
         renderItem={({ item }) => (
           <PostRow
@@ -110,7 +110,6 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
         )}
         keyExtractor={(post) => post.id}
         refreshControl={useRefreshControl(onRefresh)}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListFooterComponent={footer}
         contentContainerStyle={styles.list}
       />

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { NoMatchState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { SearchField } from '../../../components/SearchField';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -37,12 +37,10 @@ export function PostList({ posts, onSelect }) {
   return (
     <>
       <SearchField value={search} onChange={setSearch} style={styles.search} />
-      <FlashList
+      <VirtualList
         data={matches}
         renderItem={renderPost}
         keyExtractor={(post) => post.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<NoMatchState filterLabels={[search]} onClear={() => setSearch('')} />}
       />
     </>

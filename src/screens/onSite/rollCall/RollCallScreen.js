@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
@@ -16,6 +15,7 @@ import { SearchField } from '../../../components/SearchField';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedProgress } from '../../../components/SegmentedProgress';
 import { StatusChip } from '../../../components/StatusChip';
+import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useNow } from '../../../hooks/useNow';
@@ -225,15 +225,12 @@ function RollCallList({
     );
 
   return (
-    <FlashList
+    <VirtualList
       data={listRows(groups, safeIds, isVisible)}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       refreshControl={useRefreshControl(onRefresh)}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <Column>
