@@ -1,4 +1,7 @@
 -- +goose Up
+CREATE INDEX time_entries_company_presence_index ON time_entries (company_id, project_id)
+  WHERE clock_out IS NULL AND status <> 'rejected';
+
 -- Totals count every company, so these functions bypass the row policies. Each checks the viewer's
 -- scope with can_view_presence, and names only the people of list_named_company_ids.
 -- +goose StatementBegin
@@ -33,19 +36,33 @@ CREATE FUNCTION list_present_people(target_project_id uuid) RETURNS TABLE (
   WHERE entry.project_id = target_project_id AND entry.clock_out IS NULL AND entry.status <> 'rejected'
 $$;
 
--- One row for each post at which somebody is present, with the first three names.
+-- The result is the same for every viewer who may see it.
 CREATE FUNCTION count_presence_by_post(target_project_id uuid)
-RETURNS TABLE (post_id uuid, present_count bigint, users json)
+RETURNS TABLE (post_id uuid, present_count bigint)
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT post_id, count(*), json_agg(json_build_object('user_id', user_id, 'display_name', display_name)
-    ORDER BY name_rank) FILTER (WHERE is_named AND name_rank <= 3)
-  FROM (
-    SELECT post_id, user_id, display_name, is_named,
-      row_number() OVER (PARTITION BY post_id ORDER BY is_named DESC, arrived_at, user_id) AS name_rank
-    FROM list_present_people(target_project_id)
-  ) AS person
+  SELECT post_id, count(*) FROM list_present_people(target_project_id)
   WHERE can_view_presence(target_project_id)
   GROUP BY post_id
+$$;
+
+-- The first three people at each post whom the viewer may see by name. The two branches let a
+-- company's viewer read only that company's entries, by index.
+CREATE FUNCTION list_first_arrivals(target_project_id uuid)
+RETURNS TABLE (post_id uuid, user_id uuid, display_name text)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+  SELECT post_id, user_id, display_name
+  FROM (
+    SELECT *, row_number() OVER (PARTITION BY post_id ORDER BY arrived_at, user_id) AS arrival_rank
+    FROM (
+      SELECT post_id, user_id, display_name, arrived_at FROM list_present_people(target_project_id)
+      WHERE list_named_company_ids(target_project_id) IS NULL
+      UNION ALL
+      SELECT post_id, user_id, display_name, arrived_at FROM list_present_people(target_project_id)
+      WHERE company_id = ANY ((SELECT list_named_company_ids(target_project_id))::uuid[])
+    ) AS named
+  ) AS ranked
+  WHERE arrival_rank <= 3 AND post_id IS NOT NULL AND can_view_presence(target_project_id)
+  ORDER BY arrival_rank
 $$;
 
 -- One row for each post and company with people whom the viewer may see by name, and one row

@@ -15,14 +15,25 @@ import (
 
 func (s *server) GetPresence(ctx context.Context, request api.GetPresenceRequestObject) (api.GetPresenceResponseObject, error) {
 	projectID := request.Params.ProjectID
-	result, err := sharePresenceRead(ctx, s, projectID, func(tx *gorm.DB) (api.Presence, error) {
-		return presence.GetPresence(tx, projectID, s.Now())
+	names, err := readPerScope(ctx, s, projectID, func(tx *gorm.DB) (presence.NamesByPost, error) {
+		return presence.GetNames(tx, projectID)
 	})
-	return api.GetPresence200JSONResponse(result), err
+	if err != nil {
+		return nil, err
+	}
+	totals, err := readPerProject(ctx, s, projectID, func(tx *gorm.DB) ([]api.PostPresence, error) {
+		return presence.ListTotals(tx, projectID, s.Now())
+	})
+	return api.GetPresence200JSONResponse(presence.AddNames(totals, names)), err
 }
 
 func (s *server) GetHeadcount(ctx context.Context, request api.GetHeadcountRequestObject) (api.GetHeadcountResponseObject, error) {
-	headcount, err := sharePresenceRead(ctx, s, request.Params.ProjectID, func(tx *gorm.DB) (api.Headcount, error) {
+	shareRead := readPerProject[api.Headcount]
+	if request.Params.Company != nil {
+		// Not every viewer may filter by that company.
+		shareRead = readPerScope[api.Headcount]
+	}
+	headcount, err := shareRead(ctx, s, request.Params.ProjectID, func(tx *gorm.DB) (api.Headcount, error) {
 		return presence.GetHeadcount(tx, request.Params, s.Now())
 	})
 	return api.GetHeadcount200JSONResponse(headcount), err
@@ -30,7 +41,7 @@ func (s *server) GetHeadcount(ctx context.Context, request api.GetHeadcountReque
 
 func (s *server) GetRollCall(ctx context.Context, request api.GetRollCallRequestObject) (api.GetRollCallResponseObject, error) {
 	projectID := request.Params.ProjectID
-	rollCall, err := sharePresenceRead(ctx, s, projectID, func(tx *gorm.DB) (api.RollCall, error) {
+	rollCall, err := readPerScope(ctx, s, projectID, func(tx *gorm.DB) (api.RollCall, error) {
 		return presence.GetRollCall(tx, projectID)
 	})
 	return api.GetRollCall200JSONResponse(rollCall), err
@@ -59,16 +70,30 @@ func (s *server) SetNoShow(ctx context.Context, request api.SetNoShowRequestObje
 	return api.SetNoShow204Response{}, err
 }
 
-// sharePresenceRead runs load once for all waiting viewers who request the same URL and see the
-// same names. The route needs x-manual-transactions, so that they hold no connection meanwhile.
-func sharePresenceRead[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (result Result, err error) {
+// readPerScope shares load among the viewers of this URL who see the same names.
+func readPerScope[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (Result, error) {
+	return shareProjectRead(ctx, s, projectID, presence.GetScopeKey(getScope(ctx).viewer, projectID), load)
+}
+
+// readPerProject shares load among all viewers of this URL, so its result must hold only totals.
+func readPerProject[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (Result, error) {
+	return shareProjectRead(ctx, s, projectID, "totals", load)
+}
+
+// shareProjectRead needs a route with x-manual-transactions, so that waiting holds no connection.
+func shareProjectRead[Result any](ctx context.Context, s *server, projectID uuid.UUID, audience string, load func(*gorm.DB) (Result, error)) (result Result, err error) {
 	scope := getScope(ctx)
-	scopeKey, err := presence.GetScopeKey(scope.viewer, projectID)
-	if err != nil {
-		return result, err
+	if !scope.viewer.HasProject(projectID) {
+		return result, apperror.NotFound("project")
 	}
-	return realtime.ShareRead(&s.Broker.Reads, scopeKey+scope.echo.Request().URL.RequestURI(), func() (loaded Result, err error) {
+	scopeKey := presence.GetScopeKey(scope.viewer, projectID)
+	key := projectID.String() + audience + scope.echo.Request().URL.RequestURI()
+	return realtime.ShareRead(&s.Broker.Reads, key, func() (loaded Result, err error) {
 		err = s.runTransaction(ctx, func(tx *gorm.DB) (err error) {
+			// The viewer was loaded again. If their scope changed while waiting, the others must not get it.
+			if !scope.viewer.HasProject(projectID) || presence.GetScopeKey(scope.viewer, projectID) != scopeKey {
+				return errUnavailable
+			}
 			loaded, err = load(tx)
 			return err
 		})

@@ -154,6 +154,7 @@ func TestPresenceFunctions_ReturnNothingToViewersWithoutAccess(t *testing.T) {
 	parameters := map[string]any{"project": fixture.Project.ID, "post": fixture.Post.ID}
 	calls := []string{
 		"count_presence_by_post(@project)",
+		"list_first_arrivals(@project)",
 		"list_roll_call_groups(@project)",
 		"list_post_crew(@project, @post, '{}', now(), true)",
 		"count_headcount(@project, '2027-07-09', ARRAY[now()], 0, NULL, NULL)",

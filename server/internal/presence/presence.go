@@ -10,7 +10,6 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
-	"tentpole/internal/apperror"
 	"tentpole/internal/localtime"
 	"tentpole/internal/model"
 )
@@ -18,9 +17,9 @@ import (
 // A shift lasts at most 24 hours, which gives the index on starts_at a lower bound.
 const maxShiftDuration = 24 * time.Hour
 
-const presenceSQL = `
+const totalsSQL = `
 SELECT posts.id AS post_id, coalesce(running.required, 0) AS required, running.starts_at, running.ends_at,
-  coalesce(present.present_count, 0) AS present_count, coalesce(present.users, '[]') AS users
+  coalesce(present.present_count, 0) AS present_count
 FROM posts
 LEFT JOIN count_presence_by_post(@project) AS present ON present.post_id = posts.id
 LEFT JOIN (
@@ -33,23 +32,46 @@ ORDER BY lower(posts.name)`
 
 // GetScopeKey returns a key that two viewers share only if they see the same names in the project.
 // It mirrors the SQL function list_named_company_ids.
-func GetScopeKey(viewer *model.Viewer, projectID uuid.UUID) (string, error) {
-	switch {
-	case !viewer.HasProject(projectID):
-		return "", apperror.NotFound("project")
-	case slices.Contains(viewer.ClockAllProjectIDs, projectID):
-		return projectID.String() + "/all", nil
-	default:
-		return projectID.String() + "/" + viewer.CompanyByProject[projectID].String(), nil
+func GetScopeKey(viewer *model.Viewer, projectID uuid.UUID) string {
+	if slices.Contains(viewer.ClockAllProjectIDs, projectID) {
+		return "all"
 	}
+	return viewer.CompanyByProject[projectID].String()
 }
 
-// GetPresence returns the totals and first names of every unarchived post.
-func GetPresence(tx *gorm.DB, projectID uuid.UUID, now time.Time) (api.Presence, error) {
-	presence := api.Presence{Items: []api.PostPresence{}}
+// ListTotals returns every unarchived post without names, which is the same for every viewer.
+func ListTotals(tx *gorm.DB, projectID uuid.UUID, now time.Time) ([]api.PostPresence, error) {
+	var totals []api.PostPresence
 	parameters := map[string]any{"project": projectID, "now": now, "earliest": now.Add(-maxShiftDuration)}
-	err := tx.Raw(presenceSQL, parameters).Scan(&presence.Items).Error
-	return presence, err
+	err := tx.Raw(totalsSQL, parameters).Scan(&totals).Error
+	return totals, err
+}
+
+// NamesByPost maps a post's id to the first three people there in one viewer's scope.
+type NamesByPost map[uuid.UUID][]api.PresentUser
+
+// GetNames returns the names that the viewer of tx sees on the pins.
+func GetNames(tx *gorm.DB, projectID uuid.UUID) (NamesByPost, error) {
+	var rows []struct {
+		api.PresentUser
+		PostID uuid.UUID
+	}
+	err := tx.Raw("SELECT * FROM list_first_arrivals(?)", projectID).Scan(&rows).Error
+	names := NamesByPost{}
+	for _, row := range rows {
+		names[row.PostID] = append(names[row.PostID], row.PresentUser)
+	}
+	return names, err
+}
+
+// AddNames joins the two reads. It modifies neither, because requests share them.
+func AddNames(totals []api.PostPresence, names NamesByPost) api.Presence {
+	items := make([]api.PostPresence, len(totals))
+	for index, item := range totals {
+		item.Users = append([]api.PresentUser{}, names[item.PostID]...)
+		items[index] = item
+	}
+	return api.Presence{Items: items}
 }
 
 // GetRollCall returns everybody who is clocked in.

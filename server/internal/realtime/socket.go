@@ -19,7 +19,7 @@ const (
 	closeTimeout      = time.Second
 	maxInboundBytes   = 128
 
-	staffMessageInterval = 250 * time.Millisecond
+	staffMessageInterval = 400 * time.Millisecond
 	// A kiosk reloads its whole roster, and already knows its own taps.
 	kioskMessageInterval = 15 * time.Second
 	// crewSpreadPerSocket limits crew refetches to about 100 a second for each process.
