@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { getErrorMessage } from '../../api/ApiError';
@@ -9,6 +8,7 @@ import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useAnsweredRecords } from '../../hooks/useAnsweredRecords';
 import { useFeedback } from '../../hooks/useFeedback';
@@ -101,7 +101,7 @@ export function SyncStatusScreen() {
         />
       }
     >
-      <FlashList
+      <VirtualList
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.record ? 'record' : 'section')}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Divider } from 'react-native-paper';
 import { useStore } from 'zustand';
@@ -7,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { VirtualList } from '../../components/VirtualList';
 import { useRuntime } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { isPhotoRecord } from '../../utils/clockRecords';
@@ -44,7 +44,7 @@ export function UnsentRecordsCard() {
       </Card>
       {isListOpen && (
         <Sheet title={title} onClose={() => setIsListOpen(false)} isTall hasOwnScroll>
-          <FlashList
+          <VirtualList
             data={records}
             keyExtractor={(record) => record.key}
             renderItem={({ item }) => <RecordRow record={item} />}
