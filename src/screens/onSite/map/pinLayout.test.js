@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { isOverlapping, layOutPins } from './pinLayout';
 
 const MAP_SIZE = { width: 390, height: 440 };
