@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { placeCard } from './placeCard';
 
 const area = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
