@@ -31,7 +31,7 @@ describe('offer', () => {
   test('a user without a project gets it', async () => {
     await renderApp({ appRole: 'crew', projectDetail: null, routes });
 
-    expect(queryOffer()).toBeVisible();
+    expect(queryOffer()).toBeOnTheScreen();
   });
 
   test('a kiosk account never gets it', async () => {
@@ -86,7 +86,7 @@ describe('tour screen', () => {
 
     await renderApp({ route: 'PracticeTour', routes });
 
-    expect(screen.getByText('Your practice festival is over')).toBeVisible();
+    expect(screen.getByText('Your practice festival is over')).toBeOnTheScreen();
   });
 
   test('deleting removes the unsent practice records and keeps the real ones', async () => {

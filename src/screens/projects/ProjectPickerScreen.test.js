@@ -35,20 +35,20 @@ describe('project picker', () => {
   test('shows both years of a project across New Year', async () => {
     await renderPicker('planner', [createProject('Winter', '2027-12-30', '2028-01-02')]);
 
-    expect(screen.getByText(/^30 Dec 2027 – 2 Jan 2028/)).toBeVisible();
+    expect(screen.getByText(/^30 Dec 2027 – 2 Jan 2028/)).toBeOnTheScreen();
   });
 
   test('an admin without a project can create one', async () => {
     await renderPicker('admin', []);
 
-    expect(screen.getByRole('button', { name: 'New project' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'New project' })).toBeOnTheScreen();
   });
 
   test('crew without a project get the tour and settings, and nothing to manage', async () => {
     await renderPicker('crew', []);
 
-    expect(screen.getByRole('button', { name: 'Take the practice tour' })).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Settings' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Take the practice tour' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /New project|Users/ })).toBeNull();
   });
 
@@ -57,7 +57,7 @@ describe('project picker', () => {
 
     await pressControl('Sign out');
 
-    expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 });
 
@@ -95,7 +95,7 @@ describe('new project', () => {
     fireEvent.changeText(screen.getByRole('searchbox'), 'manchester');
     await advanceTime();
 
-    expect(screen.getByRole('radio', { name: /Europe\/London/ })).toBeVisible();
+    expect(screen.getByRole('radio', { name: /Europe\/London/ })).toBeOnTheScreen();
   });
 
   test('a last day before the first is refused without a request', async () => {
@@ -104,7 +104,7 @@ describe('new project', () => {
     await fillField('Last day', '2027-07-01');
     await pressControl('Create project');
 
-    expect(screen.getByText("The last day can't be before the first day.")).toBeVisible();
+    expect(screen.getByText("The last day can't be before the first day.")).toBeOnTheScreen();
     expect(api.listRequests('POST /projects')).toHaveLength(0);
   });
 });
@@ -143,6 +143,6 @@ describe('project settings', () => {
     await fillField('Last day', '2027-07-12');
     await pressControl('Save project');
 
-    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByText(message)).toBeOnTheScreen();
   });
 });

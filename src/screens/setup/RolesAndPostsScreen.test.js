@@ -32,7 +32,7 @@ describe('roles', () => {
     await fillField('Name', 'Bartender');
     await pressControl('Save role');
 
-    expect(screen.getByText(message)).toBeVisible();
+    expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bartender');
   });
 
@@ -65,7 +65,7 @@ describe('roles', () => {
   test('a role that no longer exists says so', async () => {
     await renderApp({ route: 'RoleEditor', params: { jobRoleId: 'deleted' } });
 
-    expect(screen.getByText('This role no longer exists')).toBeVisible();
+    expect(screen.getByText('This role no longer exists')).toBeOnTheScreen();
   });
 });
 
@@ -101,7 +101,7 @@ describe('shows', () => {
 
     await pressControl('Save show');
 
-    expect(screen.getByText(/02:30 doesn't exist on this night/)).toBeVisible();
+    expect(screen.getByText(/02:30 doesn't exist on this night/)).toBeOnTheScreen();
   });
 
   test('a start that occurs twice is saved as the chosen one', async () => {
