@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { Avatar } from '../../components/Avatar';
@@ -17,7 +18,7 @@ import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { passwordSchema } from '../../utils/passwordSchema';
-import { usePasswordLink } from './usePasswordLink';
+import { markLinkUsed, usePasswordLink } from './usePasswordLink';
 
 const schema = object({ password: passwordSchema });
 const header = <ScreenHeader title={t('signIn.link.title')} />;
@@ -25,6 +26,11 @@ const header = <ScreenHeader title={t('signIn.link.title')} />;
 /** The target of an invitation or password reset mail. */
 export function SetPasswordScreen({ navigation }) {
   const link = usePasswordLink();
+
+  useEffect(() => {
+    if (link.wasJustUsed) navigation.popToTop();
+  }, [link.wasJustUsed, navigation]);
+
   if (link.data) return <PasswordForm link={link.data} navigation={navigation} />;
   return (
     <Screen background="surface" header={header}>
@@ -67,6 +73,7 @@ function PasswordForm({ link: { token, email, ...account }, navigation }) {
 
   // The link is used up by now, so a failed sign-in continues on the sign-in screen.
   async function startSession(_result, { password }) {
+    markLinkUsed(token);
     navigation.popToTop();
     if (user) await session.signOut();
     await session.signIn({ email, password }).catch(() => showSnackbar(t('signIn.link.saved')));
