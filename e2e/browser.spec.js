@@ -1,13 +1,8 @@
 const { BASE_URL } = require('./support/environment');
+const { waitForServiceWorker } = require('./support/serviceWorker');
 const { test, expect, signIn } = require('./support/test');
 
 test.use({ serviceWorkers: 'allow' });
-
-async function waitForServiceWorker(page) {
-  await expect
-    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).active.state))
-    .toBe('activated');
-}
 
 test('the app opens offline with its session and project', async ({ page, festival }) => {
   await signIn(page, festival.admin);
@@ -76,4 +71,33 @@ test('signing in reaches a tab that was already open', async ({ page, festival }
   await signIn(page, festival.admin);
 
   await expect(otherTab.getByRole('button', { name: 'Sign in' })).toBeHidden();
+});
+
+test('a sheet keeps the keyboard focus, and Escape returns it to the opener', async ({
+  page,
+  festival,
+}) => {
+  await festival.createJobRole('Bartender');
+  await signIn(page, festival.admin);
+  const opener = page.getByRole('button', { name: /^Status: / });
+  await opener.press('Enter');
+  const sheet = page.getByRole('dialog', { name: 'Status' });
+  await expect(sheet).toBeVisible();
+
+  for (let pressCount = 0; pressCount < 12; pressCount += 1) await page.keyboard.press('Tab');
+  await expect(sheet.locator(':focus')).toHaveCount(1);
+  await page.keyboard.press('Escape');
+
+  await expect(opener).toBeFocused();
+});
+
+test("the browser's back button returns to the previous screen", async ({ page, festival }) => {
+  await signIn(page, festival.admin);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Audit log' }).click();
+  await expect(page.getByRole('heading', { name: 'Audit log' })).toBeVisible();
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
