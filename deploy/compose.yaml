@@ -57,7 +57,7 @@ services:
   storage:
     image: chrislusf/seaweedfs
     restart: unless-stopped
-    command: server -dir=/data -s3
+    command: server -dir=/data -s3 -master.telemetry=false
     environment:
       AWS_ACCESS_KEY_ID: tentpole
       AWS_SECRET_ACCESS_KEY: ${S3_SECRET_ACCESS_KEY:?}
