@@ -17,11 +17,6 @@ const (
 	defaultPageSize = 100
 	entryRecordName = "time entry"
 	isUndecided     = "entry.status IN ('open', 'closed', 'corrected')"
-	// The project and day conditions let the planner use the day index of time_entry_flags.
-	hasFlag = `EXISTS (
-		SELECT FROM time_entry_flags flag
-		WHERE flag.entry_id = entry.id AND flag.project_id = entry.project_id AND flag.day = entry.day
-			AND flag.applies_from <= ?)`
 )
 
 // sections is the order of the list. Each entry is in exactly one.
@@ -42,15 +37,22 @@ var byDayAndName = database.Keyset[entryRow]{
 }
 
 // filterSection names statuses as literals, because the partial indexes cannot match a parameter.
+// NOT IN and IS TRUE make PostgreSQL hash the flagged ids once. As a join they can become a nested
+// loop over entries and flags, because row policies make the planner underestimate both.
 func filterSection(request Request, filter Filter, section api.HoursSection) *gorm.DB {
 	query := filterEntries(request, filter)
+	flaggedIDs := request.Tx.Table("time_entry_flags").Select("entry_id").
+		Where("project_id = ? AND applies_from <= ?", filter.ProjectID, request.Now)
+	if filter.Day != nil {
+		flaggedIDs = flaggedIDs.Where("day = ?", *filter.Day)
+	}
 	switch section {
 	case api.HoursSectionException:
-		return query.Where(isUndecided).Where(hasFlag, request.Now)
+		return query.Where(isUndecided).Where("(entry.id IN (?)) IS TRUE", flaggedIDs)
 	case api.HoursSectionReady:
-		return query.Where(isUndecided).Where("entry.clock_out IS NOT NULL AND NOT "+hasFlag, request.Now)
+		return query.Where(isUndecided).Where("entry.clock_out IS NOT NULL AND entry.id NOT IN (?)", flaggedIDs)
 	case api.HoursSectionWorking:
-		return query.Where(isUndecided).Where("entry.clock_out IS NULL AND NOT "+hasFlag, request.Now)
+		return query.Where(isUndecided).Where("entry.clock_out IS NULL AND entry.id NOT IN (?)", flaggedIDs)
 	case api.HoursSectionApproved:
 		return query.Where("entry.status = 'approved'")
 	default:
