@@ -1,7 +1,6 @@
 package httpapi_test
 
 import (
-	"flag"
 	"maps"
 	"net/http"
 	"slices"
@@ -133,17 +132,7 @@ func (s *clockSimulation) requireNoApprovedOverlap(rt *rapid.T) {
 	}
 }
 
-// setDefaultFlag sets a flag for one test, unless the command line has changed it.
-func setDefaultFlag(t *testing.T, name, value string) {
-	if option := flag.Lookup(name); option.Value.String() == option.DefValue {
-		require.NoError(t, option.Value.Set(value))
-		t.Cleanup(func() { require.NoError(t, option.Value.Set(option.DefValue)) })
-	}
-}
-
 func TestSync_TapsOfSeveralDevicesInAnyOrderAreStoredAndNeverPaidTwice(t *testing.T) {
-	setDefaultFlag(t, "rapid.seed", "1")
-	setDefaultFlag(t, "rapid.checks", "40")
 	f := newSyncFixture(t)
 	clockOffsets := rapid.SampledFrom([]time.Duration{0, 0, 90 * time.Second, -time.Hour, 3 * time.Hour})
 

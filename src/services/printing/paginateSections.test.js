@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { paginateSections } from './paginateSections';
 
 const columns = [{ label: 'Name' }, { label: 'Note' }];
