@@ -4,7 +4,6 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
@@ -22,14 +21,14 @@ func listTables(t *testing.T, fixture *testutil.Fixture, condition string) []str
 }
 
 // listTablesMentioning returns the readable tables in which viewer sees a row that contains one
-// of ids, in any column. A nil viewer queries without a request context.
-func listTablesMentioning(t *testing.T, fixture *testutil.Fixture, viewer *testutil.Client, ids ...uuid.UUID) []string {
+// of values, in any column. A nil viewer queries without a request context.
+func listTablesMentioning(t *testing.T, fixture *testutil.PopulatedFixture, viewer *testutil.Client, values ...string) []string {
 	t.Helper()
 	var mentioningTables []string
 	queryTables := func(tx *gorm.DB) error {
-		for _, table := range listTables(t, fixture, "has_any_column_privilege('tentpole_app', oid, 'SELECT')") {
+		for _, table := range listTables(t, fixture.Fixture, "has_any_column_privilege('tentpole_app', oid, 'SELECT')") {
 			var rowCount int64
-			err := tx.Table(table+" AS record").Where("record::text ~ ?", strings.Join(uuid.UUIDs(ids).Strings(), "|")).Count(&rowCount).Error
+			err := tx.Table(table+" AS record").Where("record::text ~ ?", strings.Join(values, "|")).Count(&rowCount).Error
 			if err != nil {
 				return err
 			}
@@ -65,9 +64,9 @@ func TestRowPolicies_NoReadableViewBypassesThem(t *testing.T) {
 }
 
 func TestRowPolicies_NoContextGivesNoRows(t *testing.T) {
-	fixture := createPopulatedFixture(t)
+	fixture := testutil.NewPopulatedFixture(t)
 
-	// Without ids the pattern is empty, and matches every row.
+	// Without values the pattern is empty, and matches every row.
 	assert.Empty(t, listTablesMentioning(t, fixture, nil))
 }
 
@@ -81,53 +80,54 @@ func TestRowPolicies_DeactivatedUserGetsNoContext(t *testing.T) {
 }
 
 func TestRowPolicies_AnotherOrganizationSeesNothing(t *testing.T) {
-	fixture, other := createPopulatedFixture(t), createPopulatedFixture(t)
-	ids := []uuid.UUID{fixture.Organization.ID, fixture.Project.ID, fixture.CrewA.User.ID, fixture.CrewB.User.ID}
+	fixture, other := testutil.NewPopulatedFixture(t), testutil.NewPopulatedFixture(t)
+	other.GrantAllPermissions(t)
+	identifiers := append(fixture.B.ListIdentifiers(), fixture.Organization.ID.String(), fixture.Project.ID.String())
 
 	for _, viewer := range []*testutil.Client{other.Admin, other.Planner, other.Checker, other.ManagerA, other.LeadA, other.CrewA, other.KioskA} {
-		assert.Empty(t, listTablesMentioning(t, other, viewer, ids...), viewer.User.AppRole)
+		assert.Empty(t, listTablesMentioning(t, other, viewer, identifiers...), viewer.User.AppRole)
 	}
 }
 
 func TestRowPolicies_AnotherCompanySeesNothing(t *testing.T) {
-	fixture := createPopulatedFixture(t)
-	companyBIDs := []uuid.UUID{fixture.CompanyB.ID, fixture.ManagerB.User.ID, fixture.CrewB.User.ID}
+	fixture := testutil.NewPopulatedFixture(t)
+	fixture.GrantAllPermissions(t)
 
 	for _, viewer := range []*testutil.Client{fixture.ManagerA, fixture.LeadA, fixture.CrewA, fixture.KioskA} {
-		assert.Empty(t, listTablesMentioning(t, fixture, viewer, companyBIDs...), viewer.User.AppRole)
+		assert.Empty(t, listTablesMentioning(t, fixture, viewer, fixture.B.ListIdentifiers()...), viewer.User.AppRole)
 	}
 }
 
 func TestRowPolicies_ManagerSeesOwnPeople(t *testing.T) {
-	fixture := createPopulatedFixture(t)
+	fixture := testutil.NewPopulatedFixture(t)
 
-	tables := listTablesMentioning(t, fixture, fixture.ManagerB, fixture.CrewB.User.ID)
+	tables := listTablesMentioning(t, fixture, fixture.ManagerB, fixture.CrewB.User.ID.String())
 
 	assert.Subset(t, tables, []string{"users", "project_members", "assignments", "time_entries"})
 }
 
 func TestRowPolicies_CrewAndKioskSeeNoColleague(t *testing.T) {
-	fixture := createPopulatedFixture(t)
+	fixture := testutil.NewPopulatedFixture(t)
 	colleague := fixture.CreateUser(t, testutil.UserOptions{CompanyID: &fixture.CompanyA.ID})
 
-	assert.Empty(t, listTablesMentioning(t, fixture, colleague, fixture.CrewA.User.ID))
-	assert.Empty(t, listTablesMentioning(t, fixture, fixture.KioskA, fixture.CrewA.User.ID))
+	assert.Empty(t, listTablesMentioning(t, fixture, colleague, fixture.CrewA.User.ID.String()))
+	assert.Empty(t, listTablesMentioning(t, fixture, fixture.KioskA, fixture.CrewA.User.ID.String()))
 }
 
 func TestRowPolicies_ClockingAllCompaniesOpensNoHoursOrContactDetails(t *testing.T) {
-	fixture := createPopulatedFixture(t)
+	fixture := testutil.NewPopulatedFixture(t)
 	lead := fixture.CreateUser(t, testutil.UserOptions{Role: "lead", CanClockAllCompanies: true})
 
-	assert.Empty(t, listTablesMentioning(t, fixture, lead, fixture.CrewA.User.ID, fixture.CrewB.User.ID))
+	assert.Empty(t, listTablesMentioning(t, fixture, lead, fixture.CrewA.User.ID.String(), fixture.CrewB.User.ID.String()))
 }
 
 func TestRowPolicies_PlannerSeesNothingOfAnotherProject(t *testing.T) {
-	fixture := createPopulatedFixture(t)
+	fixture := testutil.NewPopulatedFixture(t)
 	populatedProjectID := fixture.Project.ID
 	fixture.Project = fixture.CreateProject(t, "2027-08-01", "2027-08-02")
 	planner := fixture.CreateUser(t, testutil.UserOptions{Role: "planner"})
 
-	assert.Empty(t, listTablesMentioning(t, fixture, planner, populatedProjectID, fixture.CrewA.User.ID))
+	assert.Empty(t, listTablesMentioning(t, fixture, planner, populatedProjectID.String(), fixture.CrewA.User.ID.String()))
 }
 
 func TestSecurityDefinerFunctions_FixTheirSearchPathAndAreNotPublic(t *testing.T) {
