@@ -89,7 +89,9 @@ paths:
   /shifts/{id}/candidates:
     get:
       operationId: listCandidates
-      summary: Lists by name the people in the caller's scope who are not on the shift.
+      summary: Lists the people in the caller's scope who are not on the shift.
+      description: First those who can work it, then those who lack the skill, then
+        those who are unavailable, each by name.
       x-permission:
         - schedule.staff
       parameters:
@@ -187,6 +189,101 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/AuditPeople"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/unavailable-periods:
+    get:
+      operationId: listUnavailablePeriods
+      summary: Lists the periods, not yet over, in which the caller cannot work.
+      x-permission:
+        - clock.self
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The periods in order of time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnavailablePeriodList"
+        default:
+          $ref: "#/components/responses/Error"
+    post:
+      operationId: createUnavailablePeriod
+      summary: Marks a period in which the caller cannot work, merged with those that
+        it meets.
+      x-permission:
+        - clock.self
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/UnavailablePeriodInput"
+      responses:
+        "201":
+          description: The merged period.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnavailablePeriod"
+        default:
+          $ref: "#/components/responses/Error"
+  /me/unavailable-periods/{id}:
+    delete:
+      operationId: deleteUnavailablePeriod
+      summary: Removes one of the caller's periods.
+      x-permission:
+        - clock.self
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The period is removed.
+        default:
+          $ref: "#/components/responses/Error"
+  /skills:
+    get:
+      operationId: listMemberSkills
+      summary: Lists by name the people in the caller's scope, with the roles that
+        they can do.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - name: company
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        - $ref: "#/components/parameters/Search"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of people.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberSkillsPage"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: replaceMemberSkills
+      summary: Sets the roles that a person can do.
+      x-permission:
+        - schedule.staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberSkillsInput"
+      responses:
+        "204":
+          description: The roles are stored.
         default:
           $ref: "#/components/responses/Error"
   /projects/{id}/copy-day:
@@ -2171,6 +2268,125 @@ paths:
           description: The show is deleted.
         default:
           $ref: "#/components/responses/Error"
+  /staffing-proposals:
+    post:
+      operationId: createStaffingProposal
+      summary: Proposes people in the caller's scope for the empty positions of future
+        shifts.
+      description: It assigns nobody, and replaces the caller's previous proposal in
+        the project.
+      x-permission:
+        - schedule.staff
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/StaffingProposalInput"
+      responses:
+        "201":
+          description: The proposal, which only the caller can read.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffingProposal"
+        default:
+          $ref: "#/components/responses/Error"
+  /staffing-proposals/{id}:
+    get:
+      operationId: getStaffingProposal
+      summary: Returns a proposal's totals.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The proposal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffingProposal"
+        default:
+          $ref: "#/components/responses/Error"
+  /staffing-proposals/{id}/assignments:
+    get:
+      operationId: listProposedAssignments
+      summary: Lists a proposal's assignments by shift; once it is applied, only the
+        skipped ones.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of proposed assignments.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProposedAssignmentPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staffing-proposals/{id}/vacancies:
+    get:
+      operationId: listProposalVacancies
+      summary: Lists the shifts that the proposal leaves short, with the reasons.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of shifts in order of time.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProposalVacancyPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /staffing-proposals/{id}/apply:
+    post:
+      operationId: applyStaffingProposal
+      summary: Rechecks each proposed assignment, and makes those that still pass, in
+        one transaction.
+      description: Answers 409 with already_applied.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The applied proposal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/StaffingProposal"
+        default:
+          $ref: "#/components/responses/Error"
+  /proposed-assignments/{id}:
+    patch:
+      operationId: updateProposedAssignment
+      summary: Removes one assignment from its proposal, or restores it.
+      description: Answers 409 with already_applied.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ProposedAssignmentChanges"
+      responses:
+        "204":
+          description: The change is stored.
+        default:
+          $ref: "#/components/responses/Error"
   /users/import:
     post:
       operationId: importUsers
@@ -2762,7 +2978,8 @@ components:
           nullable: true
     Workload:
       type: object
-      description: A person's other shifts in the project, as they bear on one shift.
+      description: A person's other shifts, availability and skills in the project, as
+        they bear on one shift.
       required:
         - planned_minutes
       properties:
@@ -2789,6 +3006,31 @@ components:
         short_rest_minutes:
           type: integer
           description: The longest rest in 24 hours, when it is under the project's minimum.
+        lacks_skill:
+          type: boolean
+          x-go-type-skip-optional-pointer: true
+        unavailable:
+          allOf:
+            - $ref: "#/components/schemas/WorkloadUnavailability"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    WorkloadUnavailability:
+      type: object
+      description: The first period that overlaps the shift in which the person cannot work.
+      required:
+        - starts_at
+        - ends_at
+      properties:
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
     WorkloadOverlap:
       type: object
       description: The shift that overlaps longest.
@@ -2975,6 +3217,144 @@ components:
           x-oapi-codegen-extra-tags:
             validate: dive
             gorm: serializer:json
+    UnavailablePeriodInput:
+      type: object
+      required:
+        - project_id
+        - starts_at
+        - ends_at
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    UnavailablePeriod:
+      type: object
+      required:
+        - id
+        - project_id
+        - starts_at
+        - ends_at
+        - assigned_shift_count
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        assigned_shift_count:
+          type: integer
+          description: The caller's shifts within the period. They stay assigned.
+    UnavailablePeriodList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/UnavailablePeriod"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    MemberSkillsInput:
+      type: object
+      required:
+        - project_id
+        - user_id
+        - job_role_ids
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_ids:
+          type: array
+          description: Empty for a person who can do every role.
+          maxItems: 1000
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: max=1000,unique,dive,required
+            gorm: serializer:json
+    MemberSkills:
+      type: object
+      required:
+        - user_id
+        - display_name
+        - job_role_ids
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        job_role_ids:
+          type: array
+          description: Empty for a person who can do every role.
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: dive,required
+            gorm: serializer:json
+    MemberSkillsPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberSkills"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
     CopyDayInput:
       type: object
       required:
@@ -6208,6 +6588,236 @@ components:
           format: date-time
           x-oapi-codegen-extra-tags:
             validate: omitnil,required
+    StaffingProposalInput:
+      type: object
+      description: Without a day, the proposal covers the whole project.
+      required:
+        - project_id
+      properties:
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+    StaffingProposal:
+      type: object
+      required:
+        - id
+        - project_id
+        - assignment_count
+        - person_count
+        - empty_count
+        - skipped_count
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        project_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,datetime=2006-01-02
+        applied_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        assignment_count:
+          type: integer
+          description: Those neither removed nor skipped.
+        person_count:
+          type: integer
+          description: The people in assignment_count.
+        empty_count:
+          type: integer
+          description: The positions that are unfilled or removed.
+        skipped_count:
+          type: integer
+          description: The assignments that the recheck refused.
+    ProposalShift:
+      type: object
+      required:
+        - id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+    ProposalObstacle:
+      type: string
+      description: Why a person cannot take a position. Only the recheck gives the
+        last three.
+      x-go-type: string
+      enum:
+        - quota
+        - missing_skill
+        - unavailable
+        - overlap
+        - short_rest
+        - shift_full
+        - shift_changed
+        - not_assignable
+    ProposedAssignment:
+      type: object
+      required:
+        - id
+        - shift
+        - user_id
+        - display_name
+        - existing_minutes
+        - proposed_minutes
+        - has_marked_skill
+        - fills_quota
+        - is_removed
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift:
+          allOf:
+            - $ref: "#/components/schemas/ProposalShift"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        existing_minutes:
+          type: integer
+          description: The person's hours before the proposal.
+        proposed_minutes:
+          type: integer
+          description: What the whole proposal adds to them.
+        has_marked_skill:
+          type: boolean
+          description: False for a person without marked roles, who can do every role.
+        fills_quota:
+          type: boolean
+        is_removed:
+          type: boolean
+        obstacle:
+          allOf:
+            - $ref: "#/components/schemas/ProposalObstacle"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=quota missing_skill unavailable overlap short_rest
+              shift_full shift_changed not_assignable
+    ProposedAssignmentChanges:
+      type: object
+      required:
+        - is_removed
+      properties:
+        is_removed:
+          type: boolean
+    ProposedAssignmentPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProposedAssignment"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    ProposalVacancy:
+      type: object
+      required:
+        - shift
+        - unfilled_count
+        - removed_count
+        - obstacle_counts
+      properties:
+        shift:
+          allOf:
+            - $ref: "#/components/schemas/ProposalShift"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        unfilled_count:
+          type: integer
+          description: The positions that nobody could take.
+        removed_count:
+          type: integer
+        obstacle_counts:
+          type: object
+          description: For each ProposalObstacle, the people in the caller's scope that it
+            excluded.
+          additionalProperties:
+            type: integer
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    ProposalVacancyPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProposalVacancy"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
     ImportResult:
       type: object
       required:

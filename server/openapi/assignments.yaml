@@ -52,7 +52,10 @@ paths:
   /shifts/{id}/candidates:
     get:
       operationId: listCandidates
-      summary: Lists by name the people in the caller's scope who are not on the shift.
+      summary: Lists the people in the caller's scope who are not on the shift.
+      description: >-
+        First those who can work it, then those who lack the skill, then those who are unavailable,
+        each by name.
       x-permission: [schedule.staff]
       parameters:
         - $ref: '#/components/parameters/IdPath'
@@ -136,7 +139,7 @@ components:
         next_cursor: { type: string, nullable: true }
     Workload:
       type: object
-      description: A person's other shifts in the project, as they bear on one shift.
+      description: A person's other shifts, availability and skills in the project, as they bear on one shift.
       required: [planned_minutes]
       properties:
         planned_minutes: { type: integer, description: The total of all their assignments. }
@@ -148,6 +151,15 @@ components:
         short_rest_minutes:
           type: integer
           description: The longest rest in 24 hours, when it is under the project's minimum.
+        lacks_skill: { type: boolean, x-go-type-skip-optional-pointer: true }
+        unavailable: { $ref: '#/components/schemas/WorkloadUnavailability' }
+    WorkloadUnavailability:
+      type: object
+      description: The first period that overlaps the shift in which the person cannot work.
+      required: [starts_at, ends_at]
+      properties:
+        starts_at: { type: string, format: date-time }
+        ends_at: { type: string, format: date-time }
     WorkloadOverlap:
       type: object
       description: The shift that overlaps longest.

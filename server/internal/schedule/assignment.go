@@ -97,7 +97,7 @@ func addAssignees(tx *gorm.DB, shift api.Shift, userIDs database.UUIDArray, over
 	if err := requireCapacity(tx, shift, companyIDs, overstaffingRefusal); err != nil {
 		return nil, err
 	}
-	if err := insertAssignments(tx, shift.ProjectID, slices.Repeat([]uuid.UUID{shift.ID}, len(userIDs)), userIDs); err != nil {
+	if err := InsertAssignments(tx, shift.ProjectID, slices.Repeat([]uuid.UUID{shift.ID}, len(userIDs)), userIDs); err != nil {
 		return nil, err
 	}
 	return findAssignments(tx.Where("user_id = ANY(?)", userIDs), shift.ID)
@@ -142,8 +142,9 @@ func requireCapacity(tx *gorm.DB, shift api.Shift, companyIDs []*uuid.UUID, over
 	}
 }
 
-// insertAssignments pairs shiftIDs and userIDs by index.
-func insertAssignments(tx *gorm.DB, projectID uuid.UUID, shiftIDs, userIDs database.UUIDArray) error {
+// InsertAssignments pairs shiftIDs and userIDs by index. The caller locks the shifts and checks
+// their capacity.
+func InsertAssignments(tx *gorm.DB, projectID uuid.UUID, shiftIDs, userIDs database.UUIDArray) error {
 	return tx.Exec(`
 		INSERT INTO assignments (project_id, shift_id, user_id, company_id)
 		SELECT project_id, shift_id, user_id, company_id

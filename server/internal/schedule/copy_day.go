@@ -132,7 +132,7 @@ func (c *dayCopier) insertAssignments(tx *gorm.DB) error {
 			shiftIDs, userIDs = append(shiftIDs, placed.shiftID), append(userIDs, person.UserID)
 		}
 	}
-	return insertAssignments(tx, c.project.ID, shiftIDs, userIDs)
+	return InsertAssignments(tx, c.project.ID, shiftIDs, userIDs)
 }
 
 // selectCopiedAssignees omits people who were deactivated, and those whose present company no

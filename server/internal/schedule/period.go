@@ -12,6 +12,11 @@ type Period struct {
 	Start, End time.Time
 }
 
+// Overlaps reports whether two periods share any time.
+func (p Period) Overlaps(other Period) bool {
+	return p.Start.Before(other.End) && other.Start.Before(p.End)
+}
+
 // GetOverlap returns the time that two periods share. Periods that only touch share none.
 func GetOverlap(first, second Period) time.Duration {
 	return max(0, min(

@@ -1,0 +1,77 @@
+package schedule
+
+import (
+	"errors"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"tentpole/internal/database"
+)
+
+// Obstacle is a reason why a person should not work a shift.
+type Obstacle string
+
+// The results of FindObstacle.
+const (
+	NoObstacle           Obstacle = ""
+	ObstacleMissingSkill Obstacle = "missing_skill"
+	ObstacleUnavailable  Obstacle = "unavailable"
+	ObstacleOverlap      Obstacle = "overlap"
+	ObstacleShortRest    Obstacle = "short_rest"
+)
+
+// Commitments decides which shifts one person can work.
+type Commitments struct {
+	// JobRoleIDs is empty for a person who can do every role.
+	JobRoleIDs  []uuid.UUID
+	Unavailable []Period
+	// Booked holds the person's shifts in this project and in their other real projects.
+	Booked []Period
+	// PlannedTime totals their shifts in this project.
+	PlannedTime time.Duration
+}
+
+// FindObstacle returns the first rule that working jobRoleID during planned would break.
+func (c *Commitments) FindObstacle(jobRoleID uuid.UUID, planned Period, minimumRest time.Duration) Obstacle {
+	switch {
+	case !hasSkill(c.JobRoleIDs, jobRoleID):
+		return ObstacleMissingSkill
+	case slices.ContainsFunc(c.Unavailable, planned.Overlaps):
+		return ObstacleUnavailable
+	case slices.ContainsFunc(c.Booked, planned.Overlaps):
+		return ObstacleOverlap
+	}
+	if _, isShort := FindShortRest(planned, c.Booked, minimumRest); isShort {
+		return ObstacleShortRest
+	}
+	return NoObstacle
+}
+
+// LoadCommitments returns the commitments of those of userIDs who are in the viewer's scope.
+func LoadCommitments(tx *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID]Commitments, error) {
+	var bookings []struct {
+		UserID           uuid.UUID
+		StartsAt, EndsAt time.Time
+		IsInProject      bool
+	}
+	skillsByUser, skillsErr := loadSkills(tx, projectID, userIDs)
+	unavailableByUser, unavailableErr := loadUnavailablePeriods(tx, projectID, userIDs)
+	bookingsErr := tx.Raw("SELECT * FROM list_booked_periods(?, ?)", projectID, userIDs).Scan(&bookings).Error
+
+	commitmentsByUser := make(map[uuid.UUID]Commitments, len(userIDs))
+	for _, userID := range userIDs {
+		commitmentsByUser[userID] = Commitments{JobRoleIDs: skillsByUser[userID], Unavailable: unavailableByUser[userID]}
+	}
+	for _, booked := range bookings {
+		commitments := commitmentsByUser[booked.UserID]
+		commitments.Booked = append(commitments.Booked, Period{booked.StartsAt, booked.EndsAt})
+		if booked.IsInProject {
+			commitments.PlannedTime += booked.EndsAt.Sub(booked.StartsAt)
+		}
+		commitmentsByUser[booked.UserID] = commitments
+	}
+	return commitmentsByUser, errors.Join(skillsErr, unavailableErr, bookingsErr)
+}
