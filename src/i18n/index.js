@@ -6,6 +6,7 @@ import hours from './en/hours.json';
 import kiosk from './en/kiosk.json';
 import myShifts from './en/myShifts.json';
 import onSite from './en/onSite.json';
+import openShifts from './en/openShifts.json';
 import payroll from './en/payroll.json';
 import planning from './en/planning.json';
 import practice from './en/practice.json';
@@ -26,6 +27,7 @@ const translation = {
   kiosk,
   myShifts,
   onSite,
+  openShifts,
   payroll,
   planning,
   practice,
