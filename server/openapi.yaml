@@ -1241,6 +1241,194 @@ paths:
           description: The mail is queued.
         default:
           $ref: "#/components/responses/Error"
+  /shifts/{id}/claiming:
+    get:
+      operationId: getShiftClaiming
+      summary: Returns whether crew can claim a shift.
+      x-permission:
+        - schedule.view
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "200":
+          description: The setting.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftClaiming"
+        default:
+          $ref: "#/components/responses/Error"
+    put:
+      operationId: setShiftClaiming
+      summary: Opens or closes a shift for claiming.
+      x-permission:
+        - schedule.edit
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftClaiming"
+      responses:
+        "204":
+          description: The setting is saved.
+        default:
+          $ref: "#/components/responses/Error"
+  /open-shifts:
+    get:
+      operationId: listOpenShifts
+      summary: Lists by start the future shifts that are open, or offered in the
+        caller's company.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of shifts that name no person.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OpenShiftPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /open-shifts/{id}/claim:
+    post:
+      operationId: claimOpenShift
+      summary: Assigns the caller to an open shift.
+      description: Answers 409 with no_longer_available, or with a ShiftObstacle as
+        its code.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The caller is on the shift.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/assignments/{id}/offer:
+    put:
+      operationId: offerShift
+      summary: Offers the caller's future shift to their company.
+      description: Answers 409 with shift_started or no_company.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The shift is on offer.
+        default:
+          $ref: "#/components/responses/Error"
+    delete:
+      operationId: withdrawShiftOffer
+      summary: Withdraws an offer, also after a colleague took it.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The offer is withdrawn.
+        default:
+          $ref: "#/components/responses/Error"
+  /me/shift-offers:
+    get:
+      operationId: listOwnShiftOffers
+      summary: Lists the caller's own offers.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+      responses:
+        "200":
+          description: The offers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnShiftOfferList"
+        default:
+          $ref: "#/components/responses/Error"
+  /shift-offers/{id}/take:
+    post:
+      operationId: takeShiftOffer
+      summary: Asks for a colleague's offered shift.
+      description: Answers 409 with no_longer_available, or with a ShiftObstacle as
+        its code.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The handover awaits approval.
+        default:
+          $ref: "#/components/responses/Error"
+  /handovers:
+    get:
+      operationId: listHandovers
+      summary: Lists by start the handovers in the caller's scope that await approval.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/ProjectIdQuery"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of handovers.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HandoverPage"
+        default:
+          $ref: "#/components/responses/Error"
+  /handovers/{id}:
+    delete:
+      operationId: withdrawHandover
+      summary: Withdraws the caller's request, which puts the offer back on the list.
+      x-permission:
+        - shifts.claim
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The request is withdrawn.
+        default:
+          $ref: "#/components/responses/Error"
+  /handovers/{id}/approve:
+    post:
+      operationId: approveHandover
+      summary: Checks the taker again and gives them the position.
+      description: Answers 409 with shift_started, own_handover, left_company, or a
+        ShiftObstacle as its code.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The shift has changed hands.
+        default:
+          $ref: "#/components/responses/Error"
+  /handovers/{id}/decline:
+    post:
+      operationId: declineHandover
+      summary: Ends the offer and leaves the assignment as it is.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      responses:
+        "204":
+          description: The handover is declined.
+        default:
+          $ref: "#/components/responses/Error"
   /organization:
     get:
       operationId: getOrganization
@@ -2210,6 +2398,52 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Shift"
+        default:
+          $ref: "#/components/responses/Error"
+  /posts/{id}/shortage:
+    get:
+      operationId: getShortage
+      summary: Proposes people for a running shift of a post that is short now.
+      description: It also needs presence.view. shift_id defaults to the shift that
+        lacks the most people.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+        - name: shift_id
+          in: query
+          schema:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+      responses:
+        "200":
+          description: The shortage and its candidates.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Shortage"
+        default:
+          $ref: "#/components/responses/Error"
+  /shifts/{id}/shortage-fix:
+    post:
+      operationId: fixShortage
+      summary: Moves or assigns a proposed person, after checking the proposal again.
+      description: It also needs presence.view. Answers 409 with proposal_outdated.
+      x-permission:
+        - schedule.staff
+      parameters:
+        - $ref: "#/components/parameters/IdPath"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShortageFix"
+      responses:
+        "204":
+          description: The person is on the shift.
         default:
           $ref: "#/components/responses/Error"
   /shows:
@@ -5056,6 +5290,205 @@ components:
       properties:
         count:
           type: integer
+    ShiftClaiming:
+      type: object
+      required:
+        - is_open
+      properties:
+        is_open:
+          type: boolean
+    ShiftObstacle:
+      type: string
+      description: A reason why a person cannot take a shift.
+      enum:
+        - missing_skill
+        - unavailable
+        - overlap
+        - short_rest
+        - no_position
+    ShiftOfferStatus:
+      type: string
+      enum:
+        - offered
+        - taken
+        - declined
+    ListedShift:
+      type: object
+      required:
+        - shift_id
+        - job_role_id
+        - day
+        - starts_at
+        - ends_at
+        - note
+      properties:
+        shift_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        job_role_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        day:
+          allOf:
+            - $ref: "#/components/schemas/Day"
+          x-oapi-codegen-extra-tags:
+            validate: datetime=2006-01-02
+        starts_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        ends_at:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            validate: required
+        note:
+          type: string
+    OpenShift:
+      type: object
+      required:
+        - id
+        - shift
+        - vacancy_count
+        - obstacles
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: The id to claim, or with offer_status to take.
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift:
+          allOf:
+            - $ref: "#/components/schemas/ListedShift"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        vacancy_count:
+          type: integer
+        offer_status:
+          allOf:
+            - $ref: "#/components/schemas/ShiftOfferStatus"
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,oneof=offered taken declined
+        handover_id:
+          type: string
+          format: uuid
+          description: Set once the caller took the offer.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        obstacles:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftObstacle"
+          x-oapi-codegen-extra-tags:
+            validate: dive,oneof=missing_skill unavailable overlap short_rest no_position
+            gorm: serializer:json
+    OpenShiftPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OpenShift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
+    OwnShiftOffer:
+      type: object
+      required:
+        - assignment_id
+        - status
+      properties:
+        assignment_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        status:
+          allOf:
+            - $ref: "#/components/schemas/ShiftOfferStatus"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=offered taken declined
+    OwnShiftOfferList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnShiftOffer"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    Handover:
+      type: object
+      required:
+        - id
+        - shift
+        - company_id
+        - giver_name
+        - taker_name
+        - obstacles
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        shift:
+          allOf:
+            - $ref: "#/components/schemas/ListedShift"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        giver_name:
+          type: string
+        taker_name:
+          type: string
+        obstacles:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftObstacle"
+          x-oapi-codegen-extra-tags:
+            validate: dive,oneof=missing_skill unavailable overlap short_rest no_position
+            gorm: serializer:json
+    HandoverPage:
+      type: object
+      required:
+        - items
+        - next_cursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Handover"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        next_cursor:
+          type: string
+          nullable: true
     Organization:
       type: object
       required:
@@ -6553,6 +6986,146 @@ components:
           type: integer
         finalized_count:
           type: integer
+    Shortage:
+      type: object
+      required:
+        - required
+        - present_count
+        - expected_count
+        - shifts
+        - candidates
+      properties:
+        required:
+          type: integer
+        present_count:
+          type: integer
+        expected_count:
+          type: integer
+          description: Confirmed people in the caller's scope who have not arrived.
+        shifts:
+          type: array
+          description: The running shifts that lack people.
+          items:
+            $ref: "#/components/schemas/ListedShift"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+        shift_id:
+          type: string
+          format: uuid
+          description: The shift that the candidates are for.
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        candidates:
+          type: array
+          description: At most 20 of each kind with the best first.
+          items:
+            $ref: "#/components/schemas/ShortageCandidate"
+          x-oapi-codegen-extra-tags:
+            validate: dive
+            gorm: serializer:json
+    ShortageCandidate:
+      type: object
+      required:
+        - user_id
+        - display_name
+        - kind
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        company_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/ShortageCandidateKind"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=spare free
+        current_post:
+          allOf:
+            - $ref: "#/components/schemas/SurplusPost"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+        rested_minutes:
+          type: integer
+          description: The time since a free person's last shift within 48 hours.
+        replaces:
+          allOf:
+            - $ref: "#/components/schemas/AbsentAssignee"
+          x-oapi-codegen-extra-tags:
+            gorm: serializer:json
+    ShortageCandidateKind:
+      type: string
+      enum:
+        - spare
+        - free
+    SurplusPost:
+      type: object
+      required:
+        - post_id
+        - present_count
+        - required
+      properties:
+        post_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        present_count:
+          type: integer
+        required:
+          type: integer
+    AbsentAssignee:
+      type: object
+      description: The assignee who gives up their position when the shift has no other.
+      required:
+        - assignment_id
+        - display_name
+        - status
+      properties:
+        assignment_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        display_name:
+          type: string
+        status:
+          type: string
+          enum:
+            - coming
+            - no_show
+            - clocked_out
+          x-oapi-codegen-extra-tags:
+            validate: oneof=coming no_show clocked_out
+    ShortageFix:
+      type: object
+      required:
+        - user_id
+        - kind
+      properties:
+        user_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: required
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/ShortageCandidateKind"
+          x-oapi-codegen-extra-tags:
+            validate: oneof=spare free
+        replaced_assignment_id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            validate: omitnil,required
     ShowInput:
       type: object
       required:
