@@ -9,6 +9,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 
@@ -58,7 +59,17 @@ func serve(ctx context.Context, _ []string) error {
 	if err := errors.Join(settingsError, storageError, mailError); err != nil {
 		return err
 	}
+	tuneGarbageCollector()
 	return app.Serve(ctx, settings, app.Services{Media: media.NewS3Storage(storageSettings), Mail: mailSender})
+}
+
+// tuneGarbageCollector trades memory for speed. The live heap is a few megabytes, so with the
+// default setting the collector runs every few requests.
+func tuneGarbageCollector() {
+	if os.Getenv("GOGC") == "" && os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetGCPercent(400)
+		debug.SetMemoryLimit(180 << 20)
+	}
 }
 
 func migrate(ctx context.Context, _ []string) error {

@@ -63,7 +63,10 @@ func filterSection(request Request, filter Filter, section api.HoursSection) *go
 // selectEntries adds the columns of api.HoursEntry. They are subqueries, not joins, so that
 // PostgreSQL evaluates them only for the rows of the page.
 func selectEntries(request Request, query *gorm.DB) *gorm.DB {
-	return query.Select(`entry.*,
+	return query.Select(`entry.id, entry.project_id, entry.user_id, entry.display_name, entry.search_name,
+		entry.company_id, entry.job_role_id, entry.shift_id, entry.post_id, entry.day, entry.clock_in,
+		entry.clock_out, entry.worked_minutes, entry.source, entry.device_id, entry.photo_key, entry.status,
+		entry.corrected_reason, entry.version,
 		(SELECT starts_at FROM shifts WHERE id = entry.shift_id) AS planned_start,
 		(SELECT ends_at FROM shifts WHERE id = entry.shift_id) AS planned_end,
 		to_json(ARRAY(
