@@ -57,7 +57,7 @@ func run(ctx context.Context) error {
 	}
 	return app.Serve(ctx, settings, app.Services{
 		Media: diskStorage{directory: environment["MEDIA_DIRECTORY"]},
-		Mail:  mailLogger{},
+		Mail:  mailLogger{settings: settings},
 	})
 }
 
