@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { i18n } from '../src/i18n';
 import { NOW } from './fixtures';
 
@@ -18,6 +19,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...windowLayout, height: 56 }),
   };
 });
+
+// Native animations never advance in Jest, so a screen that fades in would stay transparent.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 // With fake timers this is simulated time, so a slow machine does not cause timeouts.
 configure({ asyncUtilTimeout: 3000 });
