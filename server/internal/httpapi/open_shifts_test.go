@@ -60,12 +60,6 @@ func reservePositions(t testing.TB, fixture *testutil.Fixture, shift model.Shift
 	fixture.Insert(t, &model.ShiftQuota{ID: uuid.New(), ProjectID: shift.ProjectID, ShiftID: shift.ID, CompanyID: company.ID, Quota: quota})
 }
 
-func limitToAnotherRole(t testing.TB, fixture *testutil.Fixture, person *testutil.Client) {
-	t.Helper()
-	fixture.Exec(t, "INSERT INTO member_skills (project_id, user_id, job_role_id) VALUES (?, ?, ?)",
-		fixture.Project.ID, person.User.ID, fixture.CreateJobRole(t, "Steward").ID)
-}
-
 // postAtOnce sends paths[index] from clients[index], all concurrently, and counts the statuses.
 func postAtOnce(t *testing.T, clients []*testutil.Client, paths []string) map[int]int {
 	t.Helper()
