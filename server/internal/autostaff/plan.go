@@ -9,8 +9,9 @@ import (
 	"tentpole/internal/schedule"
 )
 
-// repairPassCount bounds the running time when there are too few people.
-const repairPassCount = 3
+// maxSearchCount limits the pairs of person and shift that fillByMoving examines in one Plan. It
+// bounds the running time when there are too few people, so that most searches fail.
+const maxSearchCount = 2_000_000
 
 // ShiftPlan is what Plan proposes for one shift.
 type ShiftPlan struct {
@@ -23,7 +24,8 @@ type ShiftPlan struct {
 type planner struct {
 	*roster
 	// queue holds every person in order of PlannedTime.
-	queue []*personState
+	queue       []*personState
+	searchCount int
 }
 
 // Plan returns a ShiftPlan for each of problem.Shifts, by index. It first gives each position to
@@ -33,14 +35,11 @@ func Plan(problem Problem) []ShiftPlan {
 	for _, person := range p.people {
 		p.enqueuePerson(person)
 	}
-	p.fillShifts(p.fillWithFreePerson)
-	for range repairPassCount {
-		if p.fillShifts(p.fillByMoving) == 0 {
-			break
-		}
+	p.fillFromQueue()
+	for p.repairShifts() > 0 {
+		// A move can free a person for a shift that was searched before it.
+		p.fillFromQueue()
 	}
-	// A move can free a person for a shift that was searched before it.
-	p.fillShifts(p.fillWithFreePerson)
 
 	plans := make([]ShiftPlan, len(p.shifts))
 	for index, shift := range p.shifts {
@@ -49,38 +48,54 @@ func Plan(problem Problem) []ShiftPlan {
 	return plans
 }
 
-// fillShifts calls fillPosition for each shift until it fails, and returns the positions filled.
-func (p *planner) fillShifts(fillPosition func(*shiftState) bool) int {
+func (p *planner) fillFromQueue() {
+	for _, shift := range p.shifts {
+		p.addFreePeople(shift, shift.countUnfilled())
+	}
+}
+
+// addFreePeople adds up to maxCount people to shift, fewest hours first, and returns their number.
+func (p *planner) addFreePeople(shift *shiftState, maxCount int) int {
+	addedCount := 0
+	for index := 0; index < len(p.queue) && addedCount < maxCount; {
+		person := p.queue[index]
+		if p.findObstacle(person, shift) != schedule.NoObstacle {
+			index++
+			continue
+		}
+		// The person moves towards the end of the queue, so index now holds the next one.
+		shift.addPerson(person)
+		p.requeuePerson(person)
+		addedCount++
+	}
+	return addedCount
+}
+
+// repairShifts runs fillByMoving for the unfilled positions, and returns the number that it filled.
+func (p *planner) repairShifts() int {
 	for _, shift := range p.shifts {
 		shift.isSearched = false
 	}
 	filledCount := 0
 	for _, shift := range p.shifts {
-		for shift.countUnfilled() > 0 && !shift.isSearched && fillPosition(shift) {
+		for shift.countUnfilled() > 0 && !shift.isSearched && p.fillByMoving(shift) {
 			filledCount++
 		}
 	}
 	return filledCount
 }
 
-func (p *planner) fillWithFreePerson(shift *shiftState) bool {
-	for _, person := range p.queue {
-		if p.findObstacle(person, shift) == schedule.NoObstacle {
-			shift.addPerson(person)
-			p.requeuePerson(person)
-			return true
-		}
-	}
-	return false
-}
-
 // fillByMoving fills one position of shift with a free person, or with a person from another shift
 // whose position it can fill in turn: an augmenting path, as in bipartite matching. When it fails,
 // the assignments are unchanged and the shift stays marked as searched.
 func (p *planner) fillByMoving(shift *shiftState) bool {
-	if p.fillWithFreePerson(shift) {
+	if p.searchCount >= maxSearchCount {
+		return false
+	}
+	if p.addFreePeople(shift, 1) > 0 {
 		return true
 	}
+	p.searchCount += len(p.people)
 	shift.isSearched = true
 	for _, person := range p.people {
 		if obstacle := p.findObstacle(person, shift); obstacle != schedule.ObstacleOverlap && obstacle != schedule.ObstacleShortRest {
@@ -103,8 +118,7 @@ func (p *planner) fillByMoving(shift *shiftState) bool {
 
 func (p *planner) canMove(person *personState, source, target *shiftState) bool {
 	// Only a shift within one rest of the target can be what prevents working it.
-	withRest := schedule.Period{Start: target.Period.Start.Add(-p.minimumRest), End: target.Period.End.Add(p.minimumRest)}
-	if !source.Period.Overlaps(withRest) {
+	if !source.Period.Overlaps(target.Period.AddMargin(p.minimumRest)) {
 		return false
 	}
 	commitments := person.Commitments

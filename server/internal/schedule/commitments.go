@@ -41,10 +41,19 @@ func (c *Commitments) FindObstacle(jobRoleID uuid.UUID, planned Period, minimumR
 		return ObstacleMissingSkill
 	case slices.ContainsFunc(c.Unavailable, planned.Overlaps):
 		return ObstacleUnavailable
-	case slices.ContainsFunc(c.Booked, planned.Overlaps):
-		return ObstacleOverlap
 	}
-	if _, isShort := FindShortRest(planned, c.Booked, minimumRest); isShort {
+	// Shifts further away than one rest window cannot change the result.
+	window, nearby := planned.AddMargin(restWindow), make([]Period, 0, 8)
+	for _, booked := range c.Booked {
+		if !booked.Overlaps(window) {
+			continue
+		}
+		if booked.Overlaps(planned) {
+			return ObstacleOverlap
+		}
+		nearby = append(nearby, booked)
+	}
+	if _, isShort := FindShortRest(planned, nearby, minimumRest); isShort {
 		return ObstacleShortRest
 	}
 	return NoObstacle

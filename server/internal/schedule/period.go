@@ -17,6 +17,11 @@ func (p Period) Overlaps(other Period) bool {
 	return p.Start.Before(other.End) && other.Start.Before(p.End)
 }
 
+// AddMargin returns the period, longer by margin on each side.
+func (p Period) AddMargin(margin time.Duration) Period {
+	return Period{p.Start.Add(-margin), p.End.Add(margin)}
+}
+
 // GetOverlap returns the time that two periods share. Periods that only touch share none.
 func GetOverlap(first, second Period) time.Duration {
 	return max(0, min(
