@@ -14,6 +14,7 @@ export function BoardMenu({ board }) {
   const navigation = useNavigation();
   const projectValue = useProject();
   const canEdit = usePermission('schedule.edit');
+  const canStaff = usePermission('schedule.staff');
   const canFinalize = usePermission('schedule.finalize');
   const [isOpen, setIsOpen] = useState(false);
   const { day } = board.filters;
@@ -23,6 +24,7 @@ export function BoardMenu({ board }) {
   const createAction = (icon, label, run) => ({ value: icon, icon, label, run });
   const openRoute = (route, params) => () => navigation.navigate(route, params);
   const actions = [
+    canStaff && createAction('auto-fix', t('proposals.autoStaff.title'), openRoute('AutoStaff')),
     canEdit &&
       createAction(
         'content-copy',

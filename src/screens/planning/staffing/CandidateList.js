@@ -1,44 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CheckMark } from '../../../components/CheckMark';
 import { EmptyState, NoMatchState } from '../../../components/EmptyState';
-import { FilterChip } from '../../../components/FilterBar';
-import { Column, Row } from '../../../components/Layout';
+import { Column } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
 import { QueryState } from '../../../components/QueryState';
-import { SearchField } from '../../../components/SearchField';
 import { spacing } from '../../../constants/theme';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
-import { createRecordOptions } from '../options';
+import { PeopleFilters, usePeopleFilters } from '../PeopleFilters';
 import { PersonRow } from './PersonRow';
 import { StaffingSummary } from './StaffingSummary';
 import { formatAvailability } from './workloadText';
 
-const NO_FILTERS = { search: '', company: null };
-
 export function CandidateList({ staffing, selection }) {
-  const { timeZone, companyById } = useProject();
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const search = useDebouncedValue(filters.search.trim());
+  const { timeZone } = useProject();
+  const filters = usePeopleFilters();
   const query = usePagedQuery(
     '/shifts/{id}/candidates',
-    {
-      path: { id: staffing.shift.id },
-      query: { search: search || undefined, company: filters.company ?? undefined },
-    },
+    { path: { id: staffing.shift.id }, query: filters.query },
     { topics: ['schedule', 'project'], keepsPreviousData: true },
   );
-  const filterLabels = [
-    companyById.get(filters.company)?.name,
-    search && t('planning.board.searchFilter', { search }),
-  ].filter(Boolean);
 
   function renderCandidate({ item: person }) {
     const isSelected = selection.hasPerson(person);
@@ -59,8 +45,8 @@ export function CandidateList({ staffing, selection }) {
 
   function renderEmptyList() {
     if (!query.data) return <QueryState query={query} />;
-    if (filterLabels.length === 0) return <NoCandidates />;
-    return <NoMatchState filterLabels={filterLabels} onClear={() => setFilters(NO_FILTERS)} />;
+    if (filters.labels.length === 0) return <NoCandidates />;
+    return <NoMatchState filterLabels={filters.labels} onClear={filters.clear} />;
   }
 
   return (
@@ -71,12 +57,12 @@ export function CandidateList({ staffing, selection }) {
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <>
-          <StaffingSummary {...{ staffing, selection }} isCompact={filters.search !== ''} />
+          <StaffingSummary {...{ staffing, selection }} isCompact={filters.values.search !== ''} />
           <Column style={styles.controls}>
             {selection.replaced && (
               <ReplacementNotice shift={staffing.shift} replaced={selection.replaced} />
             )}
-            <CandidateFilters filters={filters} onChange={setFilters} />
+            <PeopleFilters filters={filters} />
           </Column>
         </>
       }
@@ -89,30 +75,6 @@ function ReplacementNotice({ shift, replaced }) {
   const sentences = [t('planning.staffing.chooseReplacement', { name: replaced.display_name })];
   if (shift.status === 'finalized') sentences.push(t('planning.staffing.unfinalizeWarning'));
   return <Notice tone="primary" icon="account-switch-outline" message={sentences.join(' ')} />;
-}
-
-function CandidateFilters({ filters, onChange }) {
-  const companyOptions = createRecordOptions(useProject().companyById);
-  return (
-    <Row>
-      <SearchField
-        label={t('planning.staffing.search')}
-        value={filters.search}
-        onChange={(search) => onChange({ ...filters, search })}
-        grow
-      />
-      {companyOptions.length > 1 && (
-        <View style={styles.companyFilter}>
-          <FilterChip
-            label={t('planning.company')}
-            value={filters.company}
-            options={companyOptions}
-            onChange={(company) => onChange({ ...filters, company })}
-          />
-        </View>
-      )}
-    </Row>
-  );
 }
 
 function NoCandidates() {
@@ -138,5 +100,4 @@ function NoCandidates() {
 const styles = StyleSheet.create({
   list: { paddingBottom: spacing.sm },
   controls: { paddingHorizontal: spacing.screen, paddingBottom: 10 },
-  companyFilter: { maxWidth: '45%' },
 });

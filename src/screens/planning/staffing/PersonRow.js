@@ -9,13 +9,12 @@ import { useProject } from '../../../hooks/useProject';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getCompanyName } from '../shiftText';
 import { WarningLine } from '../WarningLine';
-import { formatPlannedHours, formatWarning } from './workloadText';
+import { formatPlannedHours, listWarnings } from './workloadText';
 
-/** A candidate or assignee with their planned hours and warning. `children` end the row. */
+/** A candidate or assignee with their planned hours and warnings. `children` end the row. */
 export function PersonRow({ person, workload, detail, isSelected, children, ...pressableProps }) {
   const colors = useColors();
   const projectValue = useProject();
-  const warning = formatWarning(workload, projectValue);
   const Container = pressableProps.onPress ? Touchable : View;
   return (
     <Container
@@ -41,7 +40,9 @@ export function PersonRow({ person, workload, detail, isSelected, children, ...p
         </Column>
         {children}
       </Row>
-      {warning ? <WarningLine message={warning} /> : null}
+      {listWarnings(workload, projectValue).map((warning) => (
+        <WarningLine key={warning} message={warning} />
+      ))}
     </Container>
   );
 }

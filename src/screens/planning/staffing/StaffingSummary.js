@@ -9,10 +9,12 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii, sizes, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useNow } from '../../../hooks/useNow';
 import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
+import { OpenForClaimingRow } from '../../openShifts/OpenForClaimingRow';
 import { formatStaffing, getCompanyName, isReadyToFinalize } from '../shiftText';
 import { hasWarning } from './workloadText';
 
@@ -21,6 +23,7 @@ const MAX_AVATAR_COUNT = 4;
 /** The shift's progress, quotas, note and assignees. `isCompact` leaves room for search results. */
 export function StaffingSummary({ staffing, selection, isCompact }) {
   const { shift } = staffing;
+  const hasStarted = new Date(shift.starts_at) <= new Date(useNow());
   const addedPeople = selection.replaced ? [] : selection.people;
   return (
     <Column style={styles.summary}>
@@ -31,6 +34,7 @@ export function StaffingSummary({ staffing, selection, isCompact }) {
           {shift.note && !selection.isChoosing ? (
             <Notice icon="note-text-outline" message={shift.note} />
           ) : null}
+          {!hasStarted && <OpenForClaimingRow shiftId={shift.id} />}
           <AssigneeToggle assignees={staffing.assignees} selection={selection} />
         </>
       )}

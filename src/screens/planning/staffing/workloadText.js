@@ -2,14 +2,30 @@ import { t } from '../../../i18n';
 import { formatDuration } from '../../../utils/duration';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatTime, formatTimeRange } from '../../../utils/projectTime';
+import { formatTimeOff } from '../../../utils/timeOff';
 import { getShiftName } from '../shiftText';
 
 export function hasWarning(workload) {
-  return workload.overlap !== undefined || workload.short_rest_minutes !== undefined;
+  const {
+    unavailable,
+    lacks_skill: lacksSkill,
+    overlap,
+    short_rest_minutes: restMinutes,
+  } = workload;
+  return Boolean(unavailable || lacksSkill || overlap) || restMinutes !== undefined;
+}
+
+export function listWarnings(workload, projectValue) {
+  const period = workload.unavailable && formatTimeOff(workload.unavailable, projectValue.timeZone);
+  return [
+    period && t('planning.staffing.unavailable', { period }),
+    workload.lacks_skill && t('planning.staffing.lacksSkill'),
+    formatConflict(workload, projectValue),
+  ].filter(Boolean);
 }
 
 /** Returns the overlap, or else the short rest, or else null. */
-export function formatWarning({ overlap, short_rest_minutes: restMinutes }, projectValue) {
+function formatConflict({ overlap, short_rest_minutes: restMinutes }, projectValue) {
   if (overlap) {
     return t('planning.staffing.overlap', {
       duration: formatDuration(overlap.minutes),
