@@ -4,6 +4,7 @@ import { hoursFeature } from '../screens/hours';
 import { kioskFeature } from '../screens/kiosk';
 import { myShiftsFeature } from '../screens/myShifts';
 import { onSiteFeature } from '../screens/onSite';
+import { openShiftsFeature } from '../screens/openShifts';
 import { payrollFeature } from '../screens/payroll';
 import { planningFeature } from '../screens/planning';
 import { practiceFeature } from '../screens/practice';
@@ -33,6 +34,7 @@ const features = [
   clockFeature,
   planningFeature,
   onSiteFeature,
+  openShiftsFeature,
   hoursFeature,
   payrollFeature,
   kioskFeature,

@@ -19,6 +19,8 @@ import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { formatDay, formatTimeRange, formatZoneName } from '../../utils/projectTime';
+import { OpenShiftsLink } from '../openShifts/OpenShiftsLink';
+import { useOwnOfferStatuses } from '../openShifts/useOpenShifts';
 import { ReminderOffer } from './ReminderOffer';
 import { createScheduleRows } from './scheduleRows';
 import { ShiftRow } from './ShiftRow';
@@ -84,6 +86,7 @@ function ScheduleList({ query, schedule, onClock }) {
   const { timeZone } = useProject();
   const now = useNow();
   const changes = useShiftChanges(schedule.shifts, now);
+  const offerStatuses = useOwnOfferStatuses();
   const [openShiftId, setOpenShiftId] = useState(null);
   const confirmation = useConfirmation(acknowledgeShift);
   const openShift = schedule.shifts.find((shift) => shift.shift_id === openShiftId);
@@ -112,6 +115,7 @@ function ScheduleList({ query, schedule, onClock }) {
           <ShiftRow
             {...{ shift, now, confirmation }}
             change={changes.getChange(shift)}
+            offerStatus={offerStatuses?.get(shift.assignment_id)}
             isNext={isFirst}
             onOpen={() => setOpenShiftId(shift.shift_id)}
           />
@@ -126,6 +130,7 @@ function ScheduleList({ query, schedule, onClock }) {
     return (
       <ScrollContent onRefresh={query.refetch}>
         <RemovalNotice changes={changes} />
+        <OpenShiftsLink />
         <EmptyState
           icon="calendar-account-outline"
           title={t('myShifts.emptyTitle')}
@@ -153,6 +158,7 @@ function ScheduleList({ query, schedule, onClock }) {
           <Column>
             <RemovalNotice changes={changes} />
             <WeekCard schedule={schedule} now={now} />
+            <OpenShiftsLink />
             {rows.some((row) => row.type === 'shift') && <ReminderOffer />}
           </Column>
         }

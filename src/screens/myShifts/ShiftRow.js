@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { countMinutes } from '../../utils/duration';
+import { OfferStatusBadge } from '../openShifts/OfferStatusBadge';
 import { RowDetails, RowNote, RowSummary } from './RowParts';
 import { useDescribeWork } from './useDescribeWork';
 
@@ -14,7 +15,7 @@ const COUNTDOWN_MINUTES = 60;
 const CHANGE_ICONS = { new: 'star-four-points', changed: 'update' };
 
 /** A coming shift. The next one can be confirmed here; the others in the sheet that `onOpen` shows. */
-export function ShiftRow({ shift, change, isNext, now, confirmation, onOpen }) {
+export function ShiftRow({ shift, change, offerStatus, isNext, now, confirmation, onOpen }) {
   const { timeZone } = useProject();
   const describeWork = useDescribeWork();
   const offersConfirmation = isNext && shift.state === 'assigned';
@@ -32,7 +33,7 @@ export function ShiftRow({ shift, change, isNext, now, confirmation, onOpen }) {
             </>
           }
         >
-          <ShiftBadge shift={shift} change={change} now={now} />
+          <ShiftBadge {...{ shift, change, offerStatus, now }} />
         </RowSummary>
         {shift.note && isNext ? (
           <RowDetails>
@@ -65,7 +66,7 @@ function NoteMark() {
   );
 }
 
-export function ShiftBadge({ shift, change, now }) {
+export function ShiftBadge({ shift, change, offerStatus, now }) {
   if (change) {
     return (
       <Badge
@@ -75,9 +76,10 @@ export function ShiftBadge({ shift, change, now }) {
       />
     );
   }
+  const minutesUntilStart = countMinutes(now, shift.starts_at);
+  if (offerStatus && minutesUntilStart > 0) return <OfferStatusBadge status={offerStatus} />;
   if (shift.state === 'no_show') return <StatusChip status="noShow" />;
   if (shift.state === 'coming') return <StatusChip status="coming" />;
-  const minutesUntilStart = countMinutes(now, shift.starts_at);
   if (minutesUntilStart <= 0) return <StatusChip status="planned" label={t('myShifts.started')} />;
   const countdown = t('myShifts.startsIn', { count: minutesUntilStart });
   return (

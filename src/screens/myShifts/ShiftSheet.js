@@ -9,6 +9,7 @@ import { t } from '../../i18n';
 import { countMinutes, formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDay, formatTimeRange, formatZoneName } from '../../utils/projectTime';
+import { ShiftOffer } from '../openShifts/ShiftOffer';
 import { RowNote } from './RowParts';
 import { ShiftBadge } from './ShiftRow';
 import { useDescribeWork } from './useDescribeWork';
@@ -69,6 +70,7 @@ export function ShiftSheet({ shift, change, now, confirmation, onClose }) {
           message={describePlan(change.previous)}
         />
       )}
+      <ShiftOffer shift={shift} now={now} />
     </Sheet>
   );
 }

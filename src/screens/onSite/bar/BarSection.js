@@ -11,6 +11,7 @@ import { sizes, spacing } from '../../../constants/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
+import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
 import { CountCard } from '../CountCard';
 import { OnSiteFrame } from '../OnSiteFrame';
 import { BarPickers } from './BarPickers';
@@ -98,10 +99,11 @@ function BarCount({ bar: { counts, isToday } }) {
 }
 
 function BarSummary({ bar, actions }) {
-  const { unnamedCount } = bar.counts;
+  const { unnamedCount, shortage } = bar.counts;
   return (
     <Column>
       <BarCount bar={bar} />
+      {bar.isToday && shortage > 0 && <FindPeopleButton shortPosts={[bar.post]} />}
       {unnamedCount > 0 && <Notice message={t('onSite.unnamed', { count: unnamedCount })} />}
       {bar.isAnotherLeadsPost && <Notice message={t('onSite.bar.notYourPost')} />}
       {bar.canCheckIn && (

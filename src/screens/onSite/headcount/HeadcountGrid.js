@@ -12,6 +12,7 @@ import { useProject } from '../../../hooks/useProject';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../utils/projectTime';
+import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
 import { CountCard } from '../CountCard';
 import { listCells, sumCells } from './headcountCells';
 import { HeaderRow, PostRow, TotalRow } from './HeadcountRows';
@@ -96,7 +97,7 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
 
   return (
     <View style={styles.grid}>
-      <HeadcountSummary totals={totals} pager={pager} />
+      <HeadcountSummary totals={totals} shortPosts={posts.filter(isShortNow)} pager={pager} />
       <HeaderRow {...rowProps} cells={sliceSlots(totals)} />
       <VirtualList
         data={posts}
@@ -117,6 +118,10 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
   );
 }
 
+function isShortNow({ cells }) {
+  return cells.some(({ phase, shortage }) => phase === 'current' && shortage > 0);
+}
+
 function describeTotals(totals) {
   const current = totals.find(({ phase }) => phase === 'current');
   if (current) {
@@ -130,7 +135,7 @@ function describeTotals(totals) {
     : { count: getPeak('required'), label: t('onSite.headcount.peakRequested') };
 }
 
-function HeadcountSummary({ totals, pager }) {
+function HeadcountSummary({ totals, shortPosts, pager }) {
   const { count, label, shortage } = describeTotals(totals);
   return (
     <>
@@ -138,7 +143,9 @@ function HeadcountSummary({ totals, pager }) {
         count={count}
         label={label}
         chip={shortage > 0 && <StatusChip status="short" count={shortage} />}
-      />
+      >
+        <FindPeopleButton shortPosts={shortPosts} />
+      </CountCard>
       <Row justify="space-between" style={styles.title}>
         <Text role="heading" aria-level={2} variant="denseTitle">
           {t('onSite.headcount.byHour')}

@@ -17,6 +17,7 @@ import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatTime } from '../../../utils/projectTime';
+import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
 import {
   countLateMinutes,
   CREW_STATUS_ICONS,
@@ -77,13 +78,14 @@ export function PostPanel({ post, onOpenBar, onPosition, onClose }) {
           )}
         </Text>
       </Row>
+      {shortage > 0 && <FindPeopleButton shortPosts={[post]} style={styles.panelItem} />}
       {!isPositioned(post) && (
         <Notice
           icon="map-marker-question-outline"
           message={t('onSite.map.notOnMap')}
           actionLabel={onPosition && t('onSite.map.position')}
           onAction={onPosition}
-          style={styles.positionNotice}
+          style={styles.panelItem}
         />
       )}
       {query.data ? crewList : <ScrollContent style={styles.placeholder}>{crewList}</ScrollContent>}
@@ -165,7 +167,7 @@ const styles = StyleSheet.create({
   subtitle: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   placeholder: { paddingHorizontal: 0 },
   notice: { margin: spacing.screen },
-  positionNotice: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
+  panelItem: { marginHorizontal: spacing.screen, marginVertical: spacing.xs },
   row: { minHeight: 46 },
   callButton: { marginRight: -spacing.md },
 });

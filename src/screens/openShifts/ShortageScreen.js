@@ -1,0 +1,159 @@
+import { useState } from 'react';
+import { Button } from '../../components/Button';
+import { CardSegment } from '../../components/Card';
+import { Chip } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Column, Row } from '../../components/Layout';
+import { PagedList } from '../../components/PagedList';
+import { QueryState } from '../../components/QueryState';
+import { Screen, ScrollContent } from '../../components/Screen';
+import { SegmentedProgress } from '../../components/SegmentedProgress';
+import { StatusChip } from '../../components/StatusChip';
+import { Text } from '../../components/Text';
+import { useProject } from '../../hooks/useProject';
+import { useQuery } from '../../hooks/useQuery';
+import { t } from '../../i18n';
+import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatTimeRange } from '../../utils/projectTime';
+import { CountCard } from '../onSite/CountCard';
+import { countShortage } from '../onSite/presenceText';
+import { createSectionRows, ListSectionHeader } from './ListParts';
+import { ShortageCandidateRow } from './ShortageCandidateRow';
+
+const CANDIDATE_KINDS = ['spare', 'free'];
+
+export function ShortageScreen({ navigation, route }) {
+  const { postId } = route.params;
+  const postName = useProject().postById.get(postId)?.name;
+  const [chosenShiftId, setChosenShiftId] = useState();
+  const query = useQuery(
+    '/posts/{id}/shortage',
+    { path: { id: postId }, query: { shift_id: chosenShiftId } },
+    { topics: ['presence', 'schedule'] },
+  );
+
+  function renderRow({ item: row }) {
+    if (row.type === 'header') {
+      return <ListSectionHeader title={t(`openShifts.shortage.sections.${row.id}`)} />;
+    }
+    return (
+      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+        <ShortageCandidateRow
+          key={row.id}
+          candidate={row.item}
+          shiftId={query.data.shift_id}
+          postName={postName}
+        />
+      </CardSegment>
+    );
+  }
+
+  function renderShortage(shortage) {
+    const summary = <ShortageSummary shortage={shortage} onChooseShift={setChosenShiftId} />;
+    if (shortage.candidates.length === 0) {
+      return (
+        <ScrollContent onRefresh={query.refetch}>
+          {summary}
+          <NoCandidates shiftId={shortage.shift_id} navigation={navigation} />
+        </ScrollContent>
+      );
+    }
+    return (
+      <PagedList
+        query={query}
+        data={createSectionRows(shortage.candidates, CANDIDATE_KINDS, ({ kind }) => kind)}
+        getItemType={(row) => row.type}
+        renderItem={renderRow}
+        ListHeaderComponent={summary}
+      />
+    );
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('openShifts.shortage.title')} subtitle={postName} />}>
+      <QueryState query={query}>{renderShortage}</QueryState>
+    </Screen>
+  );
+}
+
+function ShortageSummary({ shortage, onChooseShift }) {
+  const { jobRoleById, timeZone } = useProject();
+  const { required, shifts, present_count: presentCount, expected_count: expectedCount } = shortage;
+  const shortCount = countShortage(shortage);
+  const describeShift = (shift) =>
+    joinDetails(
+      jobRoleById.get(shift.job_role_id)?.name,
+      formatTimeRange(shift.starts_at, shift.ends_at, timeZone),
+    );
+  const details = joinDetails(
+    shifts.length === 1 && describeShift(shifts[0]),
+    expectedCount > 0 && t('openShifts.shortage.expected', { count: expectedCount }),
+  );
+  if (required === 0) return null;
+
+  return (
+    <Column gap="md">
+      <CountCard
+        count={presentCount}
+        label={t('onSite.ofPresent', { required })}
+        chip={shortCount > 0 && <StatusChip status="short" count={shortCount} />}
+      >
+        <SegmentedProgress
+          total={required}
+          parts={[
+            { count: presentCount, color: 'success' },
+            { count: expectedCount, color: 'primary' },
+          ]}
+        />
+        {details ? (
+          <Text variant="small" color="onSurfaceVariant">
+            {details}
+          </Text>
+        ) : null}
+      </CountCard>
+      {shifts.length > 1 && (
+        <Row wrap role="radiogroup" aria-label={t('openShifts.shortage.shift')}>
+          {shifts.map((shift) => (
+            <Chip
+              key={shift.shift_id}
+              role="radio"
+              aria-checked={shift.shift_id === shortage.shift_id}
+              label={describeShift(shift)}
+              isSelected={shift.shift_id === shortage.shift_id}
+              onPress={() => onChooseShift(shift.shift_id)}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+function NoCandidates({ shiftId, navigation }) {
+  if (!shiftId) {
+    return (
+      <EmptyState
+        icon="account-check-outline"
+        tone="success"
+        title={t('openShifts.shortage.coveredTitle')}
+        message={t('openShifts.shortage.coveredMessage')}
+      >
+        <Button mode="tonal" label={t('openShifts.goBack')} onPress={navigation.goBack} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="account-search-outline"
+      title={t('openShifts.shortage.emptyTitle')}
+      message={t('openShifts.shortage.emptyMessage')}
+    >
+      <Button
+        mode="tonal"
+        label={t('openShifts.shortage.openStaffing')}
+        onPress={() => navigation.navigate('Staffing', { shiftId })}
+      />
+    </EmptyState>
+  );
+}
