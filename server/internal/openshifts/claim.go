@@ -114,17 +114,15 @@ func selectClaimable(tx *gorm.DB, projectID uuid.UUID, now time.Time) *gorm.DB {
 	return tx.Table("list_claimable_shifts(?, ?) AS claimable", projectID, now).Select("*")
 }
 
-// describeClaimable expects rows to be sorted by start.
 func describeClaimable(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, rows []claimableRow) ([]api.OpenShift, error) {
 	items := make([]api.OpenShift, len(rows))
 	shiftProject, err := project.Get(tx, projectID)
 	if err != nil || len(rows) == 0 {
 		return items, err
 	}
-	span := getSpan(rows[0].ListedShift, rows[len(rows)-1].ListedShift)
-	constraintsByUser, err := loadConstraints(tx, projectID, database.UUIDArray{viewer.ID}, span)
+	commitmentsByUser, err := schedule.LoadCommitments(tx, projectID, database.UUIDArray{viewer.ID})
 	for index, row := range rows {
-		obstacles := constraintsByUser[viewer.ID].listObstacles(shiftProject, row.JobRoleID, getPeriod(row.ListedShift))
+		obstacles := listObstacles(commitmentsByUser[viewer.ID], shiftProject, row.JobRoleID, getPeriod(row.ListedShift))
 		// A handover stays within one company, so it needs no further position.
 		if row.OfferStatus == nil && !row.hasPositionFor(viewer.GetCompanyID(projectID)) {
 			obstacles = append(obstacles, api.ShiftObstacleNoPosition)

@@ -110,7 +110,6 @@ func lockHandover(tx *gorm.DB, viewer *model.Viewer, handoverID uuid.UUID) (hand
 	return database.TakeOne[handoverRow](query, "handover")
 }
 
-// describeHandovers expects rows to be sorted by start.
 func describeHandovers(tx *gorm.DB, projectID uuid.UUID, rows []handoverRow) ([]api.Handover, error) {
 	items := make([]api.Handover, len(rows))
 	shiftProject, err := project.Get(tx, projectID)
@@ -121,11 +120,11 @@ func describeHandovers(tx *gorm.DB, projectID uuid.UUID, rows []handoverRow) ([]
 	for index, row := range rows {
 		takerIDs[index] = row.TakerID
 	}
-	constraintsByUser, err := loadConstraints(tx, projectID, takerIDs, getSpan(rows[0].ListedShift, rows[len(rows)-1].ListedShift))
+	commitmentsByUser, err := schedule.LoadCommitments(tx, projectID, takerIDs)
 	for index, row := range rows {
 		items[index] = api.Handover{
 			ID: row.ID, Shift: row.ListedShift, CompanyID: row.CompanyID, GiverName: row.GiverName, TakerName: row.TakerName,
-			Obstacles: constraintsByUser[row.TakerID].listObstacles(shiftProject, row.JobRoleID, getPeriod(row.ListedShift)),
+			Obstacles: listObstacles(commitmentsByUser[row.TakerID], shiftProject, row.JobRoleID, getPeriod(row.ListedShift)),
 		}
 	}
 	return items, err

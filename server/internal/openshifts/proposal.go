@@ -15,15 +15,16 @@ import (
 	"tentpole/internal/schedule"
 )
 
+// fullRest is the time off after which one person is no better rested than another.
+const fullRest = 48 * time.Hour
+
 // replacementOrder lists the statuses of absent assignees, starting with the first to be replaced.
 var replacementOrder = []api.PostCrewMemberStatus{
 	api.PostCrewMemberStatusNoShow, api.PostCrewMemberStatusComing, api.PostCrewMemberStatusClockedOut,
 }
 
-// proposal is a candidate with the running assignments that they would leave.
 type proposal struct {
 	api.ShortageCandidate
-	releasedAssignmentIDs []uuid.UUID
 	// score orders the candidates of one kind: the surplus of their post, or their minutes of rest.
 	score int
 }
@@ -72,20 +73,21 @@ func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, memberQuery 
 		userIDs[index] = member.UserID
 	}
 	remainder := schedule.Period{Start: state.now, End: staffing.Shift.EndsAt}
-	constraintsByUser, err := loadConstraints(tx, shiftProject.ID, userIDs, remainder)
+	commitmentsByUser, err := schedule.LoadCommitments(tx, shiftProject.ID, userIDs)
 
 	absentees := listAbsentees(state, staffing)
 	var proposals []proposal
 	for _, member := range members {
-		person := constraintsByUser[member.UserID]
+		person := commitmentsByUser[member.UserID]
 		proposed := proposeFreePerson(member, person, state.now)
 		if onSite, isOnSite := onSiteByUser[member.UserID]; isOnSite {
 			if !onSite.isSpareFor(state.post.ID) {
 				continue
 			}
-			proposed, person = proposeSparePerson(member, person, onSite, state.now)
+			proposed = proposeSparePerson(member, onSite)
+			person.Booked = replaceRunningPeriods(person.Booked, schedule.Period{Start: onSite.ClockIn, End: state.now})
 		}
-		if len(person.listObstacles(shiftProject, staffing.Shift.JobRoleID, remainder)) > 0 {
+		if len(listObstacles(person, shiftProject, staffing.Shift.JobRoleID, remainder)) > 0 {
 			continue
 		}
 		var hasPosition bool
@@ -114,10 +116,10 @@ func (row onSiteRow) isSpareFor(postID uuid.UUID) bool {
 	return !row.IsDueElsewhere && (row.PostID == nil || (*row.PostID != postID && row.StayingCount > row.Required))
 }
 
-func proposeFreePerson(member memberRow, person constraints, now time.Time) proposal {
+func proposeFreePerson(member memberRow, person schedule.Commitments, now time.Time) proposal {
 	proposed := createProposal(member, api.ShortageCandidateKindFree)
-	proposed.score = int(restLookaround.Minutes())
-	for _, booked := range person.bookings {
+	proposed.score = int(fullRest.Minutes())
+	for _, booked := range person.Booked {
 		if minutes := int(now.Sub(booked.End).Minutes()); !booked.End.After(now) && minutes < proposed.score {
 			proposed.score, proposed.RestedMinutes = minutes, &minutes
 		}
@@ -125,24 +127,21 @@ func proposeFreePerson(member memberRow, person constraints, now time.Time) prop
 	return proposed
 }
 
-// proposeSparePerson also returns the constraints after the move, in which the time that the person
-// has worked since clocking in replaces their running shifts.
-func proposeSparePerson(member memberRow, person constraints, onSite onSiteRow, now time.Time) (proposal, constraints) {
+func proposeSparePerson(member memberRow, onSite onSiteRow) proposal {
 	proposed := createProposal(member, api.ShortageCandidateKindSpare)
 	proposed.score = onSite.StayingCount - onSite.Required
 	if onSite.PostID != nil {
 		proposed.CurrentPost = &api.SurplusPost{PostID: *onSite.PostID, PresentCount: onSite.StayingCount, Required: onSite.Required}
 	}
-	kept := []booking{{Period: schedule.Period{Start: onSite.ClockIn, End: now}}}
-	for _, booked := range person.bookings {
-		if !booked.Start.After(now) && booked.End.After(now) {
-			proposed.releasedAssignmentIDs = append(proposed.releasedAssignmentIDs, booked.AssignmentID)
-		} else {
-			kept = append(kept, booked)
-		}
+	return proposed
+}
+
+// replaceRunningPeriods returns booked as it is after a move, which ends the running shifts at worked.End.
+func replaceRunningPeriods(booked []schedule.Period, worked schedule.Period) []schedule.Period {
+	isRunning := func(period schedule.Period) bool {
+		return !period.Start.After(worked.End) && period.End.After(worked.End)
 	}
-	person.bookings = kept
-	return proposed, person
+	return append(slices.DeleteFunc(booked, isRunning), worked)
 }
 
 func createProposal(member memberRow, kind api.ShortageCandidateKind) proposal {

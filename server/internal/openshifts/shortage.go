@@ -84,7 +84,10 @@ func FixShortage(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID, fix api.S
 	if len(proposals) == 0 || !proposals[0].matchesFix(fix) {
 		return uuid.Nil, errProposalOutdated
 	}
-	return shift.ProjectID, applyProposal(tx, viewer, shiftID, proposals[0])
+	if err := removeRunningAssignments(tx, fix.UserID, shift.ProjectID, now); err != nil {
+		return uuid.Nil, err
+	}
+	return shift.ProjectID, assignProposal(tx, viewer, shiftID, proposals[0])
 }
 
 // lockRunningShifts includes the shifts of every post, because a move depends on the surplus of
@@ -97,12 +100,12 @@ func lockRunningShifts(tx *gorm.DB, userID, projectID uuid.UUID, now time.Time) 
 	return lockPersonAndShifts(tx, userID, shiftIDs...)
 }
 
-func applyProposal(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID, proposed proposal) (err error) {
-	for _, assignmentID := range proposed.releasedAssignmentIDs {
-		if _, err := schedule.RemoveAssignment(tx, assignmentID); err != nil {
-			return err
-		}
-	}
+func removeRunningAssignments(tx *gorm.DB, userID, projectID uuid.UUID, now time.Time) error {
+	return tx.Exec("DELETE FROM assignments WHERE user_id = ? AND shift_id IN (?)",
+		userID, selectRunningShifts(tx, projectID, now).Select("id")).Error
+}
+
+func assignProposal(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID, proposed proposal) (err error) {
 	if proposed.Replaces != nil {
 		_, _, err = schedule.ReplaceAssignment(tx, proposed.Replaces.AssignmentID, proposed.UserID)
 	} else {

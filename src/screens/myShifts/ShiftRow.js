@@ -18,7 +18,8 @@ const CHANGE_ICONS = { new: 'star-four-points', changed: 'update' };
 export function ShiftRow({ shift, change, offerStatus, isNext, now, confirmation, onOpen }) {
   const { timeZone } = useProject();
   const describeWork = useDescribeWork();
-  const offersConfirmation = isNext && shift.state === 'assigned';
+  const isOffered = offerStatus === 'offered' || offerStatus === 'taken';
+  const offersConfirmation = isNext && shift.state === 'assigned' && !isOffered;
 
   return (
     <>

@@ -36,7 +36,7 @@ export function ShiftOffer({ shift, now }) {
       )}
       {update.error && <Notice tone="error" message={getErrorMessage(update.error)} />}
       <Button
-        mode="tonal"
+        mode="outlined"
         size="compact"
         icon={isOffered ? 'undo' : 'swap-horizontal'}
         label={isOffered ? t('openShifts.offer.withdraw') : offerLabel}

@@ -97,7 +97,7 @@ function ShortageSummary({ shortage, onChooseShift }) {
       <CountCard
         count={presentCount}
         label={t('onSite.ofPresent', { required })}
-        chip={shortCount > 0 && <StatusChip status="short" count={shortCount} />}
+        chip={shortCount > expectedCount && <StatusChip status="short" count={shortCount} />}
       >
         <SegmentedProgress
           total={required}
