@@ -29,9 +29,11 @@ CREATE INDEX member_skills_role_index ON member_skills (job_role_id);
 ALTER TABLE unavailable_periods ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, DELETE ON unavailable_periods TO tentpole_app;
 CREATE POLICY read ON unavailable_periods FOR SELECT USING (
-  project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[]) OR EXISTS (
-    SELECT FROM project_members member
-    WHERE member.user_id = unavailable_periods.user_id AND member.project_id = unavailable_periods.project_id
+  user_id = (SELECT viewer_id()) OR (SELECT viewer_can('schedule.staff')) AND (
+    project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[]) OR EXISTS (
+      SELECT FROM project_members member
+      WHERE member.user_id = unavailable_periods.user_id AND member.project_id = unavailable_periods.project_id
+    )
   )
 );
 CREATE POLICY manage_own ON unavailable_periods USING (user_id = (SELECT viewer_id()));
@@ -39,9 +41,11 @@ CREATE POLICY manage_own ON unavailable_periods USING (user_id = (SELECT viewer_
 ALTER TABLE member_skills ENABLE ROW LEVEL SECURITY;
 GRANT SELECT, INSERT, DELETE ON member_skills TO tentpole_app;
 CREATE POLICY read ON member_skills FOR SELECT USING (
-  project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[]) OR EXISTS (
-    SELECT FROM project_members member
-    WHERE member.user_id = member_skills.user_id AND member.project_id = member_skills.project_id
+  user_id = (SELECT viewer_id()) OR (SELECT viewer_can('schedule.staff')) AND (
+    project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[]) OR EXISTS (
+      SELECT FROM project_members member
+      WHERE member.user_id = member_skills.user_id AND member.project_id = member_skills.project_id
+    )
   )
 );
 CREATE POLICY staff ON member_skills USING (
@@ -56,8 +60,8 @@ CREATE TRIGGER audit AFTER INSERT OR DELETE ON unavailable_periods
 CREATE TRIGGER audit AFTER INSERT OR DELETE ON member_skills
   FOR EACH ROW EXECUTE FUNCTION write_audit_entry('member_skill');
 
--- Returns when members in the viewer's scope are assigned, in this project and in their other real
--- projects. It returns only the times, because the viewer may have no access to those projects.
+-- Returns when the viewer, or members whom the viewer staffs, are assigned in this project and in their
+-- other real projects. It returns only the times, because the viewer may have no access to those.
 -- +goose StatementBegin
 CREATE FUNCTION list_booked_periods(target_project_id uuid, user_ids uuid[])
 RETURNS TABLE (user_id uuid, starts_at timestamptz, ends_at timestamptz, is_in_project boolean)
@@ -70,8 +74,9 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
   JOIN projects booked ON booked.id = shifts.project_id
   WHERE member.project_id = target_project_id AND member.user_id IN (SELECT unnest(user_ids))
     AND (booked.id = target.id OR NOT (booked.is_practice OR target.is_practice))
-    AND (member.project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[])
-      OR (member.company_id = ANY ((SELECT viewer_company_ids())::uuid[]) AND (SELECT viewer_can('schedule.view')))
-      OR member.user_id = (SELECT viewer_id()))
+    AND (member.user_id = (SELECT viewer_id()) OR (SELECT viewer_can('schedule.staff')) AND (
+      member.project_id = ANY ((SELECT viewer_unrestricted_project_ids())::uuid[])
+      OR member.company_id = ANY ((SELECT viewer_company_ids())::uuid[])
+    ))
 $$;
 -- +goose StatementEnd
