@@ -98,6 +98,7 @@ function RemovalToggle({ assignment: { id, display_name: name, is_removed: isRem
 
 function formatHours({ existing_minutes: existingMinutes, proposed_minutes: proposedMinutes }) {
   return t('proposals.reasons.hours', {
+    before: formatDuration(existingMinutes),
     total: formatDuration(existingMinutes + proposedMinutes),
   });
 }
@@ -107,7 +108,6 @@ function formatReasons(assignment) {
     t('proposals.reasons.free'),
     t(assignment.has_marked_skill ? 'proposals.reasons.skill' : 'proposals.reasons.everyRole'),
     assignment.fills_quota && t('proposals.reasons.quota'),
-    assignment.existing_minutes === 0 && t('proposals.reasons.noHours'),
   );
 }
 
