@@ -13,7 +13,7 @@ var accountRouteCases = []routeCase{
 	{request: "POST /auth/login", allowedRoles: publicRoles, isRepeatable: true, body: `{"email": "$crew_email", "password": "$password"}`},
 	{request: "POST /auth/refresh", allowedRoles: publicRoles, isRepeatable: true, body: `{"refresh_token": "$prepared"}`, prepare: prepareRefreshToken},
 	{request: "POST /auth/logout", allowedRoles: publicRoles, isRepeatable: true, body: `{"refresh_token": "$prepared"}`, prepare: prepareRefreshToken},
-	{request: "POST /auth/forgot-password", allowedRoles: publicRoles, isRepeatable: true, body: `{"email": "$crew_email"}`},
+	{request: "POST /auth/forgot-password", allowedRoles: publicRoles, isRepeatable: true, body: `{"email": "$prepared"}`, prepare: prepareAccountEmail},
 	{request: "POST /auth/check-link", allowedRoles: publicRoles, isRepeatable: true, body: `{"token": "$prepared"}`, prepare: preparePasswordLink},
 	{request: "POST /auth/set-password", allowedRoles: publicRoles, isRepeatable: true, body: `{"token": "$prepared", "password": "$password"}`, prepare: preparePasswordLink},
 
@@ -47,6 +47,11 @@ var accountRouteCases = []routeCase{
 
 func prepareRefreshToken(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
 	return *startSession(t, f.Fixture, f.CreateUser(t, testutil.UserOptions{Password: loginPassword})).RefreshToken
+}
+
+// prepareAccountEmail returns a new account's address, because requests for one address are throttled.
+func prepareAccountEmail(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
+	return *f.CreateUser(t, testutil.UserOptions{CompanyID: &f.B.Company.ID}).User.Email
 }
 
 func preparePasswordLink(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
