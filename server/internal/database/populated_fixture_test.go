@@ -13,7 +13,7 @@ import (
 
 var (
 	// sharedTables have rows that belong to an organization or a project, but to no company.
-	sharedTables = []string{"organizations", "role_permissions", "project_days", "job_roles", "posts", "shows", "shifts"}
+	sharedTables = []string{"organizations", "role_permissions", "project_days", "job_roles", "posts", "shows", "shifts", "open_shifts"}
 	// globalTables have rows that belong to no organization.
 	globalTables = []string{"permission_rules", "login_failures", "media_deletions"}
 )

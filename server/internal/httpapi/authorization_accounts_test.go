@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"testing"
 
+	"tentpole/internal/model"
 	"tentpole/internal/testutil"
 )
 
@@ -45,17 +46,22 @@ var accountRouteCases = []routeCase{
 	{request: "POST /badge-codes", allowedRoles: adminRoles, isRepeatable: true, body: `{"project_id": "$project", "company_id": "$company"}`},
 }
 
-func prepareRefreshToken(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
-	return *startSession(t, f.Fixture, f.CreateUser(t, testutil.UserOptions{Password: loginPassword})).RefreshToken
+// createSpareAccount returns a new account, because requests for one address are throttled. It is
+// a kiosk, which leaves the staffing candidates of the other cases unchanged.
+func createSpareAccount(t *testing.T, f *testutil.PopulatedFixture) *testutil.Client {
+	return f.CreateUser(t, testutil.UserOptions{Role: model.RoleKiosk, CompanyID: &f.B.Company.ID, Password: loginPassword})
 }
 
-// prepareAccountEmail returns a new account's address, because requests for one address are throttled.
 func prepareAccountEmail(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
-	return *f.CreateUser(t, testutil.UserOptions{CompanyID: &f.B.Company.ID}).User.Email
+	return *createSpareAccount(t, f).User.Email
+}
+
+func prepareRefreshToken(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
+	return *startSession(t, f.Fixture, createSpareAccount(t, f)).RefreshToken
 }
 
 func preparePasswordLink(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {
-	return requestResetToken(t, f.Fixture, f.CreateUser(t, testutil.UserOptions{}))
+	return requestResetToken(t, f.Fixture, createSpareAccount(t, f))
 }
 
 func createRenamingCrewList(t *testing.T, variables routeVariables) []byte {

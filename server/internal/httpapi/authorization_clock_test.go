@@ -31,7 +31,7 @@ var clockRouteCases = []routeCase{
 	{request: "GET /media/$site_map", allowedRoles: signedInRoles},
 	{
 		request:      "GET /media/$photo",
-		allowedRoles: slices.Concat(hoursRoles, []string{model.RoleCrew}), notFoundRoles: []string{model.RoleLead, model.RoleKiosk},
+		allowedRoles: slices.Concat(hoursRoles, crewRoles), notFoundRoles: []string{model.RoleLead, model.RoleKiosk},
 	},
 
 	{request: "GET /posts/presence?project_id=$project", allowedRoles: boardRoles, expectedText: "$crew_name"},

@@ -28,7 +28,7 @@ var hoursRouteCases = []routeCase{
 	},
 
 	{request: "GET /clock-events?project_id=$project", allowedRoles: hoursRoles, expectedText: "$crew_name"},
-	{request: "GET /clock-events/$clock_event", allowedRoles: []string{model.RoleAdmin, model.RolePlanner, model.RoleHoursChecker}, notFoundRoles: []string{model.RoleCompanyManager}, expectedText: "$crew_name"},
+	{request: "GET /clock-events/$clock_event", allowedRoles: []string{model.RoleAdmin, model.RolePlanner, model.RoleHoursChecker}, notFoundRoles: managerRoles, expectedText: "$crew_name"},
 	{request: "POST /clock-events/$clock_event/dismiss", allowedRoles: checkingRoles, body: `{"reason": "Duplicate"}`},
 	{request: "GET /unclocked-assignments?project_id=$project", allowedRoles: hoursRoles, expectedText: "$crew_name"},
 	{request: "GET /unclocked-assignments/$missed_assignment", allowedRoles: hoursRoles, expectedText: "$crew_name"},
@@ -40,7 +40,7 @@ var hoursRouteCases = []routeCase{
 
 	{request: "GET /audit?project_id=$project&limit=1000", allowedRoles: checkingRoles, expectedText: "$crew_name"},
 	{request: "GET /audit?project_id=$project&entity_id=$closed_entry", allowedRoles: checkingRoles, expectedText: "$crew_name"},
-	{request: "GET /audit/people?project_id=$project", allowedRoles: checkingRoles, expectedText: "$crew_name"},
+	{request: "GET /audit/people?project_id=$project&search=crew", allowedRoles: checkingRoles, expectedText: "$crew_name"},
 }
 
 func prepareHoursSnapshot(t *testing.T, f *testutil.PopulatedFixture, _ *testutil.Client) string {

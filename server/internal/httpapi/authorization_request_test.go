@@ -27,6 +27,8 @@ func createCompanyVariables(records testutil.CompanyRecords) routeVariables {
 		"missed_assignment": records.MissedAssignment.ID, "future_assignment": records.FutureAssignment.ID,
 		"closed_entry": records.ClosedEntry.ID, "open_entry": records.OpenEntry.ID, "clock_event": records.ClockEventID,
 		"check_in": records.CheckInID, "photo": records.PhotoKey, "unavailable_period": records.UnavailablePeriodID,
+		"offer": records.OfferID, "handover": records.HandoverID,
+		"proposal": records.ProposalID, "proposed_assignment": records.ProposedAssignmentID,
 	}
 }
 
@@ -35,6 +37,7 @@ func createRouteVariables(f *testutil.PopulatedFixture, records testutil.Company
 	variables := routeVariables{
 		"project": f.Project.ID, "job_role": f.JobRole.ID, "post": f.Post.ID, "show": f.Show.ID, "site_map": f.SiteMapKey,
 		"missed_shift": f.MissedShift.ID, "current_shift": f.CurrentShift.ID, "future_shift": f.FutureShift.ID,
+		"short_shift": f.ShortShift.ID, "open_shift_listing": f.OpenShiftListingID,
 		"now": f.Now().Format(time.RFC3339), "password": testutil.PopulatedPassword,
 	}
 	maps.Copy(variables, createCompanyVariables(records))

@@ -4,7 +4,6 @@ import (
 	"strings"
 	"testing"
 
-	"tentpole/internal/model"
 	"tentpole/internal/testutil"
 )
 
@@ -37,7 +36,7 @@ var scheduleRouteCases = []routeCase{
 	{request: "GET /me/shifts?project_id=$project", allowedRoles: personalRoles},
 	{
 		request: "PUT /me/assignments/$future_assignment/confirmation", body: `{"is_coming": true}`,
-		allowedRoles: []string{model.RoleCrew}, notFoundRoles: boardRoles,
+		allowedRoles: crewRoles, notFoundRoles: boardRoles,
 	},
 	{request: "GET /me/calendar-feed", allowedRoles: personalRoles},
 	{request: "POST /me/calendar-feed", allowedRoles: personalRoles, isRepeatable: true},

@@ -44,6 +44,10 @@ const anonymousRole = "anonymous"
 
 var (
 	adminRoles      = []string{model.RoleAdmin}
+	managerRoles    = []string{model.RoleCompanyManager}
+	leadRoles       = []string{model.RoleLead}
+	crewRoles       = []string{model.RoleCrew}
+	claimingRoles   = []string{model.RoleCrew, model.RoleLead}
 	finalizingRoles = []string{model.RolePlanner}
 	planningRoles   = []string{model.RoleAdmin, model.RolePlanner}
 	staffingRoles   = []string{model.RoleAdmin, model.RolePlanner, model.RoleCompanyManager}
@@ -58,18 +62,25 @@ var (
 )
 
 func TestAuthorization(t *testing.T) {
-	cases := slices.Concat(accountRouteCases, projectRouteCases, scheduleRouteCases, clockRouteCases, hoursRouteCases)
-
-	t.Run("every route has a case", func(t *testing.T) { assert.Empty(t, listRoutesWithoutCase(t, cases)) })
-	t.Run("allowed roles succeed", func(t *testing.T) { checkAllowedRoles(t, cases) })
-	t.Run("other roles are refused", func(t *testing.T) { checkRefusedRoles(t, cases) })
-	t.Run("another company is isolated", func(t *testing.T) { checkOtherCompany(t, cases) })
-	t.Run("another project is isolated", func(t *testing.T) { checkOtherProject(t, cases) })
-	t.Run("another organization is isolated", func(t *testing.T) { checkOtherOrganization(t, cases) })
-	t.Run("foreign people in the own project are isolated", func(t *testing.T) { checkForeignPeople(t, cases) })
+	cases := slices.Concat(accountRouteCases, projectRouteCases, scheduleRouteCases, staffingRouteCases, clockRouteCases, hoursRouteCases)
+	checks := map[string]func(*testing.T, []routeCase){
+		"every route has a case":                         checkEveryRouteIsListed,
+		"allowed roles succeed":                          checkAllowedRoles,
+		"other roles are refused":                        checkRefusedRoles,
+		"another company is isolated":                    checkOtherCompany,
+		"another project is isolated":                    checkOtherProject,
+		"another organization is isolated":               checkOtherOrganization,
+		"foreign people in the own project are isolated": checkForeignPeople,
+	}
+	for name, check := range checks {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			check(t, cases)
+		})
+	}
 }
 
-func listRoutesWithoutCase(t *testing.T, cases []routeCase) []string {
+func checkEveryRouteIsListed(t *testing.T, cases []routeCase) {
 	contract, err := testutil.LoadContract()
 	require.NoError(t, err)
 	router, err := gorillamux.NewRouter(contract)
@@ -87,7 +98,7 @@ func listRoutesWithoutCase(t *testing.T, cases []routeCase) []string {
 		require.NoError(t, err, testCase.request)
 		delete(remainingRoutes, method+" "+route.Path)
 	}
-	return slices.Sorted(maps.Keys(remainingRoutes))
+	assert.Empty(t, slices.Sorted(maps.Keys(remainingRoutes)), "routes without a routeCase")
 }
 
 // getRoleClient returns the organizer's account or company B's, so the records are in its scope.

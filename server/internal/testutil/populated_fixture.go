@@ -23,8 +23,12 @@ type PopulatedFixture struct {
 	// The Crew of both companies is assigned to each shift. MissedShift has no hours and is
 	// finalized, CurrentShift is full, and FutureShift has free positions.
 	MissedShift, WorkedShift, CurrentShift, FutureShift model.Shift
-	SiteMapKey                                          string
-	A, B                                                CompanyRecords
+	// ShortShift is running with nobody assigned. Each Manager offers their position on OpenShift,
+	// which crew can also claim. Each Crew has taken their Lead's offer on HandoverShift.
+	ShortShift, OpenShift, HandoverShift model.Shift
+	OpenShiftListingID                   uuid.UUID
+	SiteMapKey                           string
+	A, B                                 CompanyRecords
 }
 
 // CompanyRecords holds one company's people and their records.
@@ -38,13 +42,16 @@ type CompanyRecords struct {
 	// ClockEventID is a submission that awaits a checker.
 	ClockEventID, DismissedClockEventID uuid.UUID
 	CheckInID, UnavailablePeriodID      uuid.UUID
-	PhotoKey                            string
+	OfferID, HandoverID                 uuid.UUID
+	// ProposalID is the Manager's proposal to put Reserve on FutureShift.
+	ProposalID, ProposedAssignmentID uuid.UUID
+	PhotoKey                         string
 }
 
 // NewPopulatedFixture is safe to call from parallel tests.
 func NewPopulatedFixture(t testing.TB) *PopulatedFixture {
 	t.Helper()
-	f := &PopulatedFixture{Fixture: NewFixture(t), SiteMapKey: uuid.NewString()}
+	f := &PopulatedFixture{Fixture: NewFixture(t), OpenShiftListingID: uuid.New(), SiteMapKey: uuid.NewString()}
 	f.Show = model.Show{
 		ID: uuid.New(), ProjectID: f.Project.ID, Day: "2027-07-10", Name: "Finale", StartsAt: ParseLocalTime("2027-07-10 20:00"),
 	}
@@ -53,6 +60,9 @@ func NewPopulatedFixture(t testing.TB) *PopulatedFixture {
 	f.WorkedShift = f.CreateShift(t, ShiftOptions{Start: "2027-07-08 18:00", End: "2027-07-08 23:00", Required: 2})
 	f.CurrentShift = f.CreateShift(t, ShiftOptions{Required: 2})
 	f.FutureShift = f.CreateShift(t, ShiftOptions{Start: "2027-07-10 18:00", End: "2027-07-10 23:00", Required: 6, ShowID: &f.Show.ID})
+	f.ShortShift = f.CreateShift(t, ShiftOptions{Start: "2027-07-09 17:00", Required: 2})
+	f.OpenShift = f.CreateShift(t, ShiftOptions{Start: "2027-07-11 18:00", End: "2027-07-11 23:00", Required: 3})
+	f.HandoverShift = f.CreateShift(t, ShiftOptions{Start: "2027-07-12 18:00", End: "2027-07-12 23:00", Required: 2})
 
 	f.A = f.populateCompany(t, CompanyRecords{Company: f.CompanyA, Manager: f.ManagerA, Lead: f.LeadA, Kiosk: f.KioskA, Crew: f.CrewA})
 	f.B = f.populateCompany(t, CompanyRecords{
@@ -76,7 +86,7 @@ func (records CompanyRecords) ListIdentifiers() []string {
 	identifiers := uuid.UUIDs{
 		records.Company.ID, records.MissedAssignment.ID, records.FutureAssignment.ID, records.ClosedEntry.ID,
 		records.OpenEntry.ID, records.ClockEventID, records.DismissedClockEventID, records.CheckInID,
-		records.UnavailablePeriodID,
+		records.UnavailablePeriodID, records.OfferID, records.HandoverID, records.ProposalID, records.ProposedAssignmentID,
 	}.Strings()
 	identifiers = append(identifiers, records.Company.Name, records.PhotoKey)
 	for _, person := range records.ListPeople() {
@@ -95,11 +105,14 @@ func (f *PopulatedFixture) populateCompany(t testing.TB, records CompanyRecords)
 	f.CreateAssignment(t, f.WorkedShift, records.Crew)
 	f.CreateAssignment(t, f.CurrentShift, records.Crew)
 	records.FutureAssignment = f.CreateAssignment(t, f.FutureShift, records.Crew)
+	f.CreateAssignment(t, f.OpenShift, records.Manager)
+	f.CreateAssignment(t, f.HandoverShift, records.Lead)
 	records.ClosedEntry = f.CreateTimeEntry(t, records.Crew, EntryOptions{ClockIn: "2027-07-08 18:00", ClockOut: "2027-07-08 23:00", Shift: &f.WorkedShift})
 	records.OpenEntry = f.CreateTimeEntry(t, records.Crew, EntryOptions{ClockIn: "2027-07-09 17:55", Shift: &f.CurrentShift})
 	records.ClockEventID = f.createUnmatchedClockEvent(t, records)
 	records.DismissedClockEventID = f.createUnmatchedClockEvent(t, records)
 	records.CheckInID, records.UnavailablePeriodID, records.PhotoKey = uuid.New(), uuid.New(), uuid.NewString()
+	records.OfferID, records.HandoverID, records.ProposalID, records.ProposedAssignmentID = uuid.New(), uuid.New(), uuid.New(), uuid.New()
 	require.NoError(t, f.Media.Put(t.Context(), records.PhotoKey, bytes.NewReader([]byte("photo"))))
 
 	f.runStatements(t, companyStatements, map[string]any{
@@ -109,6 +122,8 @@ func (f *PopulatedFixture) populateCompany(t testing.TB, records CompanyRecords)
 		"closed_entry": records.ClosedEntry.ID, "open_entry": records.OpenEntry.ID, "check_in": records.CheckInID,
 		"dismissed_clock_event": records.DismissedClockEventID, "photo": records.PhotoKey,
 		"unavailable_period": records.UnavailablePeriodID, "practice_project": uuid.New(),
+		"manager": records.Manager.User.ID, "proposal": records.ProposalID, "proposed_assignment": records.ProposedAssignmentID,
+		"offer": records.OfferID, "taken_offer": uuid.New(), "handover": records.HandoverID,
 	})
 	return records
 }
@@ -144,6 +159,7 @@ func (f *PopulatedFixture) populateSharedTables(t testing.TB) {
 	require.NoError(t, f.Media.Put(t.Context(), f.SiteMapKey, bytes.NewReader([]byte("site map"))))
 	f.runStatements(t, sharedStatements, map[string]any{
 		"password_hash": string(passwordHash), "planner": f.Planner.User.ID, "site_map": f.SiteMapKey, "deleted_media": uuid.NewString(),
+		"open_shift_listing": f.OpenShiftListingID,
 	})
 }
 
@@ -153,6 +169,7 @@ func (f *PopulatedFixture) runStatements(t testing.TB, statements []string, para
 	sharedParameters := map[string]any{
 		"org": f.Organization.ID, "project": f.Project.ID, "job_role": f.JobRole.ID, "post": f.Post.ID, "now": f.Now(),
 		"missed_shift": f.MissedShift.ID, "current_shift": f.CurrentShift.ID, "future_shift": f.FutureShift.ID,
+		"open_shift": f.OpenShift.ID, "handover_shift": f.HandoverShift.ID,
 	}
 	for _, statement := range statements {
 		f.Exec(t, statement, sharedParameters, parameters)

@@ -10,6 +10,21 @@ var companyStatements = []string{
 	`INSERT INTO shift_quotas (project_id, shift_id, company_id, quota)
 		VALUES (@project, @current_shift, @company, 1), (@project, @future_shift, @company, 3)`,
 
+	`INSERT INTO shift_offers (id, project_id, assignment_id, shift_id, company_id)
+		SELECT @offer, project_id, id, shift_id, company_id FROM assignments WHERE user_id = @manager AND shift_id = @open_shift`,
+	`INSERT INTO shift_offers (id, project_id, assignment_id, shift_id, company_id, status)
+		SELECT @taken_offer, project_id, id, shift_id, company_id, 'taken' FROM assignments WHERE user_id = @lead AND shift_id = @handover_shift`,
+	`INSERT INTO shift_offers (project_id, assignment_id, shift_id, company_id)
+		SELECT project_id, id, shift_id, company_id FROM assignments WHERE user_id = @crew AND shift_id = @future_shift`,
+	`INSERT INTO handovers (id, project_id, offer_id, shift_id, company_id, user_id)
+		VALUES (@handover, @project, @taken_offer, @handover_shift, @company, @crew)`,
+
+	`INSERT INTO staffing_proposals (id, project_id, created_by) VALUES (@proposal, @project, @manager)`,
+	`INSERT INTO staffing_proposal_shifts (proposal_id, shift_id, sort_index, shift_version, unfilled_count, obstacle_counts)
+		VALUES (@proposal, @future_shift, 0, 1, 0, 'null')`,
+	`INSERT INTO proposed_assignments (id, proposal_id, project_id, shift_id, user_id, sort_index, existing_minutes, has_marked_skill, fills_quota)
+		VALUES (@proposed_assignment, @proposal, @project, @future_shift, @reserve, 0, 0, false, true)`,
+
 	`INSERT INTO check_ins (id, project_id, user_id, time_entry_id, post_id, shift_id, checked_in_at)
 		VALUES (@check_in, @project, @crew, @open_entry, @post, @current_shift, @now)`,
 	`INSERT INTO clock_resolutions (submission_id, project_id, resolution, resolved_by_name, resolved_at)
@@ -42,6 +57,7 @@ var companyStatements = []string{
 var sharedStatements = []string{
 	`INSERT INTO project_days (project_id, day, phase) VALUES (@project, '2027-07-09', 'show')`,
 	`INSERT INTO role_permissions (org_id, app_role, permission, allowed) VALUES (@org, 'planner', 'schedule.edit', true)`,
+	`INSERT INTO open_shifts (id, project_id, shift_id) VALUES (@open_shift_listing, @project, @open_shift)`,
 	`UPDATE shifts SET finalized_by = @planner WHERE id = @missed_shift`,
 	`INSERT INTO media_objects (key, project_id, uploader_id, purpose, content_type, byte_count, created_at)
 		VALUES (@site_map, @project, @planner, 'site_map', 'image/png', 8, @now)`,
