@@ -1051,7 +1051,7 @@ paths:
         - clock.self
         - clock.others
       x-manual-transactions: true
-      x-max-body-megabytes: 16
+      x-max-body-megabytes: 15
       requestBody:
         required: true
         content:
@@ -2632,7 +2632,7 @@ paths:
       x-permission:
         - users.manage
       x-manual-transactions: true
-      x-max-body-megabytes: 11
+      x-max-body-megabytes: 10
       requestBody:
         required: true
         content:

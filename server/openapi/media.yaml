@@ -5,7 +5,7 @@ paths:
       summary: Stores a JPEG, PNG or WebP image of at most 15 MB and 50 megapixels.
       x-permission: [clock.self, clock.others]
       x-manual-transactions: true
-      x-max-body-megabytes: 16
+      x-max-body-megabytes: 15
       requestBody:
         required: true
         content:

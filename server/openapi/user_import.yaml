@@ -8,7 +8,7 @@ paths:
         past 10 MB, 100 MB unzipped or 50,000 rows, and changes nothing.
       x-permission: [users.manage]
       x-manual-transactions: true
-      x-max-body-megabytes: 11
+      x-max-body-megabytes: 10
       requestBody:
         required: true
         content:

@@ -18,6 +18,9 @@ import (
 	"tentpole/internal/validation"
 )
 
+// multipartOverheadBytes leaves room for the boundaries and fields around a file of the maximum size.
+const multipartOverheadBytes = 64 << 10
+
 // requestScope is the state of one API request.
 type requestScope struct {
 	// tx is nil on public routes and with x-manual-transactions.
@@ -63,6 +66,9 @@ func (s *server) admitRequest(next echo.HandlerFunc) echo.HandlerFunc {
 		}
 
 		maxBodyBytes := rules.MaxBodyMegabytes << 20
+		if strings.HasPrefix(request.Header.Get(echo.HeaderContentType), echo.MIMEMultipartForm) {
+			maxBodyBytes += multipartOverheadBytes
+		}
 		if request.ContentLength > maxBodyBytes {
 			return &http.MaxBytesError{Limit: maxBodyBytes}
 		}
