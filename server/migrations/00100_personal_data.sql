@@ -20,6 +20,15 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
       JOIN job_roles ON job_roles.id = job_role_id LEFT JOIN posts ON posts.id = post_id
       WHERE user_id = person_id
     ) AS item),
+    'shift_offers', (SELECT coalesce(json_agg(item ORDER BY starts_at), '[]') FROM (
+      SELECT project, starts_at, shift_offers.status FROM shift_offers JOIN real_projects USING (project_id)
+      JOIN shifts ON shifts.id = shift_id
+      WHERE assignment_id IN (SELECT id FROM assignments WHERE user_id = person_id)
+    ) AS item),
+    'handover_requests', (SELECT coalesce(json_agg(item ORDER BY starts_at), '[]') FROM (
+      SELECT project, starts_at FROM handovers JOIN real_projects USING (project_id)
+      JOIN shifts ON shifts.id = shift_id WHERE user_id = person_id
+    ) AS item),
     'time_entries', (SELECT coalesce(json_agg(item ORDER BY clock_in), '[]') FROM (
       SELECT time_entries.id, project, posts.name AS post, day, clock_in, clock_out, worked_minutes,
         status, source, device_id, corrected_reason, photo_key

@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"archive/zip"
 	"bytes"
+	"encoding/json"
 	"io/fs"
 	"net/http"
 	"strings"
@@ -95,6 +96,22 @@ func TestExportPersonalData_HoldsThePersonsRecordsAndPhotosOnly(t *testing.T) {
 	}
 	assert.NotContains(t, string(data), fixture.CrewB.User.ID.String())
 	assert.Equal(t, "photos/"+photoKey+".jpeg", archive.File[1].Name)
+}
+
+func TestExportPersonalData_HoldsTimeOffSkillsOffersAndHandovers(t *testing.T) {
+	fixture := testutil.NewPopulatedFixture(t)
+
+	response := fixture.Admin.Get(t, "/users/"+fixture.CrewA.User.ID.String()+"/personal-data")
+
+	archive, err := zip.NewReader(bytes.NewReader(response.Body), int64(len(response.Body)))
+	require.NoError(t, err, "response body: %s", response.Body)
+	content, err := fs.ReadFile(archive, "data.json")
+	require.NoError(t, err)
+	var data map[string]any
+	require.NoError(t, json.Unmarshal(content, &data))
+	for _, section := range []string{"time_off", "skills", "shift_offers", "handover_requests"} {
+		assert.Len(t, data[section], 1, section)
+	}
 }
 
 func TestExportPersonalData_OfAnotherOrganizationIsNotFound(t *testing.T) {
