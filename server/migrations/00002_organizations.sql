@@ -107,7 +107,11 @@ CREATE FUNCTION copy_user_name() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   SELECT display_name, search_name INTO NEW.display_name, NEW.search_name
-  FROM users WHERE id = NEW.user_id;
+  FROM users WHERE id = NEW.user_id AND org_id = coalesce(viewer_org_id(), org_id);
+  IF NOT FOUND THEN
+    RAISE foreign_key_violation
+    USING MESSAGE = format('user %s is unknown or outside the viewer''s organization', NEW.user_id);
+  END IF;
   RETURN NEW;
 END $$;
 

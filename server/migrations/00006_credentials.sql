@@ -32,12 +32,13 @@ ALTER TABLE login_failures ENABLE ROW LEVEL SECURITY;
 CREATE POLICY deny ON login_failures USING (false);
 
 -- +goose StatementBegin
+-- Serves signed-out requests. Inside a user's request context it matches no row.
 CREATE FUNCTION find_credentials(login_email text)
 RETURNS TABLE (user_id uuid, auth_subject text, active boolean, password_hash text)
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
   SELECT users.id, auth_subject, active, password_hash
   FROM users JOIN user_credentials ON user_credentials.user_id = users.id
-  WHERE lower(email) = lower(login_email)
+  WHERE lower(email) = lower(login_email) AND viewer_id() IS NULL
 $$;
 
 CREATE FUNCTION count_login_failures(failure_key text, request_time timestamptz) RETURNS bigint
@@ -65,19 +66,20 @@ CREATE FUNCTION rotate_refresh_token(
 ) RETURNS boolean LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM FROM users WHERE id = viewer_id() FOR NO KEY UPDATE;
-  IF NOT EXISTS (SELECT FROM refresh_tokens WHERE token_hash = used_hash) THEN
-    DELETE FROM refresh_tokens WHERE session_id = used_session_id;
+  IF NOT EXISTS (SELECT FROM refresh_tokens WHERE token_hash = used_hash AND user_id = viewer_id()) THEN
+    DELETE FROM refresh_tokens WHERE session_id = used_session_id AND user_id = viewer_id();
     RETURN false;
   END IF;
-  DELETE FROM refresh_tokens WHERE session_id = used_session_id
+  DELETE FROM refresh_tokens WHERE session_id = used_session_id AND user_id = viewer_id()
     AND token_hash <> used_hash AND parent_hash IS DISTINCT FROM used_hash;
   INSERT INTO refresh_tokens VALUES (new_hash, used_hash, used_session_id, viewer_id(), new_expires_at);
   RETURN true;
 END $$;
 
+-- Serves sign-out, which has a refresh token and no request context.
 CREATE FUNCTION delete_session(ended_session_id uuid) RETURNS void
 LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  DELETE FROM refresh_tokens WHERE session_id = ended_session_id
+  DELETE FROM refresh_tokens WHERE session_id = ended_session_id AND viewer_id() IS NULL
 $$;
 
 -- Ends a user's sessions other than kept_session_id, for that user or an admin of their organization.
@@ -100,7 +102,7 @@ DECLARE
 BEGIN
   SELECT id, NOT active INTO account_id, is_deactivated FROM users WHERE auth_subject = token_subject;
   is_deactivated := coalesce(is_deactivated, false);
-  IF EXISTS (SELECT FROM refresh_tokens WHERE session_id = token_session_id) THEN
+  IF EXISTS (SELECT FROM refresh_tokens WHERE session_id = token_session_id AND user_id = account_id) THEN
     viewer := set_request_context(account_id);
   END IF;
 END $$;

@@ -141,3 +141,14 @@ func TestSecurityDefinerFunctions_FixTheirSearchPathAndAreNotPublic(t *testing.T
 	require.NoError(t, err)
 	assert.Empty(t, unsafeFunctions)
 }
+
+func TestTimeEntries_RefuseAPersonOfAnotherOrganization(t *testing.T) {
+	fixture, other := testutil.NewFixture(t), testutil.NewFixture(t)
+
+	err := fixture.RunAs(t, fixture.Checker, func(tx *gorm.DB) error {
+		return tx.Exec(`INSERT INTO time_entries (id, project_id, user_id, day, clock_in, source, status, updated_at)
+			VALUES (gen_random_uuid(), ?, ?, '2027-07-09', now(), 'manual', 'corrected', now())`, fixture.Project.ID, other.CrewA.User.ID).Error
+	})
+
+	assert.ErrorContains(t, err, "outside the viewer's organization")
+}
