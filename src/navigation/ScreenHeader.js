@@ -16,8 +16,9 @@ import { t } from '../i18n';
 /**
  * The title row of a screen, with `children` as its actions. A tab shows the project switcher and
  * the pending-sync badge; any other screen shows a back button, or a close button for `isForm`.
+ * `isAccountWide` marks a screen whose changes are real also while a practice project is open.
  */
-export function ScreenHeader({ title, subtitle, isForm, children }) {
+export function ScreenHeader({ title, subtitle, isForm, isAccountWide, children }) {
   const navigation = useNavigation();
   const project = useProject()?.project;
   const isTab = use(BottomTabBarHeightContext) !== undefined;
@@ -50,7 +51,7 @@ export function ScreenHeader({ title, subtitle, isForm, children }) {
           </Text>
         ) : null}
       </Column>
-      {project?.is_practice && (
+      {project?.is_practice && !isAccountWide && (
         <Badge tone="primary" icon="school" label={t('common.practice')} isPill />
       )}
       {isTab && <PendingSyncBadge />}

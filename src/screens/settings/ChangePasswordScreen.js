@@ -40,7 +40,7 @@ export function ChangePasswordScreen({ navigation }) {
   return (
     <Screen
       background="surface"
-      header={<ScreenHeader title={t('settings.password.title')} isForm />}
+      header={<ScreenHeader isAccountWide title={t('settings.password.title')} isForm />}
       errorMessage={errorMessage}
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={submit} grow />}
     >

@@ -32,7 +32,7 @@ export function PrivacyScreen() {
   const dayCount = query.data?.photo_retention_days;
 
   return (
-    <Screen header={<ScreenHeader title={t('settings.privacy.title')} />}>
+    <Screen header={<ScreenHeader isAccountWide title={t('settings.privacy.title')} />}>
       <ScrollContent gap="sm" onRefresh={query.refetch}>
         <SectionHeader title={t('settings.privacy.keptBy', { organization })} />
         <Card divided>

@@ -31,7 +31,7 @@ export function SettingsScreen({ navigation }) {
   const [themeMode, setThemeMode] = useDevicePreference('themeMode', 'system');
 
   return (
-    <Screen header={<ScreenHeader title={t('settings.title')} />}>
+    <Screen header={<ScreenHeader isAccountWide title={t('settings.title')} />}>
       <ScrollContent gap="sm">
         <Card divided>
           <ListRow
