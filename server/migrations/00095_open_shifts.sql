@@ -111,23 +111,6 @@ CREATE POLICY manage_own ON handovers USING (
 );
 
 -- +goose StatementBegin
--- It has the caller's privileges, so it is complete only inside the two functions below.
-CREATE FUNCTION count_unfilled_quota_positions(target_shift_id uuid) RETURNS integer LANGUAGE sql STABLE AS $$
-  SELECT coalesce(sum(greatest(0, quota - (
-    SELECT count(*) FROM assignments
-    WHERE shift_id = shift_quotas.shift_id AND company_id = shift_quotas.company_id
-  ))), 0)
-  FROM shift_quotas WHERE shift_id = target_shift_id
-$$;
-
-CREATE OR REPLACE FUNCTION count_reserved_positions(target_shift_id uuid) RETURNS integer
-LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT coalesce((
-    SELECT count_unfilled_quota_positions(id) FROM shifts
-    WHERE id = target_shift_id AND project_id = ANY (viewer_project_ids()) AND viewer_can('schedule.view')
-  ), 0)
-$$;
-
 -- The future shifts that the viewer is not on, and that are open or offered within their company.
 -- Crew read neither these shifts nor any quota, so it also returns the totals of the quota rule.
 -- id is that of the open_shifts or shift_offers row.
