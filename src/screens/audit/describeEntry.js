@@ -1,5 +1,5 @@
 import { statusByEntryStatus } from '../../constants/statuses';
-import { t } from '../../i18n';
+import { i18n, t } from '../../i18n';
 import { formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatDay, getWallTime } from '../../utils/projectTime';
@@ -10,7 +10,8 @@ const FIELD_ORDER = Object.keys(t('audit.fields', { returnObjects: true }));
 /** Falls back to the name's own words, because a newer server may audit more tables and columns. */
 function translateName(prefix, name) {
   const words = name.replaceAll('_', ' ');
-  return t(`${prefix}.${name}`, { defaultValue: words[0].toUpperCase() + words.slice(1) });
+  const key = `${prefix}.${name}`;
+  return i18n.exists(key) ? t(key) : words[0].toUpperCase() + words.slice(1);
 }
 
 function translatePermission(permission) {
