@@ -15,13 +15,10 @@ import (
 	"tentpole/internal/schedule"
 )
 
+const memberBatchSize = 500
+
 // fullRest is the time off after which one person is no better rested than another.
 const fullRest = 48 * time.Hour
-
-// replacementOrder lists the statuses of absent assignees, starting with the first to be replaced.
-var replacementOrder = []api.PostCrewMemberStatus{
-	api.PostCrewMemberStatusNoShow, api.PostCrewMemberStatusComing, api.PostCrewMemberStatusClockedOut,
-}
 
 type proposal struct {
 	api.ShortageCandidate
@@ -68,38 +65,74 @@ func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, memberQuery 
 	if err := memberQuery.Order("search_name, user_id").Scan(&members).Error; err != nil {
 		return nil, err
 	}
-	userIDs := make(database.UUIDArray, len(members))
-	for index, member := range members {
-		userIDs[index] = member.UserID
-	}
-	remainder := schedule.Period{Start: state.now, End: staffing.Shift.EndsAt}
-	commitmentsByUser, err := schedule.LoadCommitments(tx, shiftProject.ID, userIDs)
-
-	absentees := listAbsentees(state, staffing)
-	var proposals []proposal
+	var spare, free []memberRow
 	for _, member := range members {
-		person := commitmentsByUser[member.UserID]
-		proposed := proposeFreePerson(member, person, state.now)
-		if onSite, isOnSite := onSiteByUser[member.UserID]; isOnSite {
-			if !onSite.isSpareFor(state.post.ID) {
-				continue
-			}
-			proposed = proposeSparePerson(member, onSite)
-			person.Booked = replaceRunningPeriods(person.Booked, schedule.Period{Start: onSite.ClockIn, End: state.now})
-		}
-		if len(listObstacles(person, shiftProject, staffing.Shift.JobRoleID, remainder)) > 0 {
-			continue
-		}
-		var hasPosition bool
-		if proposed.Replaces, hasPosition = findPosition(staffing, absentees, member.CompanyID); hasPosition {
-			proposals = append(proposals, proposed)
+		if onSite, isOnSite := onSiteByUser[member.UserID]; !isOnSite {
+			free = append(free, member)
+		} else if onSite.isSpareFor(state.post.ID) {
+			spare = append(spare, member)
 		}
 	}
-	// "spare" sorts after "free".
-	slices.SortStableFunc(proposals, func(a, b proposal) int {
-		return cmp.Or(cmp.Compare(b.Kind, a.Kind), cmp.Compare(b.score, a.score))
-	})
-	return proposals, err
+
+	search := proposalSearch{
+		project: shiftProject, staffing: staffing, absentees: listAbsentees(state, staffing),
+		onSiteByUser: onSiteByUser, now: state.now,
+	}
+	spareProposals, err := search.rankMembers(tx, spare)
+	if err != nil {
+		return nil, err
+	}
+	freeProposals, err := search.rankMembers(tx, free)
+	return append(spareProposals, freeProposals...), err
+}
+
+// proposalSearch holds what decides whether a person can fill a shortage on one shift.
+type proposalSearch struct {
+	project      model.Project
+	staffing     api.Staffing
+	absentees    []api.PostCrewMember
+	onSiteByUser map[uuid.UUID]onSiteRow
+	now          time.Time
+}
+
+// rankMembers returns proposals by descending score. It stops after the batch in which it has
+// enough, because loading every person's shifts takes seconds at a large festival.
+func (search proposalSearch) rankMembers(tx *gorm.DB, members []memberRow) ([]proposal, error) {
+	var proposals []proposal
+	for batch := range slices.Chunk(members, memberBatchSize) {
+		userIDs := make(database.UUIDArray, len(batch))
+		for index, member := range batch {
+			userIDs[index] = member.UserID
+		}
+		commitmentsByUser, err := schedule.LoadCommitments(tx, search.project.ID, userIDs)
+		if err != nil {
+			return nil, err
+		}
+		for _, member := range batch {
+			if proposed, canWork := search.proposeMember(member, commitmentsByUser[member.UserID]); canWork {
+				proposals = append(proposals, proposed)
+			}
+		}
+		if len(proposals) >= maxCandidatesPerKind {
+			break
+		}
+	}
+	slices.SortStableFunc(proposals, func(a, b proposal) int { return cmp.Compare(b.score, a.score) })
+	return proposals, nil
+}
+
+func (search proposalSearch) proposeMember(member memberRow, person schedule.Commitments) (proposed proposal, canWork bool) {
+	proposed = proposeFreePerson(member, person, search.now)
+	if onSite, isOnSite := search.onSiteByUser[member.UserID]; isOnSite {
+		proposed = proposeSparePerson(member, onSite)
+		person.Booked = replaceRunningPeriods(person.Booked, schedule.Period{Start: onSite.ClockIn, End: search.now})
+	}
+	shift := search.staffing.Shift
+	if len(listObstacles(person, search.project, shift.JobRoleID, schedule.Period{Start: search.now, End: shift.EndsAt})) > 0 {
+		return proposed, false
+	}
+	proposed.Replaces, canWork = findPosition(search.staffing, search.absentees, member.CompanyID)
+	return proposed, canWork
 }
 
 func loadPeopleOnSite(tx *gorm.DB, projectID uuid.UUID, now time.Time) (map[uuid.UUID]onSiteRow, error) {
@@ -155,55 +188,4 @@ func (proposed proposal) matchesFix(fix api.ShortageFix) bool {
 		return proposed.Kind == fix.Kind && proposed.Replaces == nil
 	}
 	return proposed.Kind == fix.Kind && proposed.Replaces.AssignmentID == *fix.ReplacedAssignmentID
-}
-
-// listAbsentees returns the assignees that the viewer may replace, in replacementOrder.
-func listAbsentees(state postState, staffing api.Staffing) []api.PostCrewMember {
-	isInScope := map[uuid.UUID]bool{}
-	for _, assignee := range staffing.Assignees {
-		isInScope[assignee.Assignment.ID] = true
-	}
-	var absentees []api.PostCrewMember
-	for _, status := range replacementOrder {
-		for _, member := range state.crew {
-			if member.Status == status && !isExpected(member) && member.AssignmentID != nil && isInScope[*member.AssignmentID] {
-				absentees = append(absentees, member)
-			}
-		}
-	}
-	return absentees
-}
-
-// findPosition reports whether a person of the company fits on the shift, and whom they replace
-// when there is no vacancy for that company.
-func findPosition(staffing api.Staffing, absentees []api.PostCrewMember, companyID *uuid.UUID) (*api.AbsentAssignee, bool) {
-	shift := staffing.Shift
-	capacity := schedule.Capacity{
-		Required: shift.Required, AssignedCount: shift.AssignedCount, ReservedCount: staffing.ReservedCount, Quotas: shift.Quotas,
-	}
-	if outcome, _ := schedule.CheckCapacity(capacity, []*uuid.UUID{companyID}); outcome == schedule.Fits {
-		return nil, true
-	}
-	for _, absentee := range absentees {
-		outcome, _ := schedule.CheckCapacity(releasePosition(capacity, absentee.CompanyID), []*uuid.UUID{companyID})
-		if outcome == schedule.Fits || outcome == schedule.ExceedsRequired {
-			return &api.AbsentAssignee{
-				AssignmentID: *absentee.AssignmentID, DisplayName: absentee.DisplayName, Status: api.AbsentAssigneeStatus(absentee.Status),
-			}, true
-		}
-	}
-	return nil, false
-}
-
-// releasePosition returns capacity without one assignee of the company.
-func releasePosition(capacity schedule.Capacity, companyID *uuid.UUID) schedule.Capacity {
-	capacity.AssignedCount--
-	capacity.Quotas = slices.Clone(capacity.Quotas)
-	for index, quota := range capacity.Quotas {
-		if companyID != nil && quota.CompanyID == *companyID {
-			capacity.Quotas[index].AssignedCount--
-			capacity.ReservedCount++
-		}
-	}
-	return capacity
 }
