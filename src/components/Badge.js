@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
@@ -8,9 +9,10 @@ import { Text } from './Text';
 export function Badge({ tone = 'neutral', icon, label, isPlain, isPill, style }) {
   const colors = useColors();
   const { fill, text } = tones[tone];
-  const filledStyle = [styles.filled, { backgroundColor: colors[fill] }, isPill && styles.pill];
+  const styleNames = clsx('badge', !isPlain && ['filled', { pill: isPill }]).split(' ');
+  const fillStyle = !isPlain && { backgroundColor: colors[fill] };
   return (
-    <View style={[styles.badge, !isPlain && filledStyle, style]}>
+    <View style={[styleNames.map((name) => styles[name]), fillStyle, style]}>
       {icon && <Icon name={icon} size={isPill ? 16 : 14} color={text} />}
       <Text variant="caption" weight="semibold" color={text} tabular numberOfLines={1}>
         {label}
