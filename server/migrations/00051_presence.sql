@@ -29,10 +29,11 @@ CREATE FUNCTION list_present_people(target_project_id uuid) RETURNS TABLE (
     check_in.id, greatest(check_in.checked_in_at, entry.clock_in),
     is_named_company(entry.company_id, (SELECT list_named_company_ids(target_project_id)))
   FROM time_entries entry
-  LEFT JOIN LATERAL (
-    SELECT id, post_id, shift_id, checked_in_at FROM check_ins
-    WHERE time_entry_id = entry.id AND NOT is_undone ORDER BY checked_in_at DESC LIMIT 1
-  ) AS check_in ON true
+  LEFT JOIN check_ins check_in ON check_in.time_entry_id = entry.id AND NOT check_in.is_undone
+    AND check_in.id = (
+      SELECT id FROM check_ins WHERE time_entry_id = check_in.time_entry_id AND NOT is_undone
+      ORDER BY checked_in_at DESC LIMIT 1
+    )
   WHERE entry.project_id = target_project_id AND entry.clock_out IS NULL AND entry.status <> 'rejected'
 $$;
 

@@ -1,6 +1,16 @@
 package realtime
 
-import "sync"
+import (
+	"sync"
+	"time"
+)
+
+// Under constant demand a key would keep one core busy. Pausing in proportion to the previous
+// read limits it to a quarter.
+const (
+	pauseFactor = 3
+	maxPause    = time.Second
+)
 
 // ReadGroup lets concurrent identical reads share a result. A caller never joins a read that is
 // already running, because that read may predate the change that the caller is fetching. It waits
@@ -16,6 +26,7 @@ type sharedRead struct {
 	done         chan struct{}
 	hasSucceeded bool
 	result       any
+	duration     time.Duration
 }
 
 // ShareRead returns the result of a load that started after this call. Calls with the same key
@@ -34,10 +45,12 @@ func ShareRead[Result any](group *ReadGroup, key string, load func() (Result, er
 	defer group.finishRead(key, read)
 	if previous != nil {
 		<-previous.done
+		time.Sleep(min(pauseFactor*previous.duration, maxPause))
 	}
 	group.startRead(read)
+	startedAt := time.Now()
 	result, err := load()
-	read.result, read.hasSucceeded = result, err == nil
+	read.result, read.hasSucceeded, read.duration = result, err == nil, time.Since(startedAt)
 	return result, err
 }
 

@@ -9,7 +9,8 @@ import (
 type registry struct {
 	// isDelayed is true while the process has no Redis subscription.
 	isDelayed atomic.Bool
-	crewCount atomic.Int64
+	// The open sockets of crew, and of everybody else.
+	crewCount, staffCount atomic.Int64
 
 	mutex     sync.RWMutex
 	byChange  map[Change]map[*socket]struct{}
@@ -36,9 +37,7 @@ func (r *registry) addSocket(added *socket) bool {
 		}
 		r.byChange[change][added] = struct{}{}
 	}
-	if added.subscription.isCrew() {
-		r.crewCount.Add(1)
-	}
+	r.getPeerCount(added).Add(1)
 	r.openGroup.Add(1)
 	return true
 }
@@ -52,10 +51,15 @@ func (r *registry) removeSocket(removed *socket) {
 			delete(r.byChange, change)
 		}
 	}
-	if removed.subscription.isCrew() {
-		r.crewCount.Add(-1)
-	}
+	r.getPeerCount(removed).Add(-1)
 	r.openGroup.Done()
+}
+
+func (r *registry) getPeerCount(member *socket) *atomic.Int64 {
+	if member.subscription.isCrew() {
+		return &r.crewCount
+	}
+	return &r.staffCount
 }
 
 func (r *registry) listSockets() []*socket {

@@ -20,6 +20,9 @@ const (
 	maxInboundBytes   = 128
 
 	staffMessageInterval = 400 * time.Millisecond
+	// staffIntervalPerSocket limits staff refetches to about 330 a second for each process, so that
+	// viewers leave room for clocking.
+	staffIntervalPerSocket = 3 * time.Millisecond
 	// A kiosk reloads its whole roster, and already knows its own taps.
 	kioskMessageInterval = 15 * time.Second
 	// crewSpreadPerSocket limits crew refetches to about 100 a second for each process.
@@ -89,7 +92,7 @@ func (s *socket) writeMessages(ctx context.Context) error {
 			err = s.writeHeartbeat()
 		case <-s.unsent.ready:
 			if sendTimer == nil {
-				sendTimer = time.After(getSendDelay(s.subscription.AppRole, time.Since(lastChangeAt), s.registry.crewCount.Load()))
+				sendTimer = time.After(getSendDelay(s.subscription.AppRole, time.Since(lastChangeAt), s.registry.getPeerCount(s).Load()))
 			}
 		case <-sendTimer:
 			sendTimer, lastChangeAt = nil, time.Now()
@@ -101,14 +104,14 @@ func (s *socket) writeMessages(ctx context.Context) error {
 
 // getSendDelay returns how long a change waits for others to join it. Staff hear of the first
 // change at once. Crew phones are spread at random over a period that grows with their number.
-func getSendDelay(appRole string, sinceLastChange time.Duration, crewSocketCount int64) time.Duration {
+func getSendDelay(appRole string, sinceLastChange time.Duration, peerCount int64) time.Duration {
 	switch appRole {
 	case model.RoleCrew:
-		return staffMessageInterval + rand.N(time.Duration(crewSocketCount)*crewSpreadPerSocket+1)
+		return staffMessageInterval + rand.N(time.Duration(peerCount)*crewSpreadPerSocket+1)
 	case model.RoleKiosk:
 		return max(0, kioskMessageInterval-sinceLastChange)
 	default:
-		return max(0, staffMessageInterval-sinceLastChange)
+		return max(0, max(staffMessageInterval, time.Duration(peerCount)*staffIntervalPerSocket)-sinceLastChange)
 	}
 }
 

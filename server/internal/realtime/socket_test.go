@@ -56,6 +56,10 @@ func TestGetSendDelay_StaffWaitOutTheIntervalAfterAMessage(t *testing.T) {
 	assert.Equal(t, 300*time.Millisecond, getSendDelay(model.RoleLead, 100*time.Millisecond, 0))
 }
 
+func TestGetSendDelay_StaffIntervalGrowsWithTheirNumber(t *testing.T) {
+	assert.Equal(t, 1500*time.Millisecond, getSendDelay(model.RolePlanner, 0, 500))
+}
+
 func TestGetSendDelay_FewOfManyCrewRefetchInTheFirstSecond(t *testing.T) {
 	const crewCount = 5000
 	earlyCount := 0
