@@ -2,8 +2,10 @@ package session
 
 import (
 	"context"
+	"hash/crc32"
 	"net/http"
 	"strings"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -44,15 +46,10 @@ func (s *Service) Login(ctx context.Context, email, password, clientAddress stri
 // VerifyCredentials checks a password. Failures are throttled for each pair of account and
 // clientAddress, because a whole festival may share one address.
 func (s *Service) VerifyCredentials(ctx context.Context, email, password, clientAddress string) (Credentials, error) {
-	// Counting inside the slot keeps parallel attempts from passing the limit together.
-	if err := hashSlots.Acquire(ctx, 1); err != nil {
-		return Credentials{}, err
-	}
-	defer hashSlots.Release(1)
-
 	pool := s.Pool.WithContext(ctx)
 	email = strings.TrimSpace(email)
 	throttleKey := HashToken(strings.ToLower(email) + " " + clientAddress)
+	defer lockThrottleKey(throttleKey)()
 	var failureCount int
 	if err := pool.Raw("SELECT count_login_failures(?, ?)", throttleKey, s.Now()).Scan(&failureCount).Error; err != nil {
 		return Credentials{}, err
@@ -69,7 +66,11 @@ func (s *Service) VerifyCredentials(ctx context.Context, email, password, client
 	if !isKnown {
 		credentials.PasswordHash = getDummyHash()
 	}
-	if !matchesHash(password, credentials.PasswordHash) || !isKnown {
+	isMatch, err := matchesHash(ctx, password, credentials.PasswordHash)
+	if err != nil {
+		return Credentials{}, err
+	}
+	if !isMatch || !isKnown {
 		if err := pool.Exec("SELECT record_login_failure(?, ?, ?)", throttleKey, s.Now(), s.Now().Add(loginFailureWindow)).Error; err != nil {
 			return Credentials{}, err
 		}
@@ -79,4 +80,14 @@ func (s *Service) VerifyCredentials(ctx context.Context, email, password, client
 		return Credentials{}, ErrDeactivated
 	}
 	return credentials, nil
+}
+
+var throttleLocks [1024]sync.Mutex
+
+// lockThrottleKey runs the attempts of one key in turn, so that parallel ones cannot pass the
+// limit together.
+func lockThrottleKey(throttleKey string) (unlock func()) {
+	lock := &throttleLocks[crc32.ChecksumIEEE([]byte(throttleKey))%uint32(len(throttleLocks))]
+	lock.Lock()
+	return lock.Unlock
 }

@@ -66,6 +66,10 @@ func StorePassword(tx *gorm.DB, userID uuid.UUID, passwordHash string) error {
 	return err
 }
 
-func matchesHash(password, hash string) bool {
-	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= maxPasswordBytes
+func matchesHash(ctx context.Context, password, hash string) (bool, error) {
+	if err := hashSlots.Acquire(ctx, 1); err != nil {
+		return false, err
+	}
+	defer hashSlots.Release(1)
+	return bcrypt.CompareHashAndPassword([]byte(hash), []byte(password)) == nil && len(password) <= maxPasswordBytes, nil
 }
