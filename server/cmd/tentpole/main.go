@@ -64,11 +64,11 @@ func serve(ctx context.Context, _ []string) error {
 }
 
 // tuneGarbageCollector trades memory for speed. The live heap is a few megabytes, so with the
-// default setting the collector runs every few requests.
+// default setting the collector runs every few requests. There is no memory limit, because under a
+// backlog it makes the collector take half the CPU.
 func tuneGarbageCollector() {
-	if os.Getenv("GOGC") == "" && os.Getenv("GOMEMLIMIT") == "" {
-		debug.SetGCPercent(400)
-		debug.SetMemoryLimit(180 << 20)
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(200)
 	}
 }
 

@@ -48,6 +48,8 @@ type sheet struct {
 
 // writeXLSX reads rowTotals after forEachRow has filled it.
 func writeXLSX(output io.Writer, forEachRow rowSource, zone *time.Location, rowTotals *totals, employeeNumbers map[uuid.UUID]string) error {
+	// Without a last release, the heap would grow to the goal that was set while the buffers lived.
+	defer debug.FreeOSMemory()
 	book := workbook{file: excelize.NewFile()}
 	defer func() { _ = book.file.Close() }()
 	if err := book.prepare(); err != nil {
