@@ -26,11 +26,18 @@ export function createRecordCollection({ storage, freeStorage, store, field, key
   }
 
   function setRecords(records) {
+    const published = store.getState()[field];
+    const isNewest = records.length === 1 && records[0].sequence > published.at(-1)?.sequence;
     for (const record of records) {
       recordByKey.set(record.key, record);
       lastSequence = Math.max(lastSequence, record.sequence);
     }
-    publishRecords();
+    // Appending a new tap spares a sort of the whole queue.
+    if (isNewest && recordByKey.size === published.length + 1) {
+      store.setState({ [field]: published.concat(records) });
+    } else {
+      publishRecords();
+    }
   }
 
   async function writeRecords(records) {
@@ -48,10 +55,10 @@ export function createRecordCollection({ storage, freeStorage, store, field, key
       // The sequence never decreases, also when the device's clock is set back.
       lastSequence = Math.max(lastSequence + 1, Date.now());
       return {
-        ...fields,
         formatVersion: FORMAT_VERSION,
         key: keyPrefix + id,
         sequence: lastSequence,
+        ...fields,
       };
     },
 
@@ -78,6 +85,7 @@ export function createRecordCollection({ storage, freeStorage, store, field, key
       if (addedKeys.length === 0 && removedKeys.length === 0) return;
       const pairs = addedKeys.length > 0 ? await storage.multiGet(addedKeys) : [];
       removedKeys.forEach((key) => recordByKey.delete(key));
+      publishRecords();
       setRecords(pairs.flatMap(([, value]) => parseRecord(value)));
     },
   };
