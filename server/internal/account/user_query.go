@@ -74,9 +74,9 @@ func filterUsers(query *gorm.DB, filter api.ListUsersParams) *gorm.DB {
 		query = query.Where("get_sign_in_state(id) = ?", filter.SignInState)
 	}
 	if search := trimOrNil(filter.Search); search != nil {
-		query = query.Where(`strpos(search_name, (SELECT normalize_search(@search))) > 0
+		query = query.Where(`(strpos(search_name, (SELECT normalize_search(@search))) > 0
 			OR strpos(lower(email), (SELECT lower(@search))) > 0
-			OR @search IN (badge_code, employee_number)`, map[string]any{"search": search})
+			OR @search IN (badge_code, employee_number))`, map[string]any{"search": search})
 	}
 	return query
 }
