@@ -10,14 +10,12 @@ import (
 
 	"tentpole/internal/api"
 	"tentpole/internal/apperror"
+	"tentpole/internal/database"
 	"tentpole/internal/model"
 	"tentpole/internal/project"
 )
 
-const (
-	defaultPageSize = 100
-	latestFirst     = "at DESC, id DESC"
-)
+const latestFirst = "at DESC, id DESC"
 
 type entryRow struct {
 	api.AuditEntry
@@ -31,10 +29,7 @@ func List(tx *gorm.DB, viewer *model.Viewer, params api.ListAuditEntriesParams) 
 	if err != nil {
 		return api.AuditEntryPage{}, err
 	}
-	limit := defaultPageSize
-	if params.Limit != nil {
-		limit = *params.Limit
-	}
+	limit := database.PageRequest{Limit: params.Limit}.GetLimit()
 	matches, err := applyCursor(applyFilters(tx.Table("audit_entries"), auditedProject, params), params.Cursor)
 	if err != nil {
 		return api.AuditEntryPage{}, err

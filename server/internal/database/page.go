@@ -18,6 +18,14 @@ type PageRequest struct {
 	Limit  *int
 }
 
+// GetLimit returns Limit, or the default page size without one.
+func (page PageRequest) GetLimit() int {
+	if page.Limit == nil {
+		return defaultPageSize
+	}
+	return *page.Limit
+}
+
 // Keyset describes the sort order of a list.
 type Keyset[Row any] struct {
 	// Order is the ORDER BY clause. It must end in a unique column.
@@ -30,10 +38,7 @@ type Keyset[Row any] struct {
 
 // FindPage returns one page of query, and the cursor of the next page or null.
 func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]Row, nullable.Nullable[string], error) {
-	limit := defaultPageSize
-	if page.Limit != nil {
-		limit = *page.Limit
-	}
+	limit := page.GetLimit()
 	if page.Cursor != nil && *page.Cursor != "" {
 		var zeroRow Row
 		key, err := decodeCursor(*page.Cursor, len(keyset.GetKey(zeroRow)))

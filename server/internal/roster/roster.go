@@ -14,10 +14,7 @@ import (
 	"tentpole/internal/project"
 )
 
-const (
-	defaultPageSize = 100
-	shiftPeriod     = 14 * 24 * time.Hour
-)
+const shiftPeriod = 14 * 24 * time.Hour
 
 // Request selects one page of a project's roster.
 type Request struct {
@@ -61,10 +58,7 @@ func findPage[Row any](tx *gorm.DB, request Request, statement string, getID fun
 	if err != nil {
 		return nil, nil, err
 	}
-	limit := defaultPageSize
-	if request.Page.Limit != nil {
-		limit = *request.Page.Limit
-	}
+	limit := request.Page.GetLimit()
 	// A device that is prepared weeks ahead still gets the shifts of the project's first days.
 	periodEnd := request.Now.Add(shiftPeriod + max(0, rosterProject.StartDate.UTCMidnight().Sub(request.Now)))
 

@@ -14,7 +14,6 @@ import (
 )
 
 const (
-	defaultPageSize = 100
 	entryRecordName = "time entry"
 	isUndecided     = "entry.status IN ('open', 'closed', 'corrected')"
 )
@@ -95,10 +94,7 @@ func ListEntries(request Request, filter Filter, onlySection *api.HoursSection, 
 	if err != nil {
 		return result, err
 	}
-	pageSize := defaultPageSize
-	if page.Limit != nil {
-		pageSize = *page.Limit
-	}
+	pageSize := page.GetLimit()
 
 	for _, section := range remainingSections {
 		freeCount := pageSize - len(result.Items)
