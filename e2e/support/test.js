@@ -1,5 +1,6 @@
 const { test: baseTest, expect } = require('@playwright/test');
 const { createFestival } = require('./festival');
+const { installFontScale } = require('./fontScale');
 
 async function submitSignIn(page, { email, password }) {
   await page.goto('/app/');
@@ -19,17 +20,20 @@ async function signIn(page, account, projectName = 'Test Festival') {
 }
 
 const test = baseTest.extend({
+  emulatesFontScale: [false, { option: true }],
+
   /** A new organization with an empty project; see createFestival. */
   festival: async ({}, use) => use(await createFestival()),
 
   /** Opens another device: a page with its own storage. An uncaught page error fails the test. */
-  openDevice: async ({ browser }, use) => {
+  openDevice: async ({ browser, emulatesFontScale }, use) => {
     const contexts = [];
     const pageErrors = [];
     await use(async (contextOptions) => {
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      if (emulatesFontScale) await installFontScale(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));
