@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, tones } from '../constants/theme';
+import { maxFontScales, radii, spacing, tones } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -14,7 +14,14 @@ export function Badge({ tone = 'neutral', icon, label, isPlain, isPill, style })
   return (
     <View style={[styleNames.map((name) => styles[name]), fillStyle, style]}>
       {icon && <Icon name={icon} size={isPill ? 16 : 14} color={text} />}
-      <Text variant="caption" weight="semibold" color={text} tabular numberOfLines={1}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={text}
+        tabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
         {label}
       </Text>
     </View>

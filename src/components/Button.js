@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { radii, sizes, spacing } from '../constants/theme';
+import { maxFontScales, radii, sizes, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -68,6 +68,7 @@ export function Button({
         weight="semibold"
         color={look.text}
         align="center"
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {label}
       </Text>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '../constants/theme';
+import { maxFontScales, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,6 +29,7 @@ export function Chip({ label, icon, trailingIcon, isSelected, onPress, ...props 
         weight={isSelected ? 'semibold' : 'regular'}
         color={textColor}
         numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {label}
       </Text>

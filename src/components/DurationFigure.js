@@ -13,12 +13,7 @@ export function DurationFigure({ minutes: totalMinutes, variant = 'figure' }) {
     </Text>
   );
   return (
-    <Text
-      variant={variant}
-      tabular
-      aria-label={formatDuration(totalMinutes)}
-      maxFontSizeMultiplier={1.3}
-    >
+    <Text variant={variant} tabular aria-label={formatDuration(totalMinutes)}>
       {hours}
       {renderUnit(t('common.hourUnit'))} {minutes}
       {renderUnit(t('common.minuteUnit'))}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing, tones } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { t } from '../i18n';
@@ -11,7 +11,11 @@ import { Text } from './Text';
 export function EmptyState({ icon, tone = 'primary', title, message, children }) {
   const colors = useColors();
   return (
-    <Column align="center" justify="center" style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={[styles.disc, { backgroundColor: colors[tones[tone].fill] }]}>
         <Icon name={icon} size={44} color={tones[tone].text} />
       </View>
@@ -24,7 +28,7 @@ export function EmptyState({ icon, tone = 'primary', title, message, children })
         </Text>
       ) : null}
       {children ? <Column style={styles.actions}>{children}</Column> : null}
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -43,7 +47,14 @@ export function NoMatchState({ filterLabels, onClear }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
   disc: {
     width: 88,
     height: 88,

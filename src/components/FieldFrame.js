@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../constants/theme';
+import { maxFontScales, radii, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
@@ -21,7 +21,7 @@ export function FieldFrame({ label, error, hint, isFocused, grow, children }) {
           variant="caption"
           color={labelColor}
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={[styles.label, { backgroundColor: colors.surface }]}
         >
           {label}
@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
   outline: { ...StyleSheet.absoluteFill, borderRadius: radii.input, pointerEvents: 'none' },
   label: {
     position: 'absolute',
-    top: -8,
+    bottom: '100%',
+    transform: [{ translateY: '50%' }],
     left: 10,
     maxWidth: '90%',
     paddingHorizontal: spacing.xs,

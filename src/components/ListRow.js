@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -23,6 +24,19 @@ export function ListRow({
   ...props
 }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const texts = (
+    <>
+      <Text variant="denseTitle" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <Text variant="small" color="onSurfaceVariant">
+          {subtitle}
+        </Text>
+      ) : null}
+    </>
+  );
   const Container = onPress ? Touchable : View;
   return (
     <Container
@@ -31,17 +45,19 @@ export function ListRow({
       style={[styles.row, isSelected && { backgroundColor: colors.primaryContainer }, style]}
     >
       {icon ? <Icon name={icon} size={22} color={titleColor ?? 'primaryText'} /> : leading}
-      <Column gap="none" grow>
-        <Text variant="denseTitle" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="small" color="onSurfaceVariant">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
-      {trailing === undefined && onPress ? <Icon name="chevron-right" size={22} /> : trailing}
+      {isLargeText && trailing ? (
+        <Row gap="xs" wrap grow>
+          <View style={styles.wrappingTexts}>{texts}</View>
+          {trailing}
+        </Row>
+      ) : (
+        <>
+          <Column gap="none" grow>
+            {texts}
+          </Column>
+          {trailing === undefined && onPress ? <Icon name="chevron-right" size={22} /> : trailing}
+        </>
+      )}
     </Container>
   );
 }
@@ -55,4 +71,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: spacing.sm,
   },
+  // A trailing element that needs more than the rest of the line moves below the texts.
+  wrappingTexts: { flexGrow: 1, flexBasis: '70%' },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { radii, spacing, tones } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -18,6 +19,14 @@ const DEFAULT_ICONS = {
 export function Notice({ tone = 'neutral', icon, title, message, actionLabel, onAction, style }) {
   const colors = useColors();
   const { fill, text } = tones[tone];
+  const isLargeText = useIsLargeText();
+  const action = actionLabel && (
+    <Touchable onPress={() => onAction()} hitSlop={15}>
+      <Text variant="small" weight="semibold" color={text} style={styles.action}>
+        {actionLabel}
+      </Text>
+    </Touchable>
+  );
   return (
     <Row
       gap="md"
@@ -37,14 +46,9 @@ export function Notice({ tone = 'neutral', icon, title, message, actionLabel, on
             {message}
           </Text>
         ) : null}
+        {isLargeText && action}
       </Column>
-      {actionLabel && (
-        <Touchable onPress={() => onAction()} hitSlop={15}>
-          <Text variant="small" weight="semibold" color={text} style={styles.action}>
-            {actionLabel}
-          </Text>
-        </Touchable>
-      )}
+      {!isLargeText && action}
     </Row>
   );
 }

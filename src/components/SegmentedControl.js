@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../constants/theme';
+import { maxFontScales, radii, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 /** Picks one of two to four `options`, each `{value, label}`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View
       role="radiogroup"
@@ -26,15 +28,19 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !isLargeText && styles.equalWidth,
               index > 0 && styles.divided,
               { backgroundColor, borderColor: colors.outline },
             ]}
           >
-            {isSelected && <Icon name="check" size={16} color="onPrimaryContainer" />}
+            {isSelected && !isLargeText && (
+              <Icon name="check" size={16} color="onPrimaryContainer" />
+            )}
             <Text
               weight="semibold"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
               align="center"
+              maxFontSizeMultiplier={maxFontScales.control}
             >
               {option.label}
             </Text>
@@ -48,7 +54,8 @@ export function SegmentedControl({ label, options, value, onChange }) {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', borderWidth: 1, borderRadius: radii.input, overflow: 'hidden' },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
     minHeight: 46,
     paddingHorizontal: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   divided: { borderLeftWidth: 1 },
 });

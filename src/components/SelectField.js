@@ -43,7 +43,7 @@ export function SelectField({
         <Text
           variant="input"
           color={selected && !isDisabled ? 'onSurface' : 'onSurfaceVariant'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={styles.value}
         >
           {valueLabel}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.row,
     paddingRight: spacing.md,
   },
-  value: { flex: 1 },
+  value: { flex: 1, marginVertical: spacing.sm },
 });

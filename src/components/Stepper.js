@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { fontFamilies } from '../constants/theme';
+import { fontFamilies, maxFontScales } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { t } from '../i18n';
 import { IconButton } from './IconButton';
@@ -30,6 +30,7 @@ export function Stepper({ label, value, minimum = 0, maximum, onChange }) {
         aria-label={label}
         inputMode="numeric"
         maxLength={4}
+        maxFontSizeMultiplier={maxFontScales.figure}
         selectTextOnFocus
         value={isBlank && value === 0 ? '' : String(value)}
         onChangeText={changeText}

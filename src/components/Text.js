@@ -1,5 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { fontFamilies, typeScale } from '../constants/theme';
+import { fontFamilies, maxFontScales, typeScale } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 
 /**
@@ -18,6 +18,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
         typeScale[variant],

@@ -8,7 +8,7 @@ import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { spacing } from '../constants/theme';
+import { maxFontScales, spacing } from '../constants/theme';
 import { usePendingRecords } from '../hooks/usePendingRecords';
 import { useProject } from '../hooks/useProject';
 import { t } from '../i18n';
@@ -39,14 +39,19 @@ export function ScreenHeader({ title, subtitle, isForm, isAccountWide, children 
           aria-level={1}
           variant="headline"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.5}
           style={styles.line}
         >
           {title}
         </Text>
         {isTab && <ProjectSwitcher name={project.name} />}
         {subtitle ? (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.line}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.control}
+            style={styles.line}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -69,7 +74,12 @@ function ProjectSwitcher({ name }) {
       onPress={() => navigation.navigate('SwitchProject')}
       style={[styles.switcher, styles.line]}
     >
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
         {name}
       </Text>
       <Icon name="menu-down" size={16} />
