@@ -85,8 +85,9 @@ function NoteRow({ icon, text }) {
 
 function getNoShiftState({ query, openEntry, breakEntry, isInOtherProject }) {
   if (isInOtherProject) return { name: 'otherProject', icon: 'swap-horizontal' };
-  if (!query.data)
+  if (!query.data) {
     return query.error ? { name: 'failed', icon: 'cloud-off-outline' } : { name: 'loading' };
+  }
   return { name: openEntry || breakEntry ? 'unplanned' : 'none', icon: 'calendar-blank-outline' };
 }
 

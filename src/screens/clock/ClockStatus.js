@@ -5,24 +5,13 @@ import { Text } from '../../components/Text';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { countMinutes } from '../../utils/duration';
-import {
-  formatDay,
-  formatTime,
-  formatZoneName,
-  getDay,
-  getWallTime,
-} from '../../utils/projectTime';
-
-/** Returns "17:56", or "Thu 17:56" for another day than today. */
-function formatClockIn(clockIn, now, timeZone) {
-  const { day, time } = getWallTime(clockIn, timeZone);
-  return day === getDay(now, timeZone) ? time : `${formatDay(day, 'weekday')} ${time}`;
-}
+import { formatRecentTime } from '../../utils/formatRecentTime';
+import { formatTime, formatZoneName } from '../../utils/projectTime';
 
 function describeStatus({ openEntry, breakEntry, workedMinutes, now }, timeZone) {
   if (openEntry) {
     const label = t('clock.clockedInSince', {
-      time: formatClockIn(openEntry.clock_in, now, timeZone),
+      time: formatRecentTime(openEntry.clock_in, now, timeZone),
     });
     const badge = { tone: 'success', icon: 'check-circle', label };
     return { badge, minutes: workedMinutes, caption: t('clock.workedSoFar') };

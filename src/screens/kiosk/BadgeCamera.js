@@ -4,36 +4,12 @@ import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
 import { radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
-import { useFeedback } from '../../hooks/useFeedback';
 import { usePreference } from '../../hooks/usePreference';
 import { useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 
 const OUT_OF_VIEW_AFTER_MS = 3000;
 const WINDOW_HEIGHT_FRACTION = 0.24;
-
-/** The kiosk's camera state. An open camera stays open after a restart. */
-export function useBadgeCamera() {
-  const { scanner } = useServices();
-  const { showSnackbar } = useFeedback();
-  const [isOpen, setIsOpen] = usePreference('isKioskCameraOpen', false);
-
-  function reportUnavailable() {
-    setIsOpen(false);
-    showSnackbar(t('kiosk.camera.unavailable'));
-  }
-
-  return {
-    isSupported: scanner.isSupported,
-    isOpen: isOpen && scanner.isSupported,
-    reportUnavailable,
-    closeCamera: () => setIsOpen(false),
-    async openCamera() {
-      if (await scanner.requestPermission()) setIsOpen(true);
-      else reportUnavailable();
-    },
-  };
-}
 
 /** The viewfinder. It calls `onScan(code)` once for as long as a badge stays in view. */
 export function BadgeCamera({ camera, onScan }) {

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
@@ -13,11 +12,12 @@ import { spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useProject } from '../../hooks/useProject';
+import { useRepeatedCall } from '../../hooks/useRepeatedCall';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { formatAge, MINUTE_MS } from '../../utils/duration';
+import { formatRecentTime } from '../../utils/formatRecentTime';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatRecentTime } from './formatRecentTime';
 
 // A running device reports every minute.
 const SILENT_AFTER_MS = 5 * MINUTE_MS;
@@ -29,10 +29,7 @@ export function DevicesScreen() {
   const { items, refetch } = query;
 
   // A heartbeat sends no live message.
-  useEffect(() => {
-    const timer = setInterval(refetch, POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [refetch]);
+  useRepeatedCall(refetch, POLL_INTERVAL_MS);
 
   return (
     <Screen header={<ScreenHeader title={t('kiosk.devices.title')} />}>

@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -13,10 +13,11 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
+import { formatRecentTime } from '../../utils/formatRecentTime';
 import { getOtherAction } from '../../utils/kioskClocking';
 import { describeResult } from './describeResult';
-import { formatRecentTime } from './formatRecentTime';
 import { ResetCountdown } from './ResetCountdown';
+import { ScannerInput } from './ScannerInput';
 import { ShiftDirections } from './ShiftDirections';
 
 const RESET_SECONDS = 5;
@@ -159,38 +160,6 @@ function ResultBanner({ name, personName, time, hasIcon }) {
   );
 }
 
-/** An invisible field that takes a keyboard-type scanner's input without the on-screen keyboard. */
-function ScannerInput({ resultKey, onScan, onKeystroke }) {
-  const inputRef = useRef(null);
-
-  // A pressed button takes the focus in a browser, and the scanner's Enter would press it again.
-  useEffect(() => {
-    inputRef.current.focus();
-  }, [resultKey]);
-
-  function submitCode({ nativeEvent: { text } }) {
-    inputRef.current.clear();
-    if (text.trim()) onScan(text);
-  }
-
-  return (
-    <TextInput
-      ref={inputRef}
-      aria-label={t('kiosk.nextBadge')}
-      inputMode="none"
-      showSoftInputOnFocus={false}
-      autoCapitalize="none"
-      autoComplete="off"
-      autoCorrect={false}
-      submitBehavior="submit"
-      blurOnSubmit={false}
-      onChangeText={onKeystroke}
-      onSubmitEditing={submitCode}
-      style={styles.scannerInput}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   banner: { flexGrow: 1, padding: spacing.lg, borderRadius: radii.sheet },
   disc: {
@@ -203,5 +172,4 @@ const styles = StyleSheet.create({
   },
   message: { fontSize: 20, lineHeight: 28 },
   nextButton: { minHeight: 72, marginHorizontal: spacing.screen, marginBottom: spacing.md },
-  scannerInput: { position: 'absolute', width: 1, height: 1, opacity: 0.01 },
 });

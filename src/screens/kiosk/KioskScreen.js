@@ -8,11 +8,12 @@ import { spacing } from '../../constants/theme';
 import { useRoster } from '../../hooks/useRoster';
 import { useRuntime, useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
-import { BadgeCamera, useBadgeCamera } from './BadgeCamera';
+import { BadgeCamera } from './BadgeCamera';
 import { KioskExitSheet } from './KioskExitSheet';
 import { KioskHeader } from './KioskHeader';
 import { KioskResult } from './KioskResult';
 import { KioskSearch } from './KioskSearch';
+import { useBadgeCamera } from './useBadgeCamera';
 import { useKioskClock } from './useKioskClock';
 import { useKioskPin } from './useKioskPin';
 

@@ -9,8 +9,8 @@ import { fixedColors, radii, spacing } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
+import { formatRecentTime } from '../../utils/formatRecentTime';
 import { getLikelyAction, getOtherAction } from '../../utils/kioskClocking';
-import { formatRecentTime } from './formatRecentTime';
 
 const ACTION_ICONS = { clockIn: 'login', clockOut: 'logout' };
 

@@ -5,26 +5,25 @@ import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Column } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../constants/theme';
-import { useFeedback } from '../../hooks/useFeedback';
-import { useMutation } from '../../hooks/useMutation';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { formatDay, formatTimeRange, formatZoneName } from '../../utils/projectTime';
+import { formatZoneName } from '../../utils/projectTime';
 import { OpenShiftsLink } from '../openShifts/OpenShiftsLink';
 import { useOwnOfferStatuses } from '../openShifts/useOpenShifts';
 import { ReminderOffer } from './ReminderOffer';
+import { RemovalNotice } from './RemovalNotice';
 import { createScheduleRows } from './scheduleRows';
 import { ShiftRow } from './ShiftRow';
 import { ShiftSheet } from './ShiftSheet';
+import { useConfirmation } from './useConfirmation';
 import { useOwnSchedule } from './useOwnSchedule';
 import { useShiftChanges } from './useShiftChanges';
 import { WeekCard } from './WeekCard';
@@ -61,27 +60,6 @@ export function MyShiftsScreen({ navigation }) {
   );
 }
 
-function useConfirmation(onSaved) {
-  const { showSnackbar } = useFeedback();
-  const confirmation = useMutation(
-    (api, shift, isComing) =>
-      api.put('/me/assignments/{id}/confirmation', {
-        path: { id: shift.assignment_id },
-        body: { is_coming: isComing },
-      }),
-    {
-      onSuccess(_result, shift, isComing) {
-        onSaved(shift);
-        showSnackbar(t(isComing ? 'myShifts.confirmed' : 'myShifts.withdrawn'), {
-          actionLabel: t('common.undo'),
-          onAction: () => confirmation.mutate(shift, !isComing),
-        });
-      },
-    },
-  );
-  return confirmation;
-}
-
 function ScheduleList({ query, schedule, onClock }) {
   const { timeZone } = useProject();
   const now = useNow();
@@ -113,14 +91,16 @@ function ScheduleList({ query, schedule, onClock }) {
       <CardSegment isFirst={isFirst} isLast={isLast}>
         {item.type === 'shift' ? (
           <ShiftRow
-            {...{ shift, now, confirmation }}
+            shift={shift}
+            now={now}
+            confirmation={confirmation}
             change={changes.getChange(shift)}
             offerStatus={offerStatuses?.get(shift.assignment_id)}
             isNext={isFirst}
             onOpen={() => setOpenShiftId(shift.shift_id)}
           />
         ) : (
-          <WorkedRow {...{ entry, shift, now }} />
+          <WorkedRow entry={entry} shift={shift} now={now} />
         )}
       </CardSegment>
     );
@@ -165,31 +145,14 @@ function ScheduleList({ query, schedule, onClock }) {
       />
       {openShift && (
         <ShiftSheet
-          {...{ now, confirmation }}
+          now={now}
+          confirmation={confirmation}
           shift={openShift}
           change={changes.getChange(openShift)}
           onClose={() => acknowledgeShift(openShift)}
         />
       )}
     </>
-  );
-}
-
-function RemovalNotice({ changes: { removedPlans, dismissRemovals } }) {
-  const { timeZone } = useProject();
-  if (removedPlans.length === 0) return null;
-  const lines = removedPlans.map(
-    ({ day, start, end }) => `${formatDay(day)}, ${formatTimeRange(start, end, timeZone)}`,
-  );
-  return (
-    <Notice
-      tone="warning"
-      icon="calendar-remove"
-      title={t('myShifts.changes.removed', { count: lines.length })}
-      message={lines.join('\n')}
-      actionLabel={t('myShifts.changes.dismiss')}
-      onAction={dismissRemovals}
-    />
   );
 }
 

@@ -11,7 +11,7 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatDay, formatTimeRange, formatZoneName } from '../../utils/projectTime';
 import { ShiftOffer } from '../openShifts/ShiftOffer';
 import { RowNote } from './RowParts';
-import { ShiftBadge } from './ShiftRow';
+import { ShiftBadge } from './ShiftBadge';
 import { useDescribeWork } from './useDescribeWork';
 
 export function ShiftSheet({ shift, change, now, confirmation, onClose }) {

@@ -29,6 +29,7 @@ export function WeekCard({ schedule, now }) {
   const today = getProjectDay(now, project);
   const { firstWeek, lastWeek } = getWeekRange(schedule, project);
   const [chosenWeek, setChosenWeek] = useState(null);
+  // The median keeps the week inside the range.
   const weekStart = [firstWeek, chosenWeek ?? getWeekStart(today), lastWeek].sort()[1];
   const summary = summarizeWeek(schedule, weekStart, now);
 

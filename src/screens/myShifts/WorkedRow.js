@@ -43,8 +43,9 @@ export function WorkedRow({ entry, shift, now }) {
 function WorkedTimes({ entry, shift }) {
   const { timeZone } = useProject();
   if (!entry) return <TimeRange start={shift.starts_at} end={shift.ends_at} timeZone={timeZone} />;
-  if (entry.clock_out)
+  if (entry.clock_out) {
     return <TimeRange start={entry.clock_in} end={entry.clock_out} timeZone={timeZone} />;
+  }
   return (
     <Text variant="denseTitle" tabular>
       {t('myShifts.since', { time: formatTime(entry.clock_in, timeZone) })}
@@ -55,8 +56,9 @@ function WorkedTimes({ entry, shift }) {
 function EntryTotal({ entry, shift, now }) {
   const { project } = useProject();
   const isOpen = isOpenEntry(entry);
-  if (isOpen && isOverdueEntry(entry, { shift, project, now }))
+  if (isOpen && isOverdueEntry(entry, { shift, project, now })) {
     return <StatusChip status="noClockOut" />;
+  }
   const minutes = isOpen
     ? Math.max(0, countMinutes(entry.clock_in, now))
     : (entry.worked_minutes ?? 0);

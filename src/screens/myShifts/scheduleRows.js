@@ -23,10 +23,10 @@ export function createScheduleRows({ shifts, entries }, now) {
   const worked = entries.map((entry) => ({ entry, shift: shiftById.get(entry.shift_id) }));
   const running = worked.filter(({ entry }) => isOpenEntry(entry));
   const hasEnded = (shift) => Date.parse(shift.ends_at) <= now;
-  const isIn = (items, shift) => items.some((item) => item.shift === shift);
+  const includesShift = (items, shift) => items.some((item) => item.shift === shift);
 
-  const upcoming = shifts.filter((shift) => !hasEnded(shift) && !isIn(running, shift));
-  const unworked = shifts.filter((shift) => hasEnded(shift) && !isIn(worked, shift));
+  const upcoming = shifts.filter((shift) => !hasEnded(shift) && !includesShift(running, shift));
+  const unworked = shifts.filter((shift) => hasEnded(shift) && !includesShift(worked, shift));
   const past = [
     ...worked.filter(({ entry }) => !isOpenEntry(entry)),
     ...unworked.map((shift) => ({ shift })),

@@ -1,28 +1,31 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { usePreference } from '../../hooks/usePreference';
 import { useProject } from '../../hooks/useProject';
+import { useRepeatedCall } from '../../hooks/useRepeatedCall';
 import { useRuntime } from '../../hooks/useRuntime';
 import { usePermission, useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
-import { MINUTE_MS } from '../../utils/duration';
 import { BarSection } from './bar/BarSection';
 import { HeadcountSection } from './headcount/HeadcountSection';
 import { MapSection } from './map/MapSection';
 import { OnSiteFrame } from './OnSiteFrame';
 
 const COMPONENT_BY_SECTION = { map: MapSection, bars: BarSection, headcount: HeadcountSection };
+const REFETCH_INTERVAL_MS = 30_000;
 
 /** Route params: `section` (map, bars or headcount) and `postId`. */
 export function OnSiteScreen({ route, navigation }) {
+  const { cache } = useRuntime();
   const { posts } = useProject();
   const defaultSection = useUser().app_role === 'lead' ? 'bars' : 'map';
   const [lastSection, setLastSection] = usePreference('onSiteSection', defaultSection);
   const { section: linkedSection, postId } = route.params ?? {};
   const section = linkedSection in COMPONENT_BY_SECTION ? linkedSection : lastSection;
-  useShiftChangeRefetch();
+
+  // A shift that starts or ends changes the required counts without any live message.
+  useRepeatedCall(() => cache.invalidateReads(['presence']), REFETCH_INTERVAL_MS, useIsFocused());
 
   function openSection(nextSection, nextPostId) {
     setLastSection(nextSection);
@@ -33,17 +36,6 @@ export function OnSiteScreen({ route, navigation }) {
   return (
     <Section navigation={navigation} postId={postId} openSection={openSection} section={section} />
   );
-}
-
-/** A shift that starts or ends changes the required counts without any live message. */
-function useShiftChangeRefetch() {
-  const { cache } = useRuntime();
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const timer = setInterval(() => cache.invalidateReads(['presence']), MINUTE_MS / 2);
-    return () => clearInterval(timer);
-  }, [cache, isFocused]);
 }
 
 function NoPostsSection({ navigation, section, openSection }) {

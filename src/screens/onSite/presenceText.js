@@ -1,6 +1,6 @@
 import { t } from '../../i18n';
 import { formatDuration, MINUTE_MS } from '../../utils/duration';
-import { formatDay, formatTime, getProjectDay, listDays } from '../../utils/projectTime';
+import { formatTime } from '../../utils/projectTime';
 
 /** The Icon props of each PostCrewMember status, and of the Bar view's `later` group. */
 export const CREW_STATUS_ICONS = {
@@ -44,21 +44,12 @@ export function describeWhereabouts(member, { postById, timeZone }) {
     const time = formatTime(member.arrived_at, timeZone);
     return t(post ? 'onSite.person.atPost' : 'onSite.person.clockedIn', { post, time });
   }
-  if (member.left_at)
+  if (member.left_at) {
     return t('onSite.person.left', { time: formatTime(member.left_at, timeZone) });
+  }
   return member.is_confirmed ? t('onSite.person.confirmed') : null;
 }
 
 export function getCompanyName(companyId, { companyById }) {
   return companyById.get(companyId)?.name ?? t('common.noCompany');
-}
-
-export function listDayOptions(project, now) {
-  const today = getProjectDay(now, project);
-  return listDays(project.start_date, project.end_date).map((day) => ({
-    value: day,
-    label: formatDay(day),
-    shortLabel: formatDay(day, 'short'),
-    description: day === today ? t('onSite.today') : undefined,
-  }));
 }

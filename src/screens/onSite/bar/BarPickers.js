@@ -10,7 +10,7 @@ import { useColors } from '../../../hooks/useColors';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../utils/projectTime';
-import { listDayOptions } from '../presenceText';
+import { listDayOptions } from '../listDayOptions';
 
 /** Picks the bar, the day and the show of useBarView. */
 export function BarPickers({ bar, onSelectPost }) {
@@ -84,7 +84,9 @@ function Picker({ label, caption = label, value, options, onChange, style }) {
       {isOpen && (
         <OptionSheet
           title={label}
-          {...{ value, options, onChange }}
+          value={value}
+          options={options}
+          onChange={onChange}
           onClose={() => setIsOpen(false)}
         />
       )}

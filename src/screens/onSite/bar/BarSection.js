@@ -1,25 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Column, Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { PrintButton } from '../../../components/PrintButton';
 import { QueryState } from '../../../components/QueryState';
 import { ScrollContent } from '../../../components/Screen';
-import { SegmentedProgress } from '../../../components/SegmentedProgress';
-import { StatusChip } from '../../../components/StatusChip';
 import { sizes, spacing } from '../../../constants/theme';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
-import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
-import { CountCard } from '../CountCard';
 import { OnSiteFrame } from '../OnSiteFrame';
 import { BarPickers } from './BarPickers';
+import { BarSummary } from './BarSummary';
 import { createCheckInDocument } from './checkInDocument';
 import { CrewGroups } from './CrewGroups';
 import { useBarActions } from './useBarActions';
 import { useBarView } from './useBarView';
-import { WalkInButton } from './WalkInButton';
 
 export function BarSection({ postId, openSection }) {
   const project = useProject();
@@ -28,8 +21,7 @@ export function BarSection({ postId, openSection }) {
   const actions = useBarActions(bar.post);
 
   function selectPost(nextPostId) {
-    bar.rememberPost(nextPostId);
-    bar.selectDay(bar.isToday ? undefined : bar.day);
+    bar.selectPost(nextPostId);
     openSection('bars', nextPostId);
   }
 
@@ -67,60 +59,6 @@ export function BarSection({ postId, openSection }) {
         </>
       )}
     </OnSiteFrame>
-  );
-}
-
-function BarCount({ bar: { counts, isToday } }) {
-  if (!isToday) {
-    return (
-      <CountCard
-        count={counts.assignedCount}
-        label={t('onSite.bar.ofAssigned', { required: counts.totalRequired })}
-      >
-        <SegmentedProgress
-          total={counts.totalRequired}
-          parts={[{ count: counts.assignedCount, color: 'primary' }]}
-        />
-      </CountCard>
-    );
-  }
-  const { presentCount, required, shortage } = counts;
-  return (
-    <CountCard
-      count={presentCount}
-      label={required > 0 ? t('onSite.ofPresent', { required }) : t('onSite.present')}
-      chip={shortage > 0 && <StatusChip status="short" count={shortage} />}
-    >
-      {required > 0 && (
-        <SegmentedProgress total={required} parts={[{ count: presentCount, color: 'success' }]} />
-      )}
-    </CountCard>
-  );
-}
-
-function BarSummary({ bar, actions }) {
-  const { unnamedCount, shortage } = bar.counts;
-  return (
-    <Column>
-      <BarCount bar={bar} />
-      {bar.isToday && shortage > 0 && <FindPeopleButton shortPosts={[bar.post]} />}
-      {unnamedCount > 0 && <Notice message={t('onSite.unnamed', { count: unnamedCount })} />}
-      {bar.isAnotherLeadsPost && <Notice message={t('onSite.bar.notYourPost')} />}
-      {bar.canCheckIn && (
-        <Row wrap>
-          <WalkInButton presentCrew={bar.presentCrew} onCheckIn={actions.checkIn} />
-          <Button
-            mode="tonal"
-            size="compact"
-            icon="logout"
-            label={t('onSite.bar.clockOutAll')}
-            isDisabled={bar.presentCrew.length === 0}
-            onPress={() => actions.clockOutAll(bar.presentCrew)}
-            grow
-          />
-        </Row>
-      )}
-    </Column>
   );
 }
 

@@ -70,15 +70,17 @@ export function CrewGroups({ bar, actions, header }) {
     menuMember && listMenuOptions(menuMember, { canCheckIn, actions, callPerson });
 
   function renderRow({ item }) {
-    if (item.type === 'header')
+    if (item.type === 'header') {
       return <GroupHeader groupName={item.groupName} members={item.members} />;
+    }
     const { member, isFirst, isLast } = item;
     const onOpenMenu = canCheckIn || member.phone ? () => setMenuMember(member) : undefined;
     return (
       <CardSegment isFirst={isFirst} isLast={isLast}>
         {item.type === 'coming' ? (
           <ComingRow
-            {...{ member, onOpenMenu }}
+            member={member}
+            onOpenMenu={onOpenMenu}
             isTourTarget={member === bar.groups.coming[0]}
             now={bar.now}
             dueAt={item.dueAt}

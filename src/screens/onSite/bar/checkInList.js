@@ -1,5 +1,6 @@
 // Derives what the Bar view shows from a CheckInList, so that it also works offline.
 import { MINUTE_MS } from '../../../utils/duration';
+import { sumField } from '../sumField';
 
 /** How long before its start a shift counts towards the bar's headcount. */
 const HANDOVER_MS = 30 * MINUTE_MS;
@@ -8,7 +9,6 @@ const GROUP_PRIORITY = ['present', 'coming', 'later', 'no_show', 'clocked_out'];
 
 const hasEnded = (shift, now) => Date.parse(shift.ends_at) <= now;
 const hasStarted = (shift, now) => Date.parse(shift.starts_at) <= now;
-const sumField = (shifts, name) => shifts.reduce((sum, shift) => sum + shift[name], 0);
 
 /** Returns the shifts that run or are about to, or else the next ones. `shifts` is in start order. */
 function listCurrentShifts(shifts, now) {

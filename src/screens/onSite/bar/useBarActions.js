@@ -54,8 +54,8 @@ export function useBarActions(post) {
   async function clockOut(members, title) {
     const count = members.length;
     const message = t('onSite.bar.clockOutMessage', { count });
-    if (!(await askConfirmation({ title, message, confirmLabel: t('onSite.bar.clockOut') })))
-      return;
+    const confirmLabel = t('onSite.bar.clockOut');
+    if (!(await askConfirmation({ title, message, confirmLabel }))) return;
     const clockOutTime = new Date().toISOString();
     for (const member of members) {
       if (!(await storeRecord(member, { clock_out: clockOutTime }))) return;

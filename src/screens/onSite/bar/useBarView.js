@@ -27,7 +27,7 @@ export function useBarView(linkedPostId) {
   const { project, posts: projectPosts, shows: projectShows, membership } = useProject();
   const canClockOthers = usePermission('clock.others');
   const now = useNow();
-  const [lastPostId, rememberPost] = usePreference(`barPostId:${project.id}`, null);
+  const [lastPostId, setLastPostId] = usePreference(`barPostId:${project.id}`, null);
   const [choice, setChoice] = useState({});
 
   const posts = sortPosts(projectPosts, membership.post_ids);
@@ -57,12 +57,25 @@ export function useBarView(linkedPostId) {
   const groups = groupCrew({ list, crew, shifts, now });
 
   return {
-    ...{ query, now, posts, post, day, shows, show, groups, isToday, rememberPost },
+    query,
+    now,
+    posts,
+    post,
+    day,
+    shows,
+    show,
+    groups,
+    isToday,
     counts: countCrew({ list, shifts, groups, now }),
     /** Everybody at the post, whichever show is selected. */
     presentCrew: crew.filter((member) => member.status === 'present'),
     canCheckIn: canClockOthers && isOwnPost && isToday,
     isAnotherLeadsPost: canClockOthers && !isOwnPost,
+    /** Keeps a chosen day other than today, and returns to the post's current show. */
+    selectPost(nextPostId) {
+      setLastPostId(nextPostId);
+      setChoice(isToday ? {} : { day });
+    },
     selectDay: (nextDay) => setChoice({ day: nextDay }),
     selectShow: (nextShowId) => setChoice({ day: choice.day, showId: nextShowId }),
   };

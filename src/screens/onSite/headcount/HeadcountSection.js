@@ -11,9 +11,9 @@ import { useProject } from '../../../hooks/useProject';
 import { useQuery } from '../../../hooks/useQuery';
 import { t } from '../../../i18n';
 import { getNearestProjectDay } from '../../../utils/projectTime';
+import { listDayOptions } from '../listDayOptions';
 import { OnSiteFrame } from '../OnSiteFrame';
-import { listDayOptions } from '../presenceText';
-import { createHeadcountDocument } from './headcountCells';
+import { createHeadcountDocument } from './headcountDocument';
 import { HeadcountGrid } from './HeadcountGrid';
 
 const POST_TYPES = ['bar', 'gate', 'stage', 'other'];
@@ -99,7 +99,8 @@ export function HeadcountSection({ openSection }) {
           {filters.map(({ name, label, options }) => (
             <FilterChip
               key={name}
-              {...{ label, options }}
+              label={label}
+              options={options}
               value={filterValues[name]}
               onChange={(value) => setFilterValues({ ...filterValues, [name]: value ?? undefined })}
             />

@@ -1,11 +1,10 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { QueryState } from '../../../components/QueryState';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
-import { useFeedback } from '../../../hooks/useFeedback';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { useQuery } from '../../../hooks/useQuery';
@@ -19,6 +18,7 @@ import { PostList } from './PostList';
 import { PostPanel } from './PostPanel';
 import { SiteMap } from './SiteMap';
 import { isPositioned, usePostPositions } from './usePostPositions';
+import { useUndoableMove } from './useUndoableMove';
 
 const NO_PRESENCE = { required: 0, present_count: 0, users: [] };
 
@@ -61,30 +61,6 @@ export function MapSection({ navigation, postId, openSection }) {
   );
 }
 
-/** Returns a stable function that saves a position and offers to undo it. */
-function useUndoableMove(posts, savePosition) {
-  const { showSnackbar } = useFeedback();
-  const postsRef = useRef(posts);
-  useEffect(() => {
-    postsRef.current = posts;
-  });
-
-  return useCallback(
-    async (postId, position) => {
-      const { name, map_x = null, map_y = null } = postsRef.current.find(({ id }) => id === postId);
-      if (!(await savePosition(postId, position))) return;
-      showSnackbar(
-        t(isPositioned(position) ? 'onSite.map.moved' : 'onSite.map.takenOff', { name }),
-        {
-          actionLabel: t('common.undo'),
-          onAction: () => savePosition(postId, { map_x, map_y }),
-        },
-      );
-    },
-    [savePosition, showSnackbar],
-  );
-}
-
 function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect, onOpenBar }) {
   const colors = useColors();
   const isWide = useIsWide();
@@ -105,7 +81,9 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
   if (isEditing) {
     panel = (
       <PositionPanel
-        {...{ posts, selectedPost, onSelect }}
+        posts={posts}
+        selectedPost={selectedPost}
+        onSelect={onSelect}
         onMove={movePost}
         onNudge={savePosition}
       />

@@ -9,6 +9,7 @@ import { radii, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { t } from '../../../i18n';
 import { formatPresence } from '../presenceText';
+import { sumField } from '../sumField';
 import { MAP_SHADOW } from './PinFaces';
 import { PostList } from './PostList';
 import { isPositioned } from './usePostPositions';
@@ -17,10 +18,9 @@ import { isPositioned } from './usePostPositions';
 export function MapToolbar({ posts, onSelect }) {
   const navigation = useNavigation();
   const [isListOpen, setIsListOpen] = useState(false);
-  const sumField = (name) => posts.reduce((sum, post) => sum + post[name], 0);
   const total = formatPresence({
-    present_count: sumField('present_count'),
-    required: sumField('required'),
+    present_count: sumField(posts, 'present_count'),
+    required: sumField(posts, 'required'),
   });
   const unpositionedCount = posts.filter((post) => !isPositioned(post)).length;
   const openList = () => setIsListOpen(true);

@@ -43,7 +43,9 @@ export function SiteMap({ imageKey, ...canvasProps }) {
     >
       <MapCanvas
         key={`${viewport.width}:${viewport.height}:${aspectRatio}`}
-        {...{ viewport, aspectRatio, ...canvasProps }}
+        viewport={viewport}
+        aspectRatio={aspectRatio}
+        {...canvasProps}
       >
         {imageKey ? (
           <Image
@@ -133,7 +135,10 @@ function MapCanvas({
             {pins.map((pin) => (
               <MapPin
                 key={pin.post.id}
-                {...{ pin, camera, onSelect, onMove }}
+                pin={pin}
+                camera={camera}
+                onSelect={onSelect}
+                onMove={onMove}
                 isSelected={pin.post.id === selectedPostId}
               />
             ))}

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
 import { useCachedRead } from '../../../hooks/useCachedRead';
 import { useProject } from '../../../hooks/useProject';
+import { useRepeatedCall } from '../../../hooks/useRepeatedCall';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useUnsettledRecords } from '../../../hooks/useUnsettledRecords';
 import { listPeople } from './rollCallRows';
@@ -25,17 +25,6 @@ function useRollCallLoader() {
   return { requestKey: `rollCall:${projectId}`, load };
 }
 
-function useRepeatedCall(callback, intervalMs) {
-  useEffect(() => {
-    if (!callback) return undefined;
-    const timer = setInterval(
-      () => AppState.currentState === 'background' || callback(),
-      intervalMs,
-    );
-    return () => clearInterval(timer);
-  }, [callback, intervalMs]);
-}
-
 /** Keeps the roll call in the cache, because an evacuation may begin without a network. */
 export function useRollCallPrefetch(intervalMs) {
   const { cache } = useRuntime();
@@ -56,7 +45,7 @@ export function useRollCall() {
   const query = useCachedRead(requestKey, load);
   const records = useUnsettledRecords(query.fetchedAt);
   const { data } = query;
-  useRepeatedCall(useIsFocused() ? query.refetch : null, REFETCH_INTERVAL_MS);
+  useRepeatedCall(query.refetch, REFETCH_INTERVAL_MS, useIsFocused());
 
   const people = useMemo(
     () =>

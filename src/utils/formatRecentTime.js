@@ -1,4 +1,4 @@
-import { formatDay, getDay, getWallTime } from '../../utils/projectTime';
+import { formatDay, getDay, getWallTime } from './projectTime';
 
 /** Returns "13:55" for today, and "Thu 8, 13:55" for another day. */
 export function formatRecentTime(instant, now, timeZone) {

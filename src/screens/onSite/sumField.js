@@ -1,0 +1,3 @@
+export function sumField(items, fieldName) {
+  return items.reduce((sum, item) => sum + item[fieldName], 0);
+}
