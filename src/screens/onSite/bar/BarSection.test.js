@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { listSentPayloads, SYNC_ROUTE } from '../../../../test/clockApi';
 import {
   createCheckInShift,
   createCrewMember,
@@ -8,7 +9,7 @@ import {
 } from '../../../../test/onSiteFixtures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../../test/renderApp';
 
-const SYNC_ROUTE = 'POST /time-entries/sync';
+const LIST_ROUTE = 'GET /posts/{id}/check-in-list';
 const afternoonShift = createCheckInShift({
   id: 'afternoon',
   show_id: undefined,
@@ -38,7 +39,7 @@ function renderBar(options) {
     ...options,
     routes: {
       ...rosterRoutes,
-      'GET /posts/{id}/check-in-list': checkInList,
+      [LIST_ROUTE]: checkInList,
       [SYNC_ROUTE]: ({ body }) => ({
         results: body.entries.map(({ id }) => ({ id, outcome: 'applied' })),
       }),
@@ -46,8 +47,6 @@ function renderBar(options) {
     },
   });
 }
-
-const listSentRecords = (api) => api.listRequests(SYNC_ROUTE).flatMap(({ body }) => body.entries);
 
 test('a lead lands on the current bar, day and show', async () => {
   await renderBar();
@@ -77,7 +76,7 @@ test('people of a shift that is hours away are listed apart', async () => {
   const crew = [createCrewMember('Hugo Bos', { shift_id: 'night', due_at: nightShift.starts_at })];
   const list = { ...checkInList, shifts: [afternoonShift, nightShift], crew };
 
-  await renderBar({ routes: { 'GET /posts/{id}/check-in-list': list } });
+  await renderBar({ routes: { [LIST_ROUTE]: list } });
 
   expect(screen.getByRole('heading', { name: /^Later/ })).toBeOnTheScreen();
   expect(screen.queryByRole('heading', { name: /^Coming/ })).toBeNull();
@@ -88,7 +87,7 @@ test('one tap sends a check-in for the post and shift', async () => {
 
   await pressControl('Check in Lotte Smit');
 
-  expect(listSentRecords(api)).toMatchObject([
+  expect(listSentPayloads(api)).toMatchObject([
     {
       kind: 'check_in',
       user_id: 'Lotte Smit',
@@ -121,7 +120,7 @@ test('undo returns the person to Coming and names the same check-in', async () =
   expect(screen.getByRole('button', { name: 'Check in Lotte Smit' })).toBeOnTheScreen();
   await setOnline(true);
   await advanceTime(5000);
-  const [checkIn, undo] = listSentRecords(api);
+  const [checkIn, undo] = listSentPayloads(api);
   expect(undo).toMatchObject({ kind: 'check_in_undo', id: checkIn.id });
 });
 
@@ -152,7 +151,7 @@ test('closing the bar clocks out everybody present, also those of another show',
   await pressControl('Clock all out');
   await pressControl('Clock out');
 
-  expect(listSentRecords(api)).toMatchObject([
+  expect(listSentPayloads(api)).toMatchObject([
     { kind: 'clock', user_id: 'Daan Mulder', clock_out: expect.any(String) },
     { kind: 'clock', user_id: 'Tess Kuiper', clock_out: expect.any(String) },
   ]);
@@ -172,7 +171,7 @@ test('a lead marks a no-show from the menu of the person', async () => {
 test('the total includes people of other companies', async () => {
   const list = { ...checkInList, shifts: [createCheckInShift({ unnamed_present_count: 2 })] };
 
-  await renderBar({ routes: { 'GET /posts/{id}/check-in-list': list } });
+  await renderBar({ routes: { [LIST_ROUTE]: list } });
 
   expect(screen.getByText('3 of 3 present')).toBeOnTheScreen();
   expect(screen.getByText('2 more people from other companies are here.')).toBeOnTheScreen();
@@ -200,4 +199,67 @@ test('the check-in list prints offline', async () => {
     expect.stringMatching(/Lotte Smit.*Tess Kuiper.*Checked in · 17:50/s),
     'Check-in list: Harbour Bar',
   );
+});
+
+describe('a long list', () => {
+  const crew = Array.from({ length: 12 }, (_, index) => createCrewMember(`Person ${index + 1}`));
+  const renderLongList = () => renderBar({ routes: { [LIST_ROUTE]: { ...checkInList, crew } } });
+
+  test('a search keeps only the matching names', async () => {
+    await renderLongList();
+
+    await fillField('Search', 'person 12');
+
+    expect(screen.getAllByRole('button', { name: /^Check in/ })).toHaveLength(1);
+  });
+
+  test('a double press does not check in the person who moves up', async () => {
+    const { api } = await renderLongList();
+
+    await pressControl('Check in Person 1');
+    await pressControl('Check in Person 2');
+
+    expect(listSentPayloads(api)).toMatchObject([{ user_id: 'Person 1' }]);
+  });
+
+  test('the next person can be checked in half a second later', async () => {
+    const { api } = await renderLongList();
+    await pressControl('Check in Person 1');
+    await advanceTime(500);
+
+    await pressControl('Check in Person 2');
+
+    expect(listSentPayloads(api)).toMatchObject([{ user_id: 'Person 1' }, { user_id: 'Person 2' }]);
+  });
+});
+
+describe('Find people', () => {
+  const shortList = { ...checkInList, shifts: [{ ...afternoonShift, required: 3 }] };
+  const renderAs = (appRole, list) =>
+    renderBar({ appRole, params: { section: 'bars' }, routes: { [LIST_ROUTE]: list } });
+
+  test('a planner opens the shortage of the selected bar', async () => {
+    const { services } = await renderAs('planner', shortList);
+
+    await pressControl('Find people');
+
+    expect(services.navigationRef.getCurrentRoute()).toMatchObject({
+      name: 'Shortage',
+      params: { postId: 'harbour-bar' },
+    });
+  });
+
+  test('a bar without a shortage does not offer it', async () => {
+    await renderAs('planner', { ...checkInList, shifts: [afternoonShift] });
+
+    expect(screen.getByText('1 of 1 present')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Find people' })).toBeNull();
+  });
+
+  test('a lead, who cannot staff shifts, is not offered it', async () => {
+    await renderAs('lead', shortList);
+
+    expect(screen.getByText('2 short')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Find people' })).toBeNull();
+  });
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyState, NoMatchState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
+import { SearchField } from '../../../components/SearchField';
 import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
@@ -12,16 +13,23 @@ import { useProject } from '../../../hooks/useProject';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../utils/projectTime';
+import { normalizeSearch } from '../../../utils/search';
 import { CREW_STATUS_ICONS } from '../presenceText';
 import { useCallPerson } from '../useCallPerson';
+import { useDoublePressGuard } from '../useDoublePressGuard';
 import { isExpectedGroup } from './checkInList';
 import { ComingRow, SettledRow } from './CrewRows';
 
 const GROUP_NAMES = ['coming', 'present', 'later', 'no_show', 'clocked_out'];
+const MIN_SEARCHABLE_COUNT = 12;
 
-function listRows(groups) {
-  return GROUP_NAMES.filter((name) => groups[name].length > 0).flatMap((groupName) => {
-    const members = groups[groupName];
+function listRows(groups, search) {
+  const searchText = normalizeSearch(search);
+  const isMatch = (member) =>
+    !searchText || normalizeSearch(member.display_name).includes(searchText);
+  return GROUP_NAMES.flatMap((groupName) => {
+    const members = groups[groupName].filter(isMatch);
+    if (members.length === 0) return [];
     const memberRows = members.map((member, index) => ({
       type: isExpectedGroup(groupName) ? 'coming' : 'settled',
       dueAt: members[0].due_at,
@@ -64,8 +72,12 @@ function listMenuOptions(member, { canCheckIn, actions, callPerson }) {
 /** The crew of useBarView by status, with those still coming on top. */
 export function CrewGroups({ bar, actions, header }) {
   const callPerson = useCallPerson();
+  const guardPress = useDoublePressGuard();
+  const [search, setSearch] = useState('');
   const [menuMember, setMenuMember] = useState(null);
   const { canCheckIn } = bar;
+  const hasSearchField =
+    search !== '' || Object.values(bar.groups).flat().length >= MIN_SEARCHABLE_COUNT;
   const menuOptions =
     menuMember && listMenuOptions(menuMember, { canCheckIn, actions, callPerson });
 
@@ -84,7 +96,7 @@ export function CrewGroups({ bar, actions, header }) {
             isTourTarget={member === bar.groups.coming[0]}
             now={bar.now}
             dueAt={item.dueAt}
-            onCheckIn={canCheckIn ? () => actions.checkIn(member) : undefined}
+            onCheckIn={canCheckIn ? () => guardPress(() => actions.checkIn(member)) : undefined}
           />
         ) : (
           <SettledRow member={member} onOpenMenu={onOpenMenu} />
@@ -96,19 +108,28 @@ export function CrewGroups({ bar, actions, header }) {
   return (
     <>
       <VirtualList
-        data={listRows(bar.groups)}
+        data={listRows(bar.groups, search)}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         refreshControl={useRefreshControl(bar.query.refetch)}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <Column>
+            {header}
+            {hasSearchField && <SearchField value={search} onChange={setSearch} />}
+          </Column>
+        }
         ListEmptyComponent={
-          <EmptyState
-            icon="glass-mug-variant"
-            title={t('onSite.bar.emptyTitle')}
-            message={t('onSite.bar.emptyMessage')}
-          />
+          search ? (
+            <NoMatchState filterLabels={[search]} onClear={() => setSearch('')} />
+          ) : (
+            <EmptyState
+              icon="glass-mug-variant"
+              title={t('onSite.bar.emptyTitle')}
+              message={t('onSite.bar.emptyMessage')}
+            />
+          )
         }
       />
       {menuMember && (

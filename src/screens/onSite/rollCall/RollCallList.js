@@ -14,6 +14,7 @@ import { spacing } from '../../../constants/theme';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { t } from '../../../i18n';
 import { normalizeSearch } from '../../../utils/search';
+import { useDoublePressGuard } from '../useDoublePressGuard';
 import { listRows } from './rollCallRows';
 
 const GROUPINGS = [
@@ -30,6 +31,7 @@ export function RollCallList({
   onChangeGrouping,
   onRefresh,
 }) {
+  const guardPress = useDoublePressGuard();
   const [search, setSearch] = useState('');
   const [isMissingOnly, setIsMissingOnly] = useState(false);
   const searchText = normalizeSearch(search);
@@ -56,7 +58,9 @@ export function RollCallList({
           title={name}
           subtitle={detail}
           trailing={<CheckMark isChecked={safeIds.has(userId)} />}
-          onPress={() => toggleTick(userId)}
+          onPress={() =>
+            isMissingOnly ? guardPress(() => toggleTick(userId)) : toggleTick(userId)
+          }
         />
       </CardSegment>
     );

@@ -67,6 +67,16 @@ test('"Still to find" hides the people who are ticked', async () => {
   expect(screen.getByRole('checkbox', { name: /Hugo Bos/ })).toBeOnTheScreen();
 });
 
+test('a double press in "Still to find" does not tick the person who moves up', async () => {
+  await renderRollCall();
+  await pressControl('Still to find', 'checkbox');
+
+  await pressControl(/Noor Visser/, 'checkbox');
+  await pressControl(/Hugo Bos/, 'checkbox');
+
+  expect(screen.getByText('1 of 2 safe')).toBeOnTheScreen();
+});
+
 test('it counts the people whom the viewer cannot see', async () => {
   await renderRollCall();
 
