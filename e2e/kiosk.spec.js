@@ -1,6 +1,5 @@
-const { test, expect, signIn, submitSignIn } = require('./support/test');
-
-const getSearchField = (page) => page.getByRole('searchbox', { name: 'Name or badge code' });
+const { enterPin, getSearchField, scanBadge, startKiosk } = require('./support/kiosk');
+const { test, expect, signIn } = require('./support/test');
 
 async function createCrew(festival, deviceRole) {
   const company = await festival.createCompany('Quayside Staff');
@@ -16,19 +15,9 @@ async function listEntries(festival) {
   return (await festival.admin.get(`/time-entries?project_id=${festival.project.id}`)).items;
 }
 
-/** Types as a keyboard-type scanner does: into whatever has the focus, ending with Enter. */
-async function scanBadge(page, badgeCode) {
-  await page.keyboard.type(badgeCode);
-  await page.keyboard.press('Enter');
-}
-
-async function enterPin(page, pin) {
-  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
-}
-
 test('acceptance check 6: kiosk', async ({ page, festival }) => {
   const { zoe, operator } = await createCrew(festival, 'kiosk');
-  await submitSignIn(page, operator);
+  await startKiosk(page, operator);
 
   await getSearchField(page).fill('00417');
   await page.getByRole('button', { name: 'Clock in, Zoë Smit' }).click();
@@ -46,8 +35,7 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
   festival,
 }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  await submitSignIn(page, operator);
-  await expect(getSearchField(page)).toBeFocused();
+  await startKiosk(page, operator);
   await page.context().setOffline(true);
 
   await scanBadge(page, '00417');
@@ -66,9 +54,9 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
 
 test('the scanner still works after buttons were pressed', async ({ page, festival }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  await submitSignIn(page, operator);
-  await page.getByRole('button', { name: 'Set PIN' }).click();
-  await enterPin(page, '25802580');
+  await startKiosk(page, operator);
+  await page.getByRole('button', { name: 'Exit' }).click();
+  await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getSearchField(page)).toBeFocused();
 
@@ -93,7 +81,7 @@ test('the camera reports a badge that the browser detects', async ({ page, festi
       return canvas.captureStream();
     };
   });
-  await submitSignIn(page, operator);
+  await startKiosk(page, operator);
 
   await page.getByRole('button', { name: 'Scan a badge' }).click();
 
@@ -123,8 +111,7 @@ test("the back button and addresses do not leave a lead's kiosk, but the PIN doe
 
 test('a running kiosk appears under Devices', async ({ page, openDevice, festival }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  await submitSignIn(page, operator);
-  await expect(getSearchField(page)).toBeVisible();
+  await startKiosk(page, operator);
   const path = `/devices?project_id=${festival.project.id}`;
   await expect.poll(async () => (await festival.admin.get(path)).items).toHaveLength(1);
   const office = await openDevice();

@@ -12,15 +12,13 @@ import { PinSetup } from './PinSetup';
 
 const STEP_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/**
- * The way out of kiosk mode: a lead returns to the app, and a kiosk account gets its menu.
- * `purpose` is 'exit', or 'setPin' to close again once a first PIN is set.
- */
-export function KioskExitSheet({ pin, purpose, onClose }) {
+/** The way out of kiosk mode: a lead returns to the app, and a kiosk account gets its menu. */
+export function KioskExitSheet({ pin, onClose }) {
   const isKioskAccount = useUser().app_role === 'kiosk';
   const { showSnackbar } = useFeedback();
   const [, setHasStartedKiosk] = usePreference('hasStartedKiosk', false);
-  const [step, setStep] = useState(pin.status.isSet ? 'challenge' : 'setup');
+  // A restored backup can hold a lead's kiosk mode without the keychain's PIN.
+  const [step, setStep] = useState(pin.status.isSet ? 'challenge' : 'recovery');
   const closeSheet = useEffectEvent(onClose);
 
   // An abandoned sheet would block the scanner, or leave the menu unlocked.
@@ -36,12 +34,8 @@ export function KioskExitSheet({ pin, purpose, onClose }) {
 
   async function savePin(digits) {
     await pin.setPin(digits);
-    if (purpose === 'exit') {
-      await unlockKiosk('menu');
-    } else {
-      showSnackbar(t('kiosk.pin.saved'));
-      onClose();
-    }
+    showSnackbar(t('kiosk.pin.saved'));
+    setStep('menu');
   }
 
   return (

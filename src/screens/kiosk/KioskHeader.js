@@ -37,10 +37,12 @@ export function KioskHeader({ onExit }) {
           isPill
         />
       )}
-      <Touchable aria-label={t('kiosk.exit.button')} onPress={onExit} style={styles.exit}>
-        <Icon name="lock-outline" size={18} />
-        <Text color="onSurfaceVariant">{t('kiosk.exit.button')}</Text>
-      </Touchable>
+      {onExit && (
+        <Touchable aria-label={t('kiosk.exit.button')} onPress={onExit} style={styles.exit}>
+          <Icon name="lock-outline" size={18} />
+          <Text color="onSurfaceVariant">{t('kiosk.exit.button')}</Text>
+        </Touchable>
+      )}
     </Row>
   );
 }

@@ -1,74 +1,47 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
+import { listSentPayloads, SYNC_ROUTE } from '../../../test/clockApi';
 import { createRefusal } from '../../../test/fakeApi';
-import { createPage, createUser, NOW } from '../../../test/fixtures';
-import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
-
-const SEARCH = 'Name or badge code';
-const SYNC = 'POST /time-entries/sync';
-
-const createPerson = (name, badgeCode, shiftIds = []) => ({
-  user_id: `person-${badgeCode}`,
-  display_name: name,
-  company_id: 'quayside',
-  badge_code: badgeCode,
-  shift_ids: shiftIds,
-});
-const people = [
-  createPerson('Zoë Smit', '00417', ['evening']),
-  createPerson('Łukasz Wiśniewski', '00418'),
-  createPerson('Søren Berg', '00419'),
-];
-const eveningShift = {
-  id: 'evening',
-  job_role_id: 'bartender',
-  post_id: 'harbour-bar',
-  starts_at: '2027-07-09T16:00:00Z',
-  ends_at: '2027-07-09T23:00:00Z',
-};
-const answerWith =
-  (answer) =>
-  ({ body }) => ({ results: body.entries.map(({ id }) => ({ id, ...answer })) });
-
-function renderKiosk({ zoeClockIn, routes, ...options } = {}) {
-  const openEntries = zoeClockIn ? [{ user_id: 'person-00417', clock_in: zoeClockIn }] : [];
-  return renderApp({
-    appRole: 'kiosk',
-    ...options,
-    routes: {
-      'GET /roster': createPage(people),
-      'GET /roster/shifts': createPage([eveningShift]),
-      'GET /roster/open-entries': createPage(openEntries),
-      [SYNC]: answerWith({ outcome: 'applied' }),
-      ...routes,
-    },
-  });
-}
-
-const listSentTaps = (api) => api.listRequests(SYNC).flatMap(({ body }) => body.entries);
-
-async function scanWithKeyboard(text) {
-  const field = screen.queryByLabelText('Scan the next badge') ?? screen.getByLabelText(SEARCH);
-  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
-  await advanceTime();
-}
-
-async function enterPin(pin) {
-  for (const digit of pin) await pressControl(digit);
-}
-
-async function startKioskAsLead() {
-  const app = await renderKiosk({ appRole: 'lead', route: 'StartKiosk' });
-  await enterPin('2580');
-  await enterPin('2580');
-  return app;
-}
+import { NOW } from '../../../test/fixtures';
+import { advanceTime, fillField, pressControl } from '../../../test/renderApp';
+import {
+  answerWith,
+  enterPin,
+  renderKiosk,
+  scanWithKeyboard,
+  SEARCH_LABEL,
+} from '../../../test/renderKiosk';
+import { HOUR_MS } from '../../utils/duration';
 
 describe('start', () => {
   test('a kiosk account with one project skips the project picker', async () => {
     await renderKiosk({ preferences: { projectId: null } });
 
-    expect(await screen.findByLabelText(SEARCH)).toBeVisible();
+    expect(await screen.findByLabelText(SEARCH_LABEL)).toBeVisible();
+  });
+
+  test('a kiosk account without a PIN can neither clock nor exit', async () => {
+    await renderKiosk({ prepareServices: undefined });
+
+    expect(screen.getByText('Choose a 4-digit PIN')).toBeVisible();
+    expect(screen.queryByLabelText(SEARCH_LABEL)).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Exit' })).toBeNull();
+  });
+
+  test('a kiosk account starts once its PIN is chosen', async () => {
+    await renderKiosk({ prepareServices: undefined });
+
+    await enterPin('25802580');
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toBeVisible();
+  });
+
+  test('two different entries do not start the kiosk', async () => {
+    await renderKiosk({ appRole: 'lead', route: 'StartKiosk' });
+
+    await enterPin('25801111');
+
+    expect(screen.getByText('The PINs differed. Start again.')).toBeOnTheScreen();
   });
 
   test('the screen stays awake', async () => {
@@ -104,18 +77,20 @@ describe('search', () => {
       ['lukasz', 'Łukasz Wiśniewski'],
       ['soren', 'Søren Berg'],
     ]) {
-      await fillField(SEARCH, text);
+      await fillField(SEARCH_LABEL, text);
       expect(screen.getByText(name)).toBeVisible();
     }
   });
 
   test('the small button records a clock-out that the kiosk did not expect', async () => {
     const { api } = await renderKiosk();
-    await fillField(SEARCH, 'zoe');
+    await fillField(SEARCH_LABEL, 'zoe');
 
     await pressControl('Clock out instead, Zoë Smit');
 
-    expect(listSentTaps(api)).toEqual([expect.objectContaining({ clock_out: expect.any(String) })]);
+    expect(listSentPayloads(api)).toEqual([
+      expect.objectContaining({ clock_out: expect.any(String) }),
+    ]);
   });
 
   test('pressing Enter after a name clocks nobody', async () => {
@@ -123,16 +98,16 @@ describe('search', () => {
 
     await scanWithKeyboard('zoe');
 
-    expect(listSentTaps(api)).toEqual([]);
+    expect(listSentPayloads(api)).toEqual([]);
   });
 
   test('an abandoned search is cleared', async () => {
     await renderKiosk();
-    await fillField(SEARCH, 'zoe');
+    await fillField(SEARCH_LABEL, 'zoe');
 
     await advanceTime(30_000);
 
-    expect(screen.getByLabelText(SEARCH)).toHaveDisplayValue('');
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
   });
 });
 
@@ -142,7 +117,7 @@ describe('scan', () => {
 
     await scanWithKeyboard('00417');
 
-    expect(listSentTaps(api)).toEqual([
+    expect(listSentPayloads(api)).toEqual([
       expect.objectContaining({
         user_id: 'person-00417',
         source: 'kiosk',
@@ -165,10 +140,10 @@ describe('scan', () => {
     await scanWithKeyboard('00417');
 
     await advanceTime(4500);
-    expect(screen.queryByLabelText(SEARCH)).toBeNull();
+    expect(screen.queryByLabelText(SEARCH_LABEL)).toBeNull();
     await advanceTime(600);
 
-    expect(screen.getByLabelText(SEARCH)).toBeVisible();
+    expect(screen.getByLabelText(SEARCH_LABEL)).toBeVisible();
   });
 
   test('the next scan replaces the result at once', async () => {
@@ -188,7 +163,7 @@ describe('scan', () => {
     await scanWithKeyboard('00417');
 
     expect(screen.getByLabelText(/You are already clocked in since 17:56/)).toBeVisible();
-    expect(listSentTaps(api)).toHaveLength(1);
+    expect(listSentPayloads(api)).toHaveLength(1);
   });
 
   test('417 is not badge 00417', async () => {
@@ -197,12 +172,12 @@ describe('scan', () => {
     await scanWithKeyboard('417');
 
     expect(screen.getByText('Badge not recognized')).toBeVisible();
-    expect(listSentTaps(api)).toEqual([]);
+    expect(listSentPayloads(api)).toEqual([]);
   });
 
   test('a clock-in that the server refuses shows the time of the open entry', async () => {
     const conflict = { outcome: 'conflict', open_entry_clock_in: '2027-07-09T11:55:00Z' };
-    await renderKiosk({ routes: { [SYNC]: answerWith(conflict) } });
+    await renderKiosk({ routes: { [SYNC_ROUTE]: answerWith(conflict) } });
 
     await scanWithKeyboard('00417');
 
@@ -217,7 +192,7 @@ describe('scan', () => {
     await pressControl('End that now and clock in');
     await setOnline(true);
 
-    const [refusedTap, replacement] = listSentTaps(api);
+    const [refusedTap, replacement] = listSentPayloads(api);
     expect(replacement).toMatchObject({ id: refusedTap.id, ends_open_entry: true });
   });
 
@@ -234,14 +209,14 @@ describe('scan', () => {
     const { api, setOnline, restartApp } = await renderKiosk();
     await setOnline(false);
     await scanWithKeyboard('00417');
-    jest.setSystemTime(Date.parse(NOW) + 7 * 3_600_000);
+    jest.setSystemTime(Date.parse(NOW) + 7 * HOUR_MS);
     await restartApp();
 
     await scanWithKeyboard('00417');
     expect(screen.getByText('2 to sync')).toBeVisible();
     await setOnline(true);
 
-    const [clockIn, clockOut] = listSentTaps(api);
+    const [clockIn, clockOut] = listSentPayloads(api);
     expect(clockOut).toMatchObject({
       id: clockIn.id,
       clock_in: clockIn.clock_in,
@@ -258,7 +233,7 @@ describe('scan', () => {
       await advanceTime(2000);
     }
 
-    expect(listSentTaps(api)).toHaveLength(1);
+    expect(listSentPayloads(api)).toHaveLength(1);
   });
 
   test('a refused camera permission is explained', async () => {
@@ -268,87 +243,5 @@ describe('scan', () => {
     await pressControl('Scan a badge');
 
     expect(screen.getByText(/The camera isn't available/)).toBeOnTheScreen();
-  });
-});
-
-describe('PIN', () => {
-  test("a lead's kiosk survives a restart, and the PIN ends it", async () => {
-    const { restartApp } = await startKioskAsLead();
-    await restartApp();
-
-    await pressControl('Exit');
-    await enterPin('2580');
-
-    expect(screen.getByRole('tab', { name: 'More' })).toBeVisible();
-  });
-
-  test('a wrong PIN keeps the kiosk', async () => {
-    await startKioskAsLead();
-
-    await pressControl('Exit');
-    await enterPin('1111');
-
-    expect(screen.getByText('Wrong PIN. Try again.')).toBeVisible();
-  });
-
-  test('two different entries do not start the kiosk', async () => {
-    await renderKiosk({ appRole: 'lead', route: 'StartKiosk' });
-
-    await enterPin('25801111');
-
-    expect(screen.getByText('The PINs differed. Start again.')).toBeOnTheScreen();
-  });
-
-  test('the password replaces a forgotten PIN and keeps unsent taps', async () => {
-    const session = { access_token: 'access', refresh_token: 'refresh', user: createUser('kiosk') };
-    await renderKiosk({
-      routes: { 'POST /auth/login': session, [SYNC]: createRefusal(503, 'unavailable', 'Down.') },
-    });
-    await pressControl('Set PIN');
-    await enterPin('25802580');
-    await scanWithKeyboard('00417');
-
-    await pressControl('Exit');
-    await pressControl('Forgot the PIN?');
-    await fillField('Password', 'secret');
-    await pressControl('Unlock');
-    await enterPin('13571357');
-
-    expect(screen.getByText("1 clock time hasn't been sent yet.")).toBeVisible();
-  });
-
-  test('signing out removes the roster from the device', async () => {
-    const { services } = await renderKiosk();
-    await pressControl('Exit');
-    await enterPin('25802580');
-
-    await pressControl('Sign out');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
-    await advanceTime();
-
-    expect([...services.storage.values.values()].join()).not.toContain('Søren');
-  });
-});
-
-describe('devices', () => {
-  test('a device that stopped syncing is marked, with its last queue length', async () => {
-    const device = {
-      user_id: 'kiosk',
-      device_id: 'a1b2c3',
-      display_name: 'Crew Gate kiosk',
-      app_role: 'kiosk',
-      last_sync_at: '2027-07-09T13:56:00Z',
-      queue_length: 12,
-    };
-
-    await renderApp({
-      appRole: 'hours_checker',
-      route: 'Devices',
-      routes: { 'GET /devices': createPage([device]) },
-    });
-
-    expect(screen.getByText('No contact')).toBeOnTheScreen();
-    expect(screen.getByText('12 waiting')).toBeOnTheScreen();
-    expect(screen.getByText(/Synced 2 hours ago \(15:56\)/)).toBeOnTheScreen();
   });
 });

@@ -20,7 +20,8 @@ export function useBadgeCamera() {
     reportUnavailable,
     closeCamera: () => setIsOpen(false),
     async openCamera() {
-      if (await scanner.requestPermission()) setIsOpen(true);
+      const isGranted = await scanner.requestPermission().catch(() => false);
+      if (isGranted) setIsOpen(true);
       else reportUnavailable();
     },
   };
