@@ -5,12 +5,14 @@ import { useRuntime } from './useRuntime';
 
 /**
  * Runs a write, `send(api, ...mutateArguments)`, and then refetches the visible reads. A press
- * while the write is running is ignored. Returns `{mutate, isPending, error}`; `mutate` never rejects.
+ * while the write is running is ignored. Returns `{mutate, isPending, error, errorMessage}`;
+ * `mutate` never rejects.
  *
  * @param options `onSuccess(result, ...mutateArguments)`. `onError(error)` replaces the default,
- *   a snackbar with the server's message.
+ *   a snackbar with the server's message. `showsErrorSnackbar: false` only drops that default, for
+ *   a caller that renders `errorMessage`.
  */
-export function useMutation(send, { onSuccess, onError } = {}) {
+export function useMutation(send, { onSuccess, onError, showsErrorSnackbar = true } = {}) {
   const { api, cache } = useRuntime();
   const { showSnackbar } = useFeedback();
   const [state, setState] = useState({ isPending: false, error: null });
@@ -26,7 +28,7 @@ export function useMutation(send, { onSuccess, onError } = {}) {
     } catch (error) {
       setState({ isPending: false, error });
       if (onError) onError(error);
-      else showSnackbar(getErrorMessage(error));
+      else if (showsErrorSnackbar) showSnackbar(getErrorMessage(error));
       return;
     } finally {
       isRunningRef.current = false;
@@ -36,5 +38,5 @@ export function useMutation(send, { onSuccess, onError } = {}) {
     await onSuccess?.(result, ...mutateArguments);
   }
 
-  return { mutate, ...state };
+  return { mutate, ...state, errorMessage: state.error && getErrorMessage(state.error) };
 }

@@ -1,4 +1,3 @@
-import { getErrorMessage } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useMutation } from '../../hooks/useMutation';
@@ -18,7 +17,7 @@ export function ShiftOffer({ shift, now }) {
   const update = useMutation(
     (api, isOffered) =>
       isOffered ? api.put(OFFER_ROUTE, { path }) : api.delete(OFFER_ROUTE, { path }),
-    { onError() {} },
+    { showsErrorSnackbar: false },
   );
   if (!statuses || !hasCompany || Date.parse(shift.starts_at) <= now) return null;
 
@@ -34,7 +33,7 @@ export function ShiftOffer({ shift, now }) {
           message={t(`openShifts.offer.messages.${status}`)}
         />
       )}
-      {update.error && <Notice tone="error" message={getErrorMessage(update.error)} />}
+      {update.error && <Notice tone="error" message={update.errorMessage} />}
       <Button
         mode="outlined"
         size="compact"

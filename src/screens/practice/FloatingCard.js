@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
-import { placeCard } from './placeCard';
+import { getCardPosition } from './getCardPosition';
 
 // Clears the tab bar, or the buttons at the bottom of a screen.
 export const BOTTOM_OFFSET = 88;
@@ -13,7 +13,12 @@ const ARROW_SIZE = 16;
 export function FloatingCard({ area, target, isPassive, children }) {
   const colors = useColors();
   const [cardHeight, setCardHeight] = useState(0);
-  const { frame, arrow } = placeCard({ area, target, cardHeight, bottomOffset: BOTTOM_OFFSET });
+  const { frame, arrow } = getCardPosition({
+    area,
+    target,
+    cardHeight,
+    bottomOffset: BOTTOM_OFFSET,
+  });
   const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (

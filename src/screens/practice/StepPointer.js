@@ -9,7 +9,7 @@ import { stepGuides } from './stepGuides';
 import { getStepKey } from './usePracticeTour';
 
 /** Points at the step's control, or else at the tab that leads to it. */
-export function StepPointer({ area, survey: { routeName, rectangleByName }, ...cardProps }) {
+export function StepPointer({ area, anchorLayout: { routeName, rectangleByName }, ...cardProps }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const { tour, stepIndex } = cardProps;

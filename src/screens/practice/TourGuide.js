@@ -10,7 +10,7 @@ import { CompletionCard } from './StepCard';
 import { routesThatOutlastTasks } from './stepGuides';
 import { StepPointer } from './StepPointer';
 import { useHasClosedTour, usePracticeTourQuery } from './usePracticeTour';
-import { useScreenSurvey } from './useScreenSurvey';
+import { useAnchorLayout } from './useAnchorLayout';
 
 /** The step cards over the screens of the practice project. */
 export function TourGuide() {
@@ -33,7 +33,7 @@ export function TourGuide() {
 
 function TourLayer({ tour, stepIndex, onClose }) {
   const layerRef = useRef(null);
-  const survey = useScreenSurvey(layerRef);
+  const anchorLayout = useAnchorLayout(layerRef);
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   const area = { width, height, insets: useSafeAreaInsets() };
   const [isMinimized, setIsMinimized] = useState(false);
@@ -41,11 +41,13 @@ function TourLayer({ tour, stepIndex, onClose }) {
 
   // Forms and unrelated screens stay free of cards.
   const allowsCard =
-    'tab:More' in survey.rectangleByName || routesThatOutlastTasks.includes(survey.routeName);
+    'tab:More' in anchorLayout.rectangleByName ||
+    routesThatOutlastTasks.includes(anchorLayout.routeName);
 
   function renderCard() {
     if (isMinimized) return <RestoreButton area={area} onPress={() => setIsMinimized(false)} />;
-    if (stepIndex >= 0) return <StepPointer {...{ area, survey, stepIndex }} {...cardProps} />;
+    if (stepIndex >= 0)
+      return <StepPointer {...{ area, anchorLayout, stepIndex }} {...cardProps} />;
     return (
       <FloatingCard area={area}>
         <CompletionCard onClose={onClose} {...cardProps} />

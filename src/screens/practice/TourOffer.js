@@ -18,7 +18,7 @@ export function TourOffer() {
   const tour = usePracticeTourQuery({ isEnabled: !hasAnswered }).data;
   // An answer that is lost only repeats the offer on another device.
   const { mutate: sendAnswer } = useMutation((api) => api.post('/practice/decline'), {
-    onError: () => {},
+    showsErrorSnackbar: false,
   });
 
   useEffect(() => {

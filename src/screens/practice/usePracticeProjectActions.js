@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { getErrorMessage } from '../../api/ApiError';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMutation } from '../../hooks/useMutation';
 import { useProject } from '../../hooks/useProject';
@@ -39,8 +38,10 @@ export function usePracticeProjectActions(practiceProject, clockMethod) {
     await outbox.removeProjectRecords(practiceProject.id);
   }
 
-  // The action bar shows a refused start.
-  const start = useMutation(sendStart, { onSuccess: openStartedProject, onError: () => {} });
+  const start = useMutation(sendStart, {
+    onSuccess: openStartedProject,
+    showsErrorSnackbar: false,
+  });
   const deletion = useMutation((api) => api.delete('/practice'), {
     onSuccess: closeDeletedProject,
   });
@@ -55,7 +56,7 @@ export function usePracticeProjectActions(practiceProject, clockMethod) {
 
   return {
     isPending: start.isPending || deletion.isPending,
-    errorMessage: start.error && getErrorMessage(start.error),
+    errorMessage: start.errorMessage,
     startTour: () => start.mutate(false),
     async restartTour() {
       if (await confirmAction('restart')) await start.mutate(true);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -38,14 +37,13 @@ export function DayPhasesScreen({ navigation }) {
     return api.put('/projects/{id}/days', { path: { id: project.id }, body });
   }
 
-  const { mutate, isPending, error } = useMutation(saveDays, {
+  const { mutate, isPending, errorMessage } = useMutation(saveDays, {
     onSuccess: () => {
       allowLeaving();
       showSnackbar(t('setup.days.saved'));
       navigation.goBack();
     },
-    // The action bar shows the refusal.
-    onError: () => {},
+    showsErrorSnackbar: false,
   });
 
   return (
@@ -53,7 +51,7 @@ export function DayPhasesScreen({ navigation }) {
       background="surface"
       header={<ScreenHeader title={t('setup.days.title')} subtitle={project.name} isForm />}
       footer={<Button label={t('setup.days.save')} isLoading={isPending} onPress={mutate} grow />}
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={errorMessage}
     >
       <VirtualList
         data={days}

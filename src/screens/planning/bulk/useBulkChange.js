@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { getErrorMessage } from '../../../api/ApiError';
 import { useCachedRead } from '../../../hooks/useCachedRead';
 import { useMutation } from '../../../hooks/useMutation';
 import { useRuntime } from '../../../hooks/useRuntime';
-
-const ignoreError = () => {};
 
 export function countApplied(result) {
   return result?.items.filter((item) => item.outcome === 'applied').length ?? 0;
@@ -28,8 +25,8 @@ export function useBulkChange(pathTemplate, request, onApplied) {
     isEnabled: request !== null,
   });
 
-  const { mutate, isPending, error } = useMutation(() => api.post(pathTemplate, request), {
-    onError: ignoreError,
+  const { mutate, isPending, errorMessage } = useMutation(() => api.post(pathTemplate, request), {
+    showsErrorSnackbar: false,
     onSuccess(result) {
       onApplied(result);
       navigation.goBack();
@@ -40,6 +37,6 @@ export function useBulkChange(pathTemplate, request, onApplied) {
     preview: request && preview,
     applyChange: mutate,
     isPending,
-    errorMessage: error && getErrorMessage(error),
+    errorMessage,
   };
 }

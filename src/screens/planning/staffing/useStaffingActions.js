@@ -1,10 +1,7 @@
-import { getErrorMessage } from '../../../api/ApiError';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useMutation } from '../../../hooks/useMutation';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
-
-const ignoreError = () => {};
 
 /**
  * The writes of the staffing sheet. They run one at a time and share `isPending` and
@@ -12,8 +9,8 @@ const ignoreError = () => {};
  */
 export function useStaffingActions(shift, selection, onDone) {
   const { showSnackbar, askConfirmation } = useFeedback();
-  const { mutate, isPending, error } = useMutation((api, write) => write(api), {
-    onError: ignoreError,
+  const { mutate, isPending, errorMessage } = useMutation((api, write) => write(api), {
+    showsErrorSnackbar: false,
   });
   const undo = useMutation((api, write) => write(api));
   const showUndoable = (message, revert) =>
@@ -93,7 +90,7 @@ export function useStaffingActions(shift, selection, onDone) {
 
   return {
     isPending,
-    errorMessage: error && getErrorMessage(error),
+    errorMessage,
     assignPeople: () => mutate((api) => assignPeople(api, false)),
     assignAndFinalize: () => mutate((api) => assignPeople(api, true)),
     replacePerson: () => mutate(replacePerson),

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
@@ -24,8 +23,6 @@ const ICON_BY_RULE = {
   fairness: 'scale-balance',
 };
 
-const ignoreError = () => {};
-
 /** Chooses what to staff, starting from the board's day. */
 export function AutoStaffScreen({ navigation }) {
   const projectValue = useProject();
@@ -35,10 +32,10 @@ export function AutoStaffScreen({ navigation }) {
   const [day, setDay] = useState(filters.day);
 
   const body = { project_id: projectId, day: scope === 'day' ? day : undefined };
-  const { mutate, isPending, error } = useMutation(
+  const { mutate, isPending, errorMessage } = useMutation(
     (api) => api.post('/staffing-proposals', { body, timeoutMs: PROPOSAL_TIMEOUT_MS }),
     {
-      onError: ignoreError,
+      showsErrorSnackbar: false,
       onSuccess({ id }) {
         if (navigation.isFocused()) navigation.navigate('StaffingProposal', { proposalId: id });
       },
@@ -64,7 +61,7 @@ export function AutoStaffScreen({ navigation }) {
           grow
         />
       }
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={errorMessage}
     >
       <ScrollContent>
         <SegmentedControl

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Column } from '../../../components/Layout';
@@ -19,8 +18,6 @@ import { ProposalSummary } from './ProposalSummary';
 import { PROPOSAL_TIMEOUT_MS } from './requestTimeout';
 import { VacancyList } from './VacancyList';
 
-const ignoreError = () => {};
-
 /** Params: `proposalId`. */
 export function ProposalScreen({ navigation, route }) {
   const { showSnackbar } = useFeedback();
@@ -29,10 +26,10 @@ export function ProposalScreen({ navigation, route }) {
   const proposal = query.data;
   const openBoard = () => navigation.popTo('Home', { screen: 'Planning' });
 
-  const { mutate, isPending, error } = useMutation(
+  const { mutate, isPending, errorMessage } = useMutation(
     (api) => api.post('/staffing-proposals/{id}/apply', { path, timeoutMs: PROPOSAL_TIMEOUT_MS }),
     {
-      onError: ignoreError,
+      showsErrorSnackbar: false,
       onSuccess({ assignment_count: count, skipped_count: skippedCount }) {
         if (skippedCount > 0) return;
         showSnackbar(t('proposals.preview.applied', { count }));
@@ -59,7 +56,7 @@ export function ProposalScreen({ navigation, route }) {
         />
       }
       footer={proposal && renderFooter()}
-      errorMessage={error && !proposal?.applied_at && getErrorMessage(error)}
+      errorMessage={!proposal?.applied_at && errorMessage}
     >
       <QueryState query={query}>
         {() => <ProposalContent key={proposal.applied_at} proposal={proposal} />}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { getErrorMessage } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CheckMark } from '../../../components/CheckMark';
@@ -11,8 +10,6 @@ import { useFeedback } from '../../../hooks/useFeedback';
 import { useMutation } from '../../../hooks/useMutation';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
-
-const ignoreError = () => {};
 
 /** Edits the roles that `person`, an item of GET /skills, can do. */
 export function SkillsSheet({ person, onClose }) {
@@ -27,8 +24,8 @@ export function SkillsSheet({ person, onClose }) {
   const isDirty = jobRoles.some(({ id }) => selectedIds.includes(id) !== storedIds.includes(id));
 
   const body = { project_id: projectId, user_id: person.user_id, job_role_ids: selectedIds };
-  const { mutate, isPending, error } = useMutation((api) => api.put('/skills', { body }), {
-    onError: ignoreError,
+  const { mutate, isPending, errorMessage } = useMutation((api) => api.put('/skills', { body }), {
+    showsErrorSnackbar: false,
     onSuccess() {
       showSnackbar(t('proposals.skills.saved', { name: person.display_name }));
       onClose();
@@ -51,7 +48,7 @@ export function SkillsSheet({ person, onClose }) {
       subtitle={t('proposals.skills.question')}
       onClose={requestClose}
       footer={<Button label={t('common.save')} isLoading={isPending} onPress={mutate} grow />}
-      errorMessage={error && getErrorMessage(error)}
+      errorMessage={errorMessage}
     >
       <Card>
         <CheckRow

@@ -32,14 +32,14 @@ async function measureAnchors(anchors, containerView) {
 }
 
 /** Follows the focused route and the anchors on it: `{routeName, rectangleByName}`. */
-export function useScreenSurvey(containerRef) {
+export function useAnchorLayout(containerRef) {
   const navigation = useNavigation();
   const anchors = use(AnchorContext);
   const [routeName, setRouteName] = useState(undefined);
   const [rectangleByName, setRectangleByName] = useState({});
 
   useEffect(() => {
-    async function surveyScreen() {
+    async function measureScreen() {
       if (!navigation.isReady() || !containerRef.current) return;
       setRouteName(navigation.getCurrentRoute()?.name);
       const focusedAnchors = [...anchors].filter(
@@ -50,7 +50,7 @@ export function useScreenSurvey(containerRef) {
         JSON.stringify(previous) === JSON.stringify(measured) ? previous : measured,
       );
     }
-    const timer = setInterval(surveyScreen, POLL_INTERVAL_MS);
+    const timer = setInterval(measureScreen, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [navigation, anchors, containerRef]);
 

@@ -12,7 +12,7 @@ const clampValue = (value, minimum, maximum) => Math.min(Math.max(value, minimum
  * a `target` rectangle it gets the side that has room, and a `maxHeight` that keeps it off the
  * target. Without one it rests `bottomOffset` above the bottom.
  */
-export function placeCard({ area, target, cardHeight, bottomOffset }) {
+export function getCardPosition({ area, target, cardHeight, bottomOffset }) {
   const width = Math.min(MAX_CARD_WIDTH, area.width - 2 * spacing.screen);
   const centerX = target ? target.x + target.width / 2 : area.width / 2;
   const left = clampValue(centerX - width / 2, spacing.screen, area.width - width - spacing.screen);
