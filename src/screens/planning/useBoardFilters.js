@@ -8,12 +8,14 @@ const NO_FILTERS = { company: null, role: null, status: null, search: '', isSing
 
 /**
  * The board's filters, remembered for each user and project. `day` is the selected day, which a
- * phone always lists; a wide window shows every day unless `isSingleDay`.
+ * phone always lists; a wide window shows every day unless `isSingleDay`. It starts on the project
+ * day nearest to now, and returns to it on a new festival day or when the project's dates move.
  */
 export function useBoardFilters() {
   const { project, projectId, companyById, jobRoleById } = useProject();
   const [stored, setStored] = usePreference(`boardFilters:${projectId}`, NO_FILTERS);
-  const now = useNow();
+  const defaultDay = getNearestProjectDay(useNow(), project);
+  const day = stored.defaultDay === defaultDay ? stored.day : defaultDay;
   const company = companyById.get(stored.company);
   const role = jobRoleById.get(stored.role);
   const search = stored.search.trim();
@@ -23,7 +25,7 @@ export function useBoardFilters() {
       ...stored,
       company: company?.id ?? null,
       role: role?.id ?? null,
-      day: stored.day ?? getNearestProjectDay(now, project),
+      day,
     },
     filterLabels: [
       company?.name,
@@ -31,7 +33,7 @@ export function useBoardFilters() {
       stored.status && t(`common.statuses.${stored.status}`),
       search && t('planning.board.searchFilter', { search }),
     ].filter(Boolean),
-    updateFilters: (changes) => setStored({ ...stored, ...changes }),
-    clearFilters: () => setStored({ ...NO_FILTERS, day: stored.day }),
+    updateFilters: (changes) => setStored({ ...stored, day, defaultDay, ...changes }),
+    clearFilters: () => setStored({ ...NO_FILTERS, day, defaultDay }),
   };
 }

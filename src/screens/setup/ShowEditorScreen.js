@@ -16,7 +16,8 @@ import {
   findInstants,
   formatZoneName,
   getNearestProjectDay,
-  getWallTime,
+  resolveWallTime,
+  splitInstant,
 } from '../../utils/projectTime';
 import { RecordEditor, RecordLoader } from './RecordEditor';
 import { recordKinds } from './recordKinds';
@@ -44,13 +45,6 @@ export function ShowEditorScreen({ route }) {
   );
 }
 
-function getShowValues({ name, starts_at: startsAt }, timeZone) {
-  const { day, time } = getWallTime(startsAt, timeZone);
-  const secondInstant = findInstants(day, time, timeZone)[1];
-  const isSecond = secondInstant && Date.parse(startsAt) >= Date.parse(secondInstant);
-  return { name, day, time, occurrence: isSecond ? 1 : 0 };
-}
-
 function ShowForm({ show }) {
   const navigation = useNavigation();
   const { project, timeZone } = useProject();
@@ -59,14 +53,14 @@ function ShowForm({ show }) {
     resolver,
     context: { timeZone },
     defaultValues: show
-      ? getShowValues(show, timeZone)
+      ? { name: show.name, ...splitInstant(show.starts_at, timeZone) }
       : { name: '', day: today, time: DEFAULT_START_TIME, occurrence: 0 },
   });
   const [day, time] = useWatch({ control: form.control, name: ['day', 'time'] });
-  const instants = findInstants(day, time, timeZone);
-  const toBody = ({ name, occurrence }) => ({
+  const { isRepeated } = resolveWallTime({ day, time }, timeZone);
+  const toBody = ({ name, ...start }) => ({
     name,
-    starts_at: instants[occurrence] ?? instants[0],
+    starts_at: resolveWallTime(start, timeZone).instant,
   });
 
   return (
@@ -87,7 +81,7 @@ function ShowForm({ show }) {
         label={t('setup.show.start')}
         hint={joinDetails(formatZoneName(timeZone), show && t('setup.show.shiftsStay'))}
       />
-      {instants.length > 1 && (
+      {isRepeated && (
         <FormField form={form} name="occurrence" as={RepeatedTimeChoice} time={time} />
       )}
       {show && (

@@ -39,8 +39,7 @@ export function BoardMenu({ board }) {
     createAction('calendar-multiple', t('planning.print.allDays'), allDaysPrint.print),
     dayPrint.sharePdf &&
       createAction('file-pdf-box', t('planning.print.shareDay'), dayPrint.sharePdf),
-    canEdit &&
-      createAction('shape-outline', t('planning.board.rolesAndPosts'), openRoute('RolesAndPosts')),
+    canEdit && createAction('shape-outline', t('setup.rolesAndPosts'), openRoute('RolesAndPosts')),
   ].filter(Boolean);
 
   return (

@@ -49,6 +49,31 @@ test('filters and search are remembered after a restart', async () => {
   });
 });
 
+describe('selected day', () => {
+  async function selectTuesday() {
+    const app = await renderBoard([]);
+    await pressControl('Tuesday 6 July, No shifts', 'radio');
+    return app;
+  }
+
+  test('is remembered after a restart', async () => {
+    const { restartApp } = await selectTuesday();
+
+    await restartApp();
+
+    expect(screen.getByRole('heading', { name: 'Tuesday 6 July' })).toBeVisible();
+  });
+
+  test('returns to today on the next festival day', async () => {
+    const { restartApp } = await selectTuesday();
+
+    jest.setSystemTime(new Date('2027-07-10T10:00:00Z'));
+    await restartApp();
+
+    expect(screen.getByRole('heading', { name: 'Saturday 10 July' })).toBeVisible();
+  });
+});
+
 test('filters that match nothing are named and can be cleared', async () => {
   await renderBoard([]);
   await pressControl('Status: All');
@@ -126,4 +151,12 @@ test('opening a bulk change sends only a dry run and shows its warnings', async 
 
   expect(screen.getByText('Overlap or short rest: Elif Kaya')).toBeOnTheScreen();
   expect(api.listRequests(route).every(({ body }) => body.dry_run)).toBe(true);
+});
+
+test('"Move a show" in a project without shows leads to a new show', async () => {
+  await renderBoard([], { route: 'MoveShow' });
+
+  await pressControl('Add show');
+
+  expect(screen.getByRole('heading', { name: 'New show' })).toBeOnTheScreen();
 });

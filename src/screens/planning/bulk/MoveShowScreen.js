@@ -14,10 +14,9 @@ import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { ScreenHeader } from '../../../navigation/ScreenHeader';
 import { countMinutes, MINUTE_MS } from '../../../utils/duration';
-import { formatDay, formatTime } from '../../../utils/projectTime';
+import { formatDay, formatTime, resolveWallTime, splitInstant } from '../../../utils/projectTime';
 import { createDayOptions, createShowOptions, listPlanningDays } from '../options';
 import { useBoardFilters } from '../useBoardFilters';
-import { resolveWallTime, splitInstant } from '../wallTime';
 import { BulkChangeScreen } from './BulkChangeScreen';
 import { useBulkChange } from './useBulkChange';
 
@@ -37,13 +36,14 @@ export function MoveShowScreen({ route, navigation }) {
   return (
     <Screen header={<ScreenHeader title={t('planning.moveShow.title')} />}>
       <EmptyState
-        icon="music-note-outline"
+        icon="microphone-variant"
         title={t('planning.moveShow.noShowsTitle')}
         message={t('planning.moveShow.noShowsMessage')}
       >
         <Button
-          label={t('planning.board.rolesAndPosts')}
-          onPress={() => navigation.navigate('RolesAndPosts')}
+          icon="plus"
+          label={t('setup.show.add')}
+          onPress={() => navigation.navigate('ShowEditor')}
         />
       </EmptyState>
     </Screen>

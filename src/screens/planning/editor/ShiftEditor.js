@@ -20,7 +20,12 @@ import {
   listPlanningDays,
 } from '../options';
 import { RepeatDaysField } from './RepeatDaysField';
-import { createShiftSchema, createShiftValues, getChangedFields } from './shiftForm';
+import {
+  countSavedShifts,
+  createShiftSchema,
+  createShiftValues,
+  getChangedFields,
+} from './shiftForm';
 import { ShiftTimeFields } from './ShiftTimeFields';
 import { StaffingFields } from './StaffingFields';
 import { useShiftWrites } from './useShiftWrites';
@@ -137,7 +142,7 @@ function ShiftActions({ shift, onDelete }) {
 }
 
 function SaveButtons({ writes, values }) {
-  const count = new Set([values.day, ...values.repeat_days]).size;
+  const count = countSavedShifts(values);
   return (
     <>
       {usePermission('schedule.staff') && (

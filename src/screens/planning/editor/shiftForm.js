@@ -4,8 +4,7 @@ import { array, number, object, string } from 'yup';
 import { t } from '../../../i18n';
 import { countMinutes, formatDuration } from '../../../utils/duration';
 import { noteSchema } from '../../../utils/fieldSchemas';
-import { addDays } from '../../../utils/projectTime';
-import { resolveWallTime, splitInstant } from '../wallTime';
+import { addDays, resolveWallTime, splitInstant } from '../../../utils/projectTime';
 
 export const MAX_REQUIRED = 500;
 const MAX_LENGTH_MINUTES = 24 * 60;
@@ -79,6 +78,11 @@ function findTimeError(values, timeZone) {
   if (minutes <= MAX_LENGTH_MINUTES) return null;
   const message = t('planning.editor.errors.tooLong', { duration: formatDuration(minutes) });
   return { path: 'ends_at', message };
+}
+
+/** Returns how many shifts saving `values` creates or changes. */
+export function countSavedShifts(values) {
+  return new Set([values.day, ...values.repeat_days]).size;
 }
 
 export function sumQuotas(quotas) {

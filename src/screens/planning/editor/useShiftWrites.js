@@ -7,7 +7,7 @@ import { useMutation } from '../../../hooks/useMutation';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { useBoardFilters } from '../useBoardFilters';
-import { createShiftFields, getChangedFields } from './shiftForm';
+import { countSavedShifts, createShiftFields, getChangedFields } from './shiftForm';
 
 /** Saves or deletes the shift of `form`, and then leaves the editor. See ShiftEditor for the shifts. */
 export function useShiftWrites(form, baseShift, latestShift) {
@@ -37,7 +37,7 @@ export function useShiftWrites(form, baseShift, latestShift) {
       navigation.popTo('Staffing', { shiftId: shift.id });
       return;
     }
-    const count = new Set([values.day, ...values.repeat_days]).size;
+    const count = countSavedShifts(values);
     showSnackbar(t('planning.editor.saved', { count }));
     navigation.goBack();
   }
