@@ -13,8 +13,8 @@ import { Text } from './Text';
 const MAX_OPTIONS_WITHOUT_SEARCH = 14;
 
 /**
- * Picks one of `options`, each `{value, label, description, icon, color}`, and closes. Without a
- * `value` prop it is a menu of actions.
+ * Picks one of `options`, each `{value, label, description, icon, color, trailing}`, and closes.
+ * Without a `value` prop it is a menu of actions.
  */
 export function OptionSheet({ title, options, value, onChange, onClose }) {
   const [search, setSearch] = useState('');
@@ -35,7 +35,9 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
         subtitle={option.description}
         icon={option.icon}
         leading={option.color && <Swatch color={option.color} />}
-        trailing={isSelected ? <Icon name="check" color="onPrimaryContainer" /> : null}
+        trailing={
+          isSelected ? <Icon name="check" color="onPrimaryContainer" /> : (option.trailing ?? null)
+        }
         isSelected={isSelected}
         onPress={() => {
           onClose();

@@ -40,10 +40,11 @@ export function MoreScreen({ navigation }) {
           <Fragment key={name}>
             <SectionHeader title={t(`common.menuSections.${name}`)} />
             <Card divided>
-              {items.map(({ route, icon, title, subtitle }) => (
+              {items.map(({ route, icon, title, subtitle, Trailing }) => (
                 <ListRow
                   key={route}
                   {...{ icon, title, subtitle }}
+                  trailing={Trailing && <Trailing />}
                   onPress={() => navigation.navigate(route)}
                 />
               ))}

@@ -24,6 +24,7 @@ import { hasPermission } from '../utils/permissions';
  *   stack screen for the other.
  * - `signedOutScreens`, `kioskScreens`: the stacks of those two modes; the first screen opens.
  * - `menuItems`: rows of More, `{section, title, subtitle, icon, route, permissions, audience}`.
+ *   `Trailing` is a component that replaces the row's chevron.
  * - `Overlay`: a component mounted above the screens while a user is signed in, for banners and
  *   background work. useProject() is null there until a project is open.
  */

@@ -11,19 +11,16 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMutation } from '../../hooks/useMutation';
-import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { joinDetails } from '../../utils/joinDetails';
-import { ReasonLine, ShiftSummary } from './ListParts';
+import { ReasonLine } from './ReasonLine';
+import { ShiftSummary } from './ShiftSummary';
+import { useHandovers } from './useHandovers';
 
 export function HandoversScreen({ navigation }) {
-  const query = usePagedQuery(
-    '/handovers',
-    { query: { project_id: useProject().projectId } },
-    { topics: ['schedule'] },
-  );
+  const query = useHandovers();
 
   function renderList() {
     if (query.items.length === 0) {

@@ -8,8 +8,9 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatDay, formatTimeRange } from '../../utils/projectTime';
 import { RowDetails, RowNote } from '../myShifts/RowParts';
 import { useDescribeWork } from '../myShifts/useDescribeWork';
-import { ReasonLine, ShiftSummary } from './ListParts';
 import { OfferStatusBadge } from './OfferStatusBadge';
+import { ReasonLine } from './ReasonLine';
+import { ShiftSummary } from './ShiftSummary';
 import { getEligibility } from './useOpenShifts';
 
 const DETAILS_BY_ELIGIBILITY = {

@@ -1,27 +1,22 @@
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionList } from '../../components/SectionList';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { formatZoneName } from '../../utils/projectTime';
-import { createSectionRows, ListSectionHeader } from './ListParts';
 import { OpenShiftRow } from './OpenShiftRow';
 import { getEligibility, useOpenShifts } from './useOpenShifts';
 
 const SECTION_NAMES = ['requested', 'eligible', 'ineligible'];
 
-function renderRow({ item: row }) {
-  if (row.type === 'header')
-    return <ListSectionHeader title={t(`openShifts.sections.${row.id}`)} />;
-  return (
-    <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-      <OpenShiftRow key={row.id} openShift={row.item} />
-    </CardSegment>
-  );
+function createSections(openShifts) {
+  return SECTION_NAMES.map((name) => ({
+    title: t(`openShifts.sections.${name}`),
+    items: openShifts.filter((openShift) => getEligibility(openShift) === name),
+  }));
 }
 
 export function OpenShiftsScreen({ navigation }) {
@@ -43,11 +38,10 @@ export function OpenShiftsScreen({ navigation }) {
       );
     }
     return (
-      <PagedList
+      <SectionList
         query={query}
-        data={createSectionRows(query.items, SECTION_NAMES, getEligibility)}
-        getItemType={(row) => row.type}
-        renderItem={renderRow}
+        sections={createSections(query.items)}
+        renderItem={(openShift) => <OpenShiftRow key={openShift.id} openShift={openShift} />}
       />
     );
   }

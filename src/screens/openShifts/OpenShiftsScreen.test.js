@@ -102,6 +102,14 @@ test('a handover with an obstacle cannot be approved', async () => {
   expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
 });
 
+test('the Handovers row in More counts the pending ones', async () => {
+  const routes = { 'GET /handovers': createPage([{ id: 'first' }, { id: 'second' }]) };
+
+  await renderApp({ appRole: 'company_manager', route: 'More', routes });
+
+  expect(screen.getByText('2 waiting')).toBeOnTheScreen();
+});
+
 test('a shortage fix names the assignee whom the row said it replaces', async () => {
   const route = 'POST /shifts/shift/shortage-fix';
   const replaces = { assignment_id: 'absent', display_name: 'Ruben Kok', status: 'no_show' };

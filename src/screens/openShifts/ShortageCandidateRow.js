@@ -9,8 +9,8 @@ import { useMutation } from '../../hooks/useMutation';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { formatDuration } from '../../utils/duration';
-import { getCompanyName } from '../onSite/presenceText';
-import { ReasonLine } from './ListParts';
+import { getCompanyName } from '../planning/shiftText';
+import { ReasonLine } from './ReasonLine';
 
 const AVATAR_SIZE = 36;
 
@@ -29,7 +29,7 @@ function describeReason({ kind, current_post: post, rested_minutes: restedMinute
 }
 
 export function ShortageCandidateRow({ candidate, shiftId, postName }) {
-  const project = useProject();
+  const projectValue = useProject();
   const { showSnackbar } = useFeedback();
   const { display_name: name, kind, replaces } = candidate;
   const fix = useMutation(
@@ -48,7 +48,7 @@ export function ShortageCandidateRow({ candidate, shiftId, postName }) {
           <Avatar name={name} size={AVATAR_SIZE} tone={kind === 'spare' ? 'success' : 'neutral'} />
         }
         title={name}
-        subtitle={getCompanyName(candidate.company_id, project)}
+        subtitle={getCompanyName(candidate.company_id, projectValue)}
         trailing={
           <Button
             mode="tonal"
@@ -61,7 +61,7 @@ export function ShortageCandidateRow({ candidate, shiftId, postName }) {
         }
       />
       <Column gap="xs" style={styles.reasons}>
-        <ReasonLine tone="success" text={describeReason(candidate, project.postById)} />
+        <ReasonLine tone="success" text={describeReason(candidate, projectValue.postById)} />
         {replaces && (
           <ReasonLine
             tone="warning"

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Column, Row } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { SectionList } from '../../components/SectionList';
 import { SegmentedProgress } from '../../components/SegmentedProgress';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
@@ -18,10 +17,16 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatTimeRange } from '../../utils/projectTime';
 import { CountCard } from '../onSite/CountCard';
 import { countShortage } from '../onSite/presenceText';
-import { createSectionRows, ListSectionHeader } from './ListParts';
 import { ShortageCandidateRow } from './ShortageCandidateRow';
 
 const CANDIDATE_KINDS = ['spare', 'free'];
+
+function createSections(candidates) {
+  return CANDIDATE_KINDS.map((kind) => ({
+    title: t(`openShifts.shortage.sections.${kind}`),
+    items: candidates.filter((candidate) => candidate.kind === kind),
+  }));
+}
 
 export function ShortageScreen({ navigation, route }) {
   const { postId } = route.params;
@@ -32,22 +37,6 @@ export function ShortageScreen({ navigation, route }) {
     { path: { id: postId }, query: { shift_id: chosenShiftId } },
     { topics: ['presence', 'schedule'] },
   );
-
-  function renderRow({ item: row }) {
-    if (row.type === 'header') {
-      return <ListSectionHeader title={t(`openShifts.shortage.sections.${row.id}`)} />;
-    }
-    return (
-      <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-        <ShortageCandidateRow
-          key={row.id}
-          candidate={row.item}
-          shiftId={query.data.shift_id}
-          postName={postName}
-        />
-      </CardSegment>
-    );
-  }
 
   function renderShortage(shortage) {
     const summary = <ShortageSummary shortage={shortage} onChooseShift={setChosenShiftId} />;
@@ -60,11 +49,18 @@ export function ShortageScreen({ navigation, route }) {
       );
     }
     return (
-      <PagedList
+      <SectionList
         query={query}
-        data={createSectionRows(shortage.candidates, CANDIDATE_KINDS, ({ kind }) => kind)}
-        getItemType={(row) => row.type}
-        renderItem={renderRow}
+        sections={createSections(shortage.candidates)}
+        getItemId={(candidate) => candidate.user_id}
+        renderItem={(candidate) => (
+          <ShortageCandidateRow
+            key={candidate.user_id}
+            candidate={candidate}
+            shiftId={shortage.shift_id}
+            postName={postName}
+          />
+        )}
         ListHeaderComponent={summary}
       />
     );

@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
 import { HandoversScreen } from './HandoversScreen';
 import { OpenShiftsScreen } from './OpenShiftsScreen';
+import { PendingHandoverCount } from './PendingHandoverCount';
 import { ShortageScreen } from './ShortageScreen';
 
 const claiming = ['shifts.claim'];
@@ -32,6 +33,7 @@ export const openShiftsFeature = {
       subtitle: t('openShifts.handovers.menuSubtitle'),
       icon: 'swap-horizontal',
       route: 'Handovers',
+      Trailing: PendingHandoverCount,
       permissions: staffing,
     },
   ],

@@ -15,13 +15,9 @@ import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { addDays, countDaysBetween, formatDay, getDay } from '../../utils/projectTime';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 import { formatProjectDates } from './formatProjectDates';
-import {
-  ProjectDateFields,
-  ProjectNameField,
-  TimeZoneField,
-  WorkingTimeFields,
-} from './ProjectFields';
+import { ProjectDateFields, ProjectNameField, WorkingTimeFields } from './ProjectFields';
 import { getLastDay, projectResolver, SCHEDULE_TIMEOUT_MS } from './projectForm';
+import { TimeZoneField } from './TimeZoneField';
 
 function createDefaultValues() {
   const timeZone = getDeviceTimeZone();

@@ -12,13 +12,9 @@ import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { countDaysBetween, formatZoneName } from '../../utils/projectTime';
-import {
-  ProjectDateFields,
-  ProjectNameField,
-  TimeZoneField,
-  WorkingTimeFields,
-} from './ProjectFields';
+import { ProjectDateFields, ProjectNameField, WorkingTimeFields } from './ProjectFields';
 import { getLastDay, projectResolver, SCHEDULE_TIMEOUT_MS } from './projectForm';
+import { TimeZoneField } from './TimeZoneField';
 
 export function ProjectEditorScreen({ navigation }) {
   const { project } = useProject();

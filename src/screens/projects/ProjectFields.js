@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -7,13 +6,10 @@ import { FieldMessage } from '../../components/FieldFrame';
 import { FormField } from '../../components/FormField';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { SelectField } from '../../components/SelectField';
 import { Stepper } from '../../components/Stepper';
 import { limits } from '../../constants/limits';
-import { useNow } from '../../hooks/useNow';
 import { t } from '../../i18n';
-import { countDaysBetween, formatDay, formatTime } from '../../utils/projectTime';
-import { isSupportedTimeZone, listTimeZoneOptions } from '../../utils/timeZones';
+import { countDaysBetween, formatDay } from '../../utils/projectTime';
 import { getLastDay, MAX_REST_HOURS } from './projectForm';
 
 export function ProjectNameField({ form, ...inputProps }) {
@@ -78,21 +74,6 @@ export function ProjectDateFields({ form, keepsLength }) {
         />
       )}
     </Column>
-  );
-}
-
-export function TimeZoneField({ value, ...fieldProps }) {
-  const now = useNow();
-  const options = useMemo(() => listTimeZoneOptions(value), [value]);
-  const hint =
-    isSupportedTimeZone(value) && t('projects.zoneHint', { time: formatTime(now, value) });
-  return (
-    <SelectField
-      {...fieldProps}
-      label={t('projects.timeZone')}
-      icon="earth"
-      {...{ value, options, hint }}
-    />
   );
 }
 

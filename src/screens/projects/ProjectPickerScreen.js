@@ -1,13 +1,10 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { SectionHeader } from '../../components/SectionHeader';
-import { spacing } from '../../constants/theme';
+import { SectionList } from '../../components/SectionList';
 import { useIsKioskMode } from '../../hooks/useIsKioskMode';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -16,8 +13,8 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { listPickerRows } from './listPickerRows';
 import { ProjectRow } from './ProjectRow';
+import { createProjectSections } from './projectSections';
 
 /** Returns the screens that the user's permissions and the device's mode allow. */
 function useRouteNames() {
@@ -32,13 +29,10 @@ export function ProjectPickerScreen({ navigation }) {
   const { selectProject } = useProjectSelection();
   const canCreate = useRouteNames().includes('NewProject');
 
-  function renderRow({ item: row }) {
-    if (!row.project) {
-      return <SectionHeader title={t(`projects.sections.${row.section}`)} style={styles.section} />;
-    }
-    const isOpen = row.id === openProjectId;
-    const openProject = () => (isOpen ? navigation.goBack() : selectProject(row.id));
-    return <ProjectRow row={row} now={now} isOpen={isOpen} onPress={openProject} />;
+  function renderProject(project) {
+    const isOpen = project.id === openProjectId;
+    const openProject = () => (isOpen ? navigation.goBack() : selectProject(project.id));
+    return <ProjectRow project={project} now={now} isOpen={isOpen} onPress={openProject} />;
   }
 
   const header = (
@@ -60,11 +54,10 @@ export function ProjectPickerScreen({ navigation }) {
     <Screen header={header} footer={footer}>
       <QueryState query={query}>
         {() => (
-          <PagedList
+          <SectionList
             query={query}
-            data={listPickerRows(query.items, now)}
-            getItemType={(row) => (row.project ? 'project' : 'section')}
-            renderItem={renderRow}
+            sections={createProjectSections(query.items, now)}
+            renderItem={renderProject}
             ListEmptyComponent={<NoProjects canCreate={canCreate} />}
           />
         )}
@@ -115,7 +108,3 @@ function NoProjects({ canCreate }) {
     </EmptyState>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-});

@@ -98,6 +98,16 @@ describe('new project', () => {
     expect(screen.getByRole('radio', { name: /Europe\/London/ })).toBeOnTheScreen();
   });
 
+  test('a time zone shows its current UTC offset', async () => {
+    await openForm();
+
+    await pressControl(/^Time zone/);
+    fireEvent.changeText(screen.getByRole('searchbox'), 'kathmandu');
+    await advanceTime();
+
+    expect(screen.getByText('UTC+05:45')).toBeOnTheScreen();
+  });
+
   test('a last day before the first is refused without a request', async () => {
     const { api } = await openForm();
 

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { CardSegment } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -11,6 +10,7 @@ import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
 import { countDaysBetween, getProjectDay } from '../../utils/projectTime';
 import { formatProjectDates } from './formatProjectDates';
+import { getSectionName } from './projectSections';
 
 const TONE_BY_SECTION = {
   running: 'success',
@@ -27,34 +27,32 @@ function describeTiming(project, section, now) {
   return t('projects.dayOf', { number: dayIndex + 1, total: dayCount });
 }
 
-/** One row of listPickerRows. */
-export function ProjectRow({ row: { project, section, isFirst, isLast }, now, isOpen, onPress }) {
+export function ProjectRow({ project, now, isOpen, onPress }) {
   const colors = useColors();
+  const section = getSectionName(project, now);
   const tone = TONE_BY_SECTION[section];
   const timing = describeTiming(project, section, now);
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
-      <Touchable onPress={onPress} style={styles.row}>
-        <View style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
-          <Icon name={project.is_practice ? 'school' : 'tent'} size={26} color={tones[tone].text} />
-        </View>
-        <Column gap="none" grow>
-          <Text variant="title" numberOfLines={2}>
-            {project.name}
-          </Text>
-          <Text variant="small" color="onSurfaceVariant" tabular>
-            {joinDetails(formatProjectDates(project), project.time_zone)}
-          </Text>
-          {(timing || isOpen) && (
-            <Row wrap style={styles.badges}>
-              {timing && <Badge tone={tone} label={timing} />}
-              {isOpen && <Badge tone="primary" icon="check" label={t('projects.isOpen')} isPlain />}
-            </Row>
-          )}
-        </Column>
-        <Icon name="chevron-right" size={22} />
-      </Touchable>
-    </CardSegment>
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
+        <Icon name={project.is_practice ? 'school' : 'tent'} size={26} color={tones[tone].text} />
+      </View>
+      <Column gap="none" grow>
+        <Text variant="title" numberOfLines={2}>
+          {project.name}
+        </Text>
+        <Text variant="small" color="onSurfaceVariant" tabular>
+          {joinDetails(formatProjectDates(project), project.time_zone)}
+        </Text>
+        {(timing || isOpen) && (
+          <Row wrap style={styles.badges}>
+            {timing && <Badge tone={tone} label={timing} />}
+            {isOpen && <Badge tone="primary" icon="check" label={t('projects.isOpen')} isPlain />}
+          </Row>
+        )}
+      </Column>
+      <Icon name="chevron-right" size={22} />
+    </Touchable>
   );
 }
 

@@ -11,7 +11,7 @@ export function ShowsScreen() {
   const { shows, timeZone } = useProject();
   const sections = [...new Set(shows.map((show) => show.day))].map((day) => ({
     title: formatDay(day, 'long'),
-    records: shows.filter((show) => show.day === day),
+    items: shows.filter((show) => show.day === day),
   }));
   const describeShow = (show) => ({
     leading: (
