@@ -22,26 +22,38 @@ export function FilterBar({ children }) {
 
 /** Picks one of `options` (see OptionSheet). Unless `isRequired`, "All" sets the value to null. */
 export function FilterChip({ label, value, options, onChange, isRequired }) {
-  const [isOpen, setIsOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
   return (
-    <>
-      <Chip
-        label={selected?.shortLabel ?? selected?.label ?? label}
-        aria-label={t('common.labelledValue', { label, value: selected?.label ?? t('common.all') })}
-        isSelected={Boolean(selected)}
-        trailingIcon="menu-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
+    <SheetChip
+      label={label}
+      valueLabel={selected?.label}
+      shortValueLabel={selected?.shortLabel}
+      renderSheet={(onClose) => (
         <OptionSheet
           title={label}
           value={value ?? null}
           options={isRequired ? options : [{ value: null, label: t('common.all') }, ...options]}
           onChange={onChange}
-          onClose={() => setIsOpen(false)}
+          onClose={onClose}
         />
       )}
+    />
+  );
+}
+
+/** A filter that opens the sheet of `renderSheet(onClose)`. It is active with a `valueLabel`. */
+export function SheetChip({ label, valueLabel, shortValueLabel, renderSheet }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Chip
+        label={shortValueLabel ?? valueLabel ?? label}
+        aria-label={t('common.labelledValue', { label, value: valueLabel ?? t('common.all') })}
+        isSelected={Boolean(valueLabel)}
+        trailingIcon="menu-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );
 }

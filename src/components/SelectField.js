@@ -10,21 +10,42 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Picks one of `options` (see OptionSheet). `emptyLabel` adds an option whose value is null. */
-export function SelectField({
+export function SelectField({ value, options, onChange, emptyLabel, ...fieldProps }) {
+  const selected = options.find((option) => option.value === value);
+  return (
+    <SheetField
+      {...fieldProps}
+      valueLabel={selected?.label}
+      placeholder={emptyLabel}
+      leading={selected?.color && <Swatch color={selected.color} />}
+      renderSheet={(onClose) => (
+        <OptionSheet
+          title={fieldProps.label}
+          value={value ?? null}
+          options={emptyLabel ? [{ value: null, label: emptyLabel }, ...options] : options}
+          onChange={onChange}
+          onClose={onClose}
+        />
+      )}
+    />
+  );
+}
+
+/** A field whose value is picked in the sheet of `renderSheet(onClose)`. */
+export function SheetField({
   label,
-  value,
-  options,
-  onChange,
-  emptyLabel,
+  valueLabel,
+  placeholder = '',
+  leading,
   icon = 'menu-down',
   error,
   hint,
   isDisabled,
   grow,
+  renderSheet,
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const selected = options.find((option) => option.value === value);
-  const valueLabel = selected?.label ?? emptyLabel ?? '';
+  const text = valueLabel ?? placeholder;
 
   function openSheet() {
     Keyboard.dismiss();
@@ -34,31 +55,23 @@ export function SelectField({
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isOpen} grow={grow}>
       <Touchable
-        aria-label={t('common.labelledValue', { label, value: valueLabel })}
+        aria-label={t('common.labelledValue', { label, value: text })}
         disabled={isDisabled}
         onPress={openSheet}
         style={styles.control}
       >
-        {selected?.color && <Swatch color={selected.color} />}
+        {leading}
         <Text
           variant="input"
-          color={selected && !isDisabled ? 'onSurface' : 'onSurfaceVariant'}
+          color={valueLabel && !isDisabled ? 'onSurface' : 'onSurfaceVariant'}
           numberOfLines={2}
           style={styles.value}
         >
-          {valueLabel}
+          {text}
         </Text>
         <Icon name={isDisabled ? 'lock-outline' : icon} size={22} />
       </Touchable>
-      {isOpen && (
-        <OptionSheet
-          title={label}
-          value={value ?? null}
-          options={emptyLabel ? [{ value: null, label: emptyLabel }, ...options] : options}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && renderSheet(() => setIsOpen(false))}
     </FieldFrame>
   );
 }

@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatTime } from '../../utils/projectTime';
 import { ActionBadge } from './ActionBadge';
@@ -11,12 +12,13 @@ import { ChangeLines } from './ChangeLines';
 import { formatEntity, formatSubject, listChanges } from './describeEntry';
 
 export function AuditEntryCard({ entry, timeZone, isFirst, isLast, onPress }) {
+  const isLargeText = useIsLargeText();
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={onPress} style={styles.content}>
         <Column gap="none">
-          <Row justify="space-between">
-            <Row align="baseline" grow>
+          <Row gap="xs" justify="space-between" wrap={isLargeText}>
+            <Row align="baseline" style={styles.origin}>
               <Text variant="denseTitle" numberOfLines={1}>
                 {entry.actor_name}
               </Text>
@@ -40,5 +42,6 @@ export function AuditEntryCard({ entry, timeZone, isFirst, isLast, onPress }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  origin: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });

@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { Chip } from '../../components/Chip';
-import { FilterBar, FilterChip } from '../../components/FilterBar';
+import { FilterBar, FilterChip, SheetChip } from '../../components/FilterBar';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/projectTime';
@@ -60,15 +59,16 @@ export function AuditFilters({ filters, today, onChange }) {
       <SheetChip
         label={t('audit.day')}
         valueLabel={filters.day && formatDay(filters.day, 'compact')}
-        Picker={DayFilterSheet}
-        today={today}
-        {...getFilterProps('day')}
+        renderSheet={(onClose) => (
+          <DayFilterSheet {...getFilterProps('day')} today={today} onClose={onClose} />
+        )}
       />
       <SheetChip
         label={t('audit.person')}
         valueLabel={filters.person?.display_name}
-        Picker={PersonFilterSheet}
-        {...getFilterProps('person')}
+        renderSheet={(onClose) => (
+          <PersonFilterSheet {...getFilterProps('person')} onClose={onClose} />
+        )}
       />
       <FilterChip
         label={t('audit.record')}
@@ -81,22 +81,5 @@ export function AuditFilters({ filters, today, onChange }) {
         {...getFilterProps('action')}
       />
     </FilterBar>
-  );
-}
-
-/** Looks like a FilterChip, and opens its own `Picker` sheet. */
-function SheetChip({ label, valueLabel, Picker, ...pickerProps }) {
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <Chip
-        label={valueLabel ?? label}
-        aria-label={t('common.labelledValue', { label, value: valueLabel ?? t('common.all') })}
-        isSelected={Boolean(valueLabel)}
-        trailingIcon="menu-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <Picker {...pickerProps} onClose={() => setIsOpen(false)} />}
-    </>
   );
 }

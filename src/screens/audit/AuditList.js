@@ -1,15 +1,17 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
+import { CardSegment } from '../../components/Card';
 import { PagedList } from '../../components/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { TableSectionRow } from '../../components/Table';
 import { spacing } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { formatDay, getDay } from '../../utils/projectTime';
 import { AuditEntryCard } from './AuditEntryCard';
-import { AuditTableDayRow, AuditTableHeader, AuditTableRow } from './AuditTable';
+import { AuditTableHeader, AuditTableRow } from './AuditTable';
 
 /** Returns a row for each entry, with a heading row before each day's entries. */
 function createRows(entries, timeZone) {
@@ -34,7 +36,13 @@ export function AuditList({ query, today, onOpenEntry }) {
   const rows = useMemo(() => createRows(query.items, timeZone), [query.items, timeZone]);
 
   function renderRow({ item: { day, entry, isFirst, isLast }, index }) {
-    if (day && isWide) return <AuditTableDayRow title={formatDayHeading(day, today)} />;
+    if (day && isWide) {
+      return (
+        <CardSegment>
+          <TableSectionRow title={formatDayHeading(day, today)} />
+        </CardSegment>
+      );
+    }
     if (day) {
       return (
         <SectionHeader

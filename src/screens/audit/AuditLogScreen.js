@@ -85,7 +85,7 @@ export function AuditLogScreen() {
             <AuditList key={log.key} query={log} today={today} onOpenEntry={setOpenEntry} />
           ) : (
             <NoEntries
-              filterLabels={[...listFilterLabels(filters), search].filter(Boolean)}
+              filterLabels={[...listFilterLabels(filters), search && `“${search}”`].filter(Boolean)}
               onClear={() => replaceFilters(NO_FILTERS)}
               onRefresh={log.refetch}
             />

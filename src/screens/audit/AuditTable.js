@@ -1,10 +1,8 @@
-import { StyleSheet, View } from 'react-native';
 import { CardSegment } from '../../components/Card';
-import { Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
+import { PersonCell } from '../../components/PersonCell';
+import { TableHeader, TableRow } from '../../components/Table';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../constants/theme';
-import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
 import { formatTime } from '../../utils/projectTime';
@@ -12,89 +10,49 @@ import { ActionBadge } from './ActionBadge';
 import { ChangeLines } from './ChangeLines';
 import { formatEntity, formatSubject, listChanges } from './describeEntry';
 
-const LABEL_BY_COLUMN = {
-  time: t('audit.columns.time'),
-  actor: t('audit.columns.actor'),
-  action: t('audit.action'),
-  record: t('audit.record'),
-  changes: t('audit.columns.changes'),
-};
+const COLUMNS = [
+  { name: 'time', label: t('audit.columns.time'), style: { width: 48 } },
+  { name: 'actor', label: t('audit.columns.actor'), style: { flex: 2 } },
+  { name: 'action', label: t('audit.action'), style: { width: 96 } },
+  { name: 'record', label: t('audit.record'), style: { flex: 4 } },
+  { name: 'changes', label: t('audit.columns.changes'), style: { flex: 5 } },
+];
 
 export function AuditTableHeader() {
-  return (
-    <CardSegment isFirst style={[styles.row, styles.header]}>
-      {Object.entries(LABEL_BY_COLUMN).map(([column, label]) => (
-        <Text
-          key={column}
-          variant="caption"
-          weight="semibold"
-          color="onSurfaceVariant"
-          style={styles[column]}
-        >
-          {label}
-        </Text>
-      ))}
-    </CardSegment>
-  );
-}
-
-export function AuditTableDayRow({ title }) {
-  const colors = useColors();
-  return (
-    <CardSegment style={[styles.dayRow, { backgroundColor: colors.background }]}>
-      <Text role="heading" aria-level={2} variant="small" weight="semibold">
-        {title}
-      </Text>
-    </CardSegment>
-  );
+  return <TableHeader columns={COLUMNS} />;
 }
 
 export function AuditTableRow({ entry, timeZone, isLast, onPress }) {
   const lines = listChanges(entry, timeZone);
+  const subject = formatSubject(entry);
+  const cells = {
+    time: (
+      <Text color="onSurfaceVariant" tabular>
+        {formatTime(entry.at, timeZone)}
+      </Text>
+    ),
+    actor: <PersonCell name={entry.actor_name} />,
+    action: <ActionBadge action={entry.action} />,
+    record: (
+      <Text color="onSurfaceVariant">
+        <Text>{formatEntity(entry.entity)}</Text>
+        {subject && ` · ${subject}`}
+      </Text>
+    ),
+    changes:
+      entry.action === 'update' ? (
+        <Column grow>
+          <ChangeLines lines={lines} maxTextLines={3} isPlain />
+        </Column>
+      ) : (
+        <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
+          {joinDetails(...lines.map((line) => t('common.labelledValue', line)))}
+        </Text>
+      ),
+  };
   return (
     <CardSegment isLast={isLast}>
-      <Touchable onPress={onPress} style={styles.row}>
-        <Text color="onSurfaceVariant" tabular style={styles.time}>
-          {formatTime(entry.at, timeZone)}
-        </Text>
-        <Text weight="semibold" style={styles.actor}>
-          {entry.actor_name}
-        </Text>
-        <Row style={styles.action}>
-          <ActionBadge action={entry.action} />
-        </Row>
-        <Text color="onSurfaceVariant" style={styles.record}>
-          <Text>{formatEntity(entry.entity)}</Text>
-          {formatSubject(entry) && ` · ${formatSubject(entry)}`}
-        </Text>
-        <View style={styles.changes}>
-          {entry.action === 'update' ? (
-            <ChangeLines lines={lines} maxTextLines={3} isPlain />
-          ) : (
-            <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
-              {joinDetails(...lines.map((line) => t('common.labelledValue', line)))}
-            </Text>
-          )}
-        </View>
-      </Touchable>
+      <TableRow columns={COLUMNS} cells={cells} onPress={onPress} />
     </CardSegment>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    minHeight: 45,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-  header: { marginHorizontal: spacing.screen },
-  dayRow: { paddingHorizontal: spacing.lg, paddingVertical: 6 },
-  time: { width: 48 },
-  actor: { flex: 2 },
-  action: { width: 96 },
-  record: { flex: 4 },
-  changes: { flex: 5 },
-});

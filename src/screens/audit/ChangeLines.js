@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 
 const NO_VALUE = '–';
@@ -18,6 +19,9 @@ function getSpokenText({ label, isComparison, from, value }) {
 /** Shows the lines of listChanges. `maxTextLines` shortens long values; `isPlain` drops the fill. */
 export function ChangeLines({ lines, maxTextLines, isPlain }) {
   const colors = useColors();
+  // Large text leaves no room for columns, so the values stand below their label.
+  const hasColumns = !useIsLargeText();
+  const valueStyle = hasColumns && styles.valueColumn;
   const textProps = { variant: 'small', tabular: true, numberOfLines: maxTextLines };
   return (
     <Column gap="xs" style={!isPlain && [styles.panel, { backgroundColor: colors.background }]}>
@@ -27,10 +31,15 @@ export function ChangeLines({ lines, maxTextLines, isPlain }) {
           role="group"
           accessible
           aria-label={getSpokenText(line)}
-          align="flex-start"
+          align={hasColumns ? 'flex-start' : 'center'}
           gap="xs"
+          wrap={!hasColumns}
         >
-          <Text variant="small" color="onSurfaceVariant" style={styles.label}>
+          <Text
+            variant="small"
+            color="onSurfaceVariant"
+            style={hasColumns ? styles.labelColumn : styles.labelLine}
+          >
             {line.label}
           </Text>
           {line.isComparison && (
@@ -38,14 +47,14 @@ export function ChangeLines({ lines, maxTextLines, isPlain }) {
               <Text
                 {...textProps}
                 color="onSurfaceVariant"
-                style={[styles.value, line.from && styles.replaced]}
+                style={[valueStyle, line.from && styles.replaced]}
               >
                 {line.from ?? NO_VALUE}
               </Text>
               <Icon name="arrow-right" size={14} style={styles.arrow} />
             </>
           )}
-          <Text {...textProps} weight="semibold" style={styles.value}>
+          <Text {...textProps} weight="semibold" style={valueStyle}>
             {line.value ?? NO_VALUE}
           </Text>
         </Row>
@@ -56,8 +65,9 @@ export function ChangeLines({ lines, maxTextLines, isPlain }) {
 
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: 10, paddingVertical: spacing.sm, borderRadius: radii.input },
-  label: { width: '27%', flexShrink: 0 },
-  value: { flex: 1, minWidth: 0 },
+  labelLine: { width: '100%' },
+  labelColumn: { width: '27%', flexShrink: 0 },
+  valueColumn: { flex: 1, minWidth: 0 },
   replaced: { textDecorationLine: 'line-through' },
   arrow: { marginTop: 2, marginRight: spacing.xs },
 });

@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { ScrollContent } from '../../components/Screen';
-import { SearchField } from '../../components/SearchField';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
+import { SheetNoMatch, SheetSearchField } from '../../components/SheetSearch';
 import { radii, spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useProject } from '../../hooks/useProject';
@@ -20,7 +19,7 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
   const [search, setSearch] = useState('');
   const people = useQuery(
     '/audit/people',
-    { query: { project_id: projectId, search: useDebouncedValue(search) } },
+    { query: { project_id: projectId, search: useDebouncedValue(search.trim()) } },
     { keepsPreviousData: true },
   );
 
@@ -30,14 +29,13 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
       onClose();
       onChange(person);
     };
-    const style = styles.option;
     return {
       role: 'radio',
       'aria-checked': isSelected,
       isSelected,
       onPress,
       trailing: null,
-      style,
+      style: styles.option,
     };
   }
 
@@ -49,9 +47,7 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
       isTall
       hasOwnScroll
     >
-      <View style={styles.search}>
-        <SearchField value={search} onChange={setSearch} />
-      </View>
+      <SheetSearchField value={search} onChange={setSearch} />
       <QueryState query={people}>
         {({ items }) => (
           <ScrollContent gap="none" style={styles.list}>
@@ -68,11 +64,7 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
                 {...getOptionProps(person)}
               />
             ))}
-            {items.length === 0 && (
-              <Text color="onSurfaceVariant" align="center" style={styles.noMatch}>
-                {t('common.noMatch')}
-              </Text>
-            )}
+            {items.length === 0 && <SheetNoMatch />}
           </ScrollContent>
         )}
       </QueryState>
@@ -81,8 +73,6 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   list: { paddingHorizontal: spacing.sm },
   option: { borderRadius: radii.input, paddingHorizontal: spacing.sm },
-  noMatch: { padding: spacing.xl },
 });

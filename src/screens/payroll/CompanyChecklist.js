@@ -22,7 +22,7 @@ export function CompanyChecklist({ companies, selectedKeys, onChange }) {
     <Column>
       <SectionHeader title={t('payroll.companies')}>
         {companies.length > 1 && (
-          <Row gap="md">
+          <Row gap="md" wrap style={styles.shrink}>
             <Text variant="small" color="onSurfaceVariant" tabular>
               {t(isEverySelected ? 'payroll.allSelected' : 'payroll.someSelected', {
                 selected: selectedKeys.length,
@@ -62,7 +62,7 @@ function CompanyRow({ company, isSelected, onPress }) {
         <Text variant="denseTitle" weight="regular">
           {company.name}
         </Text>
-        <Row gap="md">
+        <Row gap="md" wrap style={styles.shrink}>
           <Text variant="small" color="onSurfaceVariant" tabular>
             {t('payroll.rows', { count: company.row_count })}
           </Text>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: spacing.sm,
   },
+  shrink: { flexShrink: 1, rowGap: 0 },
   content: { columnGap: spacing.sm },
 });

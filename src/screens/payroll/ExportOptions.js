@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { Column, Row } from '../../components/Layout';
+import { RadioChips } from '../../components/RadioChips';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -25,21 +25,14 @@ export function FileFormatChoice({ value, onChange }) {
         onChange={(format) => onChange({ ...value, format })}
       />
       {value.format === 'csv' && (
-        <Row role="radiogroup" aria-label={t('payroll.delimiter')} wrap style={styles.delimiters}>
-          <Text color="onSurfaceVariant" style={styles.delimiterLabel}>
-            {t('payroll.delimiter')}
-          </Text>
-          {DELIMITER_OPTIONS.map(({ value: delimiter, label }) => (
-            <Chip
-              key={delimiter}
-              role="radio"
-              aria-checked={delimiter === value.delimiter}
-              label={label}
-              icon={delimiter === value.delimiter ? 'check' : undefined}
-              isSelected={delimiter === value.delimiter}
-              onPress={() => onChange({ ...value, delimiter })}
-            />
-          ))}
+        <Row wrap justify="space-between" style={styles.delimiters}>
+          <Text color="onSurfaceVariant">{t('payroll.delimiter')}</Text>
+          <RadioChips
+            label={t('payroll.delimiter')}
+            options={DELIMITER_OPTIONS}
+            value={value.delimiter}
+            onChange={(delimiter) => onChange({ ...value, delimiter })}
+          />
         </Row>
       )}
     </Column>
@@ -75,6 +68,5 @@ export function ApprovedOnlySwitch({ value, totals, onChange }) {
 
 const styles = StyleSheet.create({
   delimiters: { paddingLeft: 2 },
-  delimiterLabel: { flexGrow: 1 },
   switchRow: { paddingHorizontal: 2, paddingVertical: 0 },
 });

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateTimeFields';
 import { EmptyState } from '../../components/EmptyState';
-import { Row } from '../../components/Layout';
+import { FieldRow } from '../../components/FieldRow';
 import { Notice } from '../../components/Notice';
 import { PrintButton } from '../../components/PrintButton';
 import { QueryState } from '../../components/QueryState';
@@ -93,7 +93,7 @@ export function ExportScreen({ route }) {
       <QueryState query={preview}>
         {(data) => (
           <ScrollContent onRefresh={preview.refetch}>
-            <Row align="flex-start">
+            <FieldRow>
               <DateField
                 label={t('payroll.from')}
                 value={selection.from}
@@ -108,7 +108,7 @@ export function ExportScreen({ route }) {
                 dayStyle="compact"
                 grow
               />
-            </Row>
+            </FieldRow>
             {data.companies.length === 0 ? (
               <EmptyState
                 icon="clock-remove-outline"

@@ -21,7 +21,12 @@ export function UpdateOffer() {
 
   if (!offer) return null;
   return (
-    <Row role="status" style={[styles.bar, { backgroundColor: colors.primaryContainer }]}>
+    <Row
+      wrap
+      role="status"
+      justify="flex-end"
+      style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
+    >
       <Icon name="update" color="onPrimaryContainer" />
       <Text color="onPrimaryContainer" style={styles.message}>
         {t('shell.updateReady')}
@@ -34,5 +39,5 @@ export function UpdateOffer() {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  message: { flex: 1 },
+  message: { flexGrow: 1 },
 });

@@ -96,7 +96,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 440,
     alignSelf: 'center',
-    padding: spacing.xl,
     paddingHorizontal: spacing.xl,
   },
   form: { flexGrow: 1 },

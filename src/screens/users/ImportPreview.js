@@ -9,6 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { VirtualList } from '../../components/VirtualList';
 import { spacing, tones } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
 import { getRoleLabel } from './accountOptions';
@@ -125,7 +126,7 @@ function ImportRow({ row }) {
 
   return (
     <Column gap="xs" style={styles.row}>
-      <Row justify="space-between">
+      <Row gap="xs" justify="space-between" wrap={useIsLargeText()}>
         <Text variant="denseTitle" numberOfLines={2}>
           {row.display_name || rowLabel}
         </Text>

@@ -1,11 +1,10 @@
 import { Fragment, useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
+import { RadioChips } from '../../components/RadioChips';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -15,7 +14,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { useRuntime } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { APP_ROLES, getRoleLabel } from './accountOptions';
+import { getRoleLabel, roleOptions } from './accountOptions';
 
 const PERMISSIONS_BY_GROUP = {
   planning: [
@@ -58,19 +57,12 @@ export function PermissionsScreen() {
       <QueryState query={query}>
         {(matrix) => (
           <ScrollContent gap="sm" onRefresh={query.refetch}>
-            <Row wrap role="radiogroup" aria-label={t('users.fields.app_role')}>
-              {APP_ROLES.map((value) => (
-                <Chip
-                  key={value}
-                  role="radio"
-                  aria-checked={value === appRole}
-                  label={getRoleLabel(value)}
-                  icon={value === appRole ? 'check' : undefined}
-                  isSelected={value === appRole}
-                  onPress={() => setAppRole(value)}
-                />
-              ))}
-            </Row>
+            <RadioChips
+              label={t('users.fields.app_role')}
+              options={roleOptions}
+              value={appRole}
+              onChange={setAppRole}
+            />
             <Notice icon="lock-outline" message={t(`users.permissions.scopes.${appRole}`)} />
             {renderGroups(matrix)}
           </ScrollContent>

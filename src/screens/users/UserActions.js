@@ -1,24 +1,15 @@
-import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { ActivityIndicator } from 'react-native-paper';
-import { object } from 'yup';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { NewPasswordField } from '../../components/CredentialFields';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { useFeedback } from '../../hooks/useFeedback';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useMutation } from '../../hooks/useMutation';
 import { useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
-import { passwordSchema } from '../../utils/passwordSchema';
+import { PasswordSheet } from './PasswordSheet';
 import { useConfirmedAction } from './useConfirmedAction';
 
-const passwordFormSchema = object({ password: passwordSchema });
 const LINK_ACTIONS = { has_password: 'sendReset', not_invited: 'invite' };
 
 function ActionRow({ name, isPending, ...rowProps }) {
@@ -72,37 +63,6 @@ export function SignInActions({ user }) {
         <PasswordSheet user={user} onClose={() => setIsSettingPassword(false)} />
       )}
     </>
-  );
-}
-
-function PasswordSheet({ user, onClose }) {
-  const { showSnackbar } = useFeedback();
-  const form = useForm({
-    resolver: yupResolver(passwordFormSchema),
-    defaultValues: { password: '' },
-  });
-  const { submit, isPending, errorMessage } = useFormSubmit(
-    form,
-    (api, body) => api.patch('/users/{id}', { path: { id: user.id }, body }),
-    {
-      onSuccess() {
-        onClose();
-        showSnackbar(t('users.actions.setPassword.done'));
-      },
-    },
-  );
-
-  return (
-    <Sheet
-      title={t('users.actions.setPassword.label')}
-      subtitle={user.display_name}
-      errorMessage={errorMessage}
-      footer={<Button label={t('common.save')} isLoading={isPending} onPress={submit} grow />}
-      onClose={onClose}
-    >
-      <NewPasswordField form={form} autoComplete="off" onSubmitEditing={() => submit()} />
-      <Text color="onSurfaceVariant">{t('users.actions.setPassword.message')}</Text>
-    </Sheet>
   );
 }
 

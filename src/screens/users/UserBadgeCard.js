@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -6,6 +6,7 @@ import { Column, Row } from '../../components/Layout';
 import { PrintButton } from '../../components/PrintButton';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMutation } from '../../hooks/useMutation';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
@@ -14,6 +15,7 @@ import { useConfirmedAction } from './useConfirmedAction';
 import { useRealProject } from './useRealProject';
 
 export function UserBadgeCard({ user }) {
+  const isLargeText = useIsLargeText();
   const generateCode = (api) =>
     api.patch('/users/{id}', { path: { id: user.id }, body: { generate_badge_code: true } });
   const generate = useMutation(generateCode);
@@ -34,11 +36,11 @@ export function UserBadgeCard({ user }) {
       <SectionHeader title={t('users.detail.badge')} />
       <Card padded>
         {user.badge_code ? (
-          <Row gap="lg">
+          <Row gap="lg" wrap={isLargeText}>
             <View role="img" aria-label={t('users.detail.qrCode')}>
               <QRCode value={user.badge_code} size={88} quietZone={10} />
             </View>
-            <Column grow>
+            <Column grow={!isLargeText} style={styles.details}>
               <Text variant="headline" tabular selectable>
                 {user.badge_code}
               </Text>
@@ -70,3 +72,5 @@ export function UserBadgeCard({ user }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ details: { maxWidth: '100%' } });

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -10,6 +11,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
@@ -72,20 +74,18 @@ export function UserScreen({ navigation, route }) {
 function ProfileCard({ user }) {
   return (
     <Card divided>
-      <Card padded style={{ borderWidth: 0 }}>
-        <Row gap="md">
-          <Avatar name={user.display_name} size={56} tone="primary" />
-          <Column gap="xs" grow>
-            <Text role="heading" aria-level={2} variant="headline">
-              {user.display_name}
-            </Text>
-            <Row wrap>
-              <Text color="onSurfaceVariant">{getRoleLabel(user.app_role)}</Text>
-              <Badge {...getAccountLook(user)} />
-            </Row>
-          </Column>
-        </Row>
-      </Card>
+      <Row gap="md" style={styles.profile}>
+        <Avatar name={user.display_name} size={56} tone="primary" />
+        <Column gap="xs" grow>
+          <Text role="heading" aria-level={2} variant="headline">
+            {user.display_name}
+          </Text>
+          <Row wrap>
+            <Text color="onSurfaceVariant">{getRoleLabel(user.app_role)}</Text>
+            <Badge {...getAccountLook(user)} />
+          </Row>
+        </Column>
+      </Row>
       {Object.entries(CONTACT_ICONS).map(
         ([field, icon]) =>
           user[field] && (
@@ -163,3 +163,5 @@ function MembershipRow({ user, membership }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ profile: { padding: spacing.row } });

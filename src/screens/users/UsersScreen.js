@@ -1,22 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { CardSegment } from '../../components/Card';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { FilterBar, FilterChip } from '../../components/FilterBar';
+import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { getSignInLook, listCompanyOptions, roleOptions, SIGN_IN_STATES } from './accountOptions';
 import { useRealProject } from './useRealProject';
-import { UserRow } from './UserRow';
+import { UserList } from './UserList';
 
 const SCOPE_OPTIONS = ['project', 'organization'].map((value) => ({
   value,
@@ -40,6 +42,8 @@ function createQueryParams({ company, role, status }, search, projectId) {
 
 /** Route params `company` and `status` preset those filters. */
 export function UsersScreen({ navigation, route }) {
+  const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const realProject = useRealProject();
   const [scope, setScope] = useState('project');
   const [filters, setFilters] = useState(route.params ?? {});
@@ -57,7 +61,7 @@ export function UsersScreen({ navigation, route }) {
     { name: 'status', options: STATUS_OPTIONS },
   ].filter(Boolean);
   const filterLabels = [
-    search.trim() && `"${search.trim()}"`,
+    search.trim() && `“${search.trim()}”`,
     ...chips.map(
       ({ name, options }) => options.find(({ value }) => value === filters[name])?.label,
     ),
@@ -68,57 +72,67 @@ export function UsersScreen({ navigation, route }) {
     setSearch('');
   }
 
-  const renderUser = ({ item: user, index }) => (
-    <CardSegment isFirst={index === 0} isLast={index === query.items.length - 1}>
-      <UserRow
-        user={user}
-        companyName={listedProject?.companyById.get(user.company_id)?.name}
-        onPress={() => navigation.navigate('User', { userId: user.id })}
-      />
-    </CardSegment>
+  const addProps = {
+    icon: 'plus',
+    label: t('users.add'),
+    onPress: () => navigation.navigate('UserEditor'),
+  };
+  const searchProps = { label: t('users.search'), value: search, onChange: setSearch };
+  const filterChips = (
+    <>
+      {realProject && (
+        <FilterChip
+          label={t('users.filters.scope')}
+          options={SCOPE_OPTIONS}
+          value={scope}
+          onChange={setScope}
+          isRequired
+        />
+      )}
+      {chips.map(({ name, options }) => (
+        <FilterChip
+          key={name}
+          label={t(`users.filters.${name}`)}
+          options={options}
+          value={filters[name]}
+          onChange={(value) => setFilters({ ...filters, [name]: value ?? undefined })}
+        />
+      ))}
+    </>
   );
 
   return (
     <Screen
+      isFullWidth={isWide}
       header={
         <ScreenHeader title={t('users.title')} subtitle={listedProject?.project.name}>
-          <Button
-            size="compact"
-            icon="plus"
-            label={t('users.add')}
-            onPress={() => navigation.navigate('UserEditor')}
-          />
+          {isWide && realProject && <BulkActions mode="text" size="compact" />}
+          {isLargeText ? (
+            <IconButton {...addProps} isTonal />
+          ) : (
+            <Button {...addProps} size="compact" />
+          )}
         </ScreenHeader>
       }
-      footer={realProject && <BulkActions navigation={navigation} />}
+      footer={!isWide && realProject && <BulkActions mode="tonal" grow />}
     >
-      <Row style={styles.search}>
-        <SearchField label={t('users.search')} value={search} onChange={setSearch} grow />
-      </Row>
-      <FilterBar>
-        {realProject && (
-          <FilterChip
-            label={t('users.filters.scope')}
-            options={SCOPE_OPTIONS}
-            value={scope}
-            onChange={setScope}
-            isRequired
-          />
-        )}
-        {chips.map(({ name, options }) => (
-          <FilterChip
-            key={name}
-            label={t(`users.filters.${name}`)}
-            options={options}
-            value={filters[name]}
-            onChange={(value) => setFilters({ ...filters, [name]: value ?? undefined })}
-          />
-        ))}
-      </FilterBar>
+      {isWide ? (
+        <Row style={styles.controls}>
+          <SearchField {...searchProps} style={styles.wideSearch} />
+          {filterChips}
+        </Row>
+      ) : (
+        <>
+          <Row style={styles.controls}>
+            <SearchField {...searchProps} grow />
+          </Row>
+          <FilterBar>{filterChips}</FilterBar>
+        </>
+      )}
       <QueryState query={query}>
         {({ items }) =>
           items.length > 0 ? (
-            <PagedList query={query} renderItem={renderUser} />
+            <UserList query={query} companyById={listedProject?.companyById} />
           ) : (
             <ScrollContent onRefresh={query.refetch}>
               {filterLabels.length > 0 ? (
@@ -138,27 +152,27 @@ export function UsersScreen({ navigation, route }) {
   );
 }
 
-function BulkActions({ navigation }) {
+function BulkActions(buttonProps) {
+  const navigation = useNavigation();
   return (
     <>
       <Button
-        mode="tonal"
+        {...buttonProps}
         icon="tray-arrow-up"
         label={t('users.import.open')}
         onPress={() => navigation.navigate('UserImport')}
-        grow
       />
       <Button
-        mode="tonal"
+        {...buttonProps}
         icon="email-fast-outline"
         label={t('users.onboarding.title')}
         onPress={() => navigation.navigate('Onboarding')}
-        grow
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  wideSearch: { width: 320 },
+  controls: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
 });

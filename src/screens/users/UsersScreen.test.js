@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createRefusal, createResponse } from '../../../test/fakeApi';
 import { createPage } from '../../../test/fixtures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
@@ -59,6 +60,29 @@ describe('list', () => {
     await chooseOption('Status', 'Deactivated');
 
     expect(api.listRequests('GET /users').at(-1).query).toMatchObject({ active: 'false' });
+  });
+});
+
+describe('list in a wide window', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1440 } }));
+  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+
+  test("a row has the person's company, e-mail address, badge code and status", async () => {
+    await openScreen('Users');
+
+    expect(screen.getByRole('button', { name: /Zoë Brandsma/ })).toHaveTextContent(
+      /Tapline Crew.*zoe@example\.org.*00417.*Can sign in/,
+    );
+  });
+
+  test('the list of the whole organization has no company column', async () => {
+    await openScreen('Users');
+
+    await chooseOption('Show', 'Everyone');
+
+    expect(screen.getByText('Badge code')).toBeOnTheScreen();
+    expect(screen.queryByText('Company')).not.toBeOnTheScreen();
   });
 });
 
@@ -130,6 +154,17 @@ describe('person', () => {
     await pressControl('Yes, deactivate');
 
     expect(listBodies(api, 'PATCH /users/zoe')).toEqual([{ active: false }]);
+  });
+
+  test('closing the sheet with a typed password asks first', async () => {
+    await openScreen('User', { userId: 'zoe' });
+    await pressControl(/^Set a password/);
+    await fillField('New password', 'correct horse');
+
+    await pressControl('Close');
+    await pressControl('Keep editing');
+
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue('correct horse');
   });
 
   test('the data export is handed to the share sheet', async () => {

@@ -1,14 +1,6 @@
 import { t } from '../../i18n';
 
-export const APP_ROLES = [
-  'crew',
-  'lead',
-  'company_manager',
-  'planner',
-  'hours_checker',
-  'kiosk',
-  'admin',
-];
+const APP_ROLES = ['crew', 'lead', 'company_manager', 'planner', 'hours_checker', 'kiosk', 'admin'];
 
 export const getRoleLabel = (appRole) => t(`common.appRoles.${appRole}`);
 

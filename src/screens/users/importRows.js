@@ -6,7 +6,7 @@ export const OUTCOME_LOOKS = {
   unchanged: { tone: 'neutral', icon: 'equal' },
 };
 
-export const OUTCOMES = Object.keys(OUTCOME_LOOKS);
+const OUTCOMES = Object.keys(OUTCOME_LOOKS);
 
 export function countOutcomes(rows) {
   return Object.fromEntries(

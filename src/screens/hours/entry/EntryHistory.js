@@ -124,16 +124,16 @@ function HistoryItem({ item, entryDay, isLast }) {
             }),
           )}
         </Text>
+        {eventId && canCorrect ? (
+          <Button
+            mode="tonal"
+            size="compact"
+            label={t('hours.resolve')}
+            onPress={() => navigation.push('ClockEvent', { eventId })}
+            style={styles.resolve}
+          />
+        ) : null}
       </Column>
-      {eventId && canCorrect ? (
-        <Button
-          mode="tonal"
-          size="compact"
-          label={t('hours.resolve')}
-          onPress={() => navigation.push('ClockEvent', { eventId })}
-          style={styles.resolve}
-        />
-      ) : null}
     </Row>
   );
 }
@@ -155,5 +155,5 @@ const styles = StyleSheet.create({
   },
   connector: { flex: 1, width: 2 },
   itemText: { paddingTop: spacing.xs, paddingBottom: spacing.md },
-  resolve: { alignSelf: 'flex-start' },
+  resolve: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

@@ -73,7 +73,7 @@ function BlockerNotice({ flag, detail: { entry, history, overlapping_entries } }
   const navigation = useNavigation();
   const { timeZone } = useProject();
   const [otherEntry] = overlapping_entries;
-  const eventId = history.find((item) => item.unresolved_event_id)?.unresolved_event_id;
+  const hasVisibleEvent = history.some((item) => item.unresolved_event_id);
 
   let props = { message: t(`hours.flags.${flag.name}.elsewhere`) };
   if (flag.name === 'overlap' && otherEntry) {
@@ -85,7 +85,7 @@ function BlockerNotice({ flag, detail: { entry, history, overlapping_entries } }
       actionLabel: t('hours.open'),
       onAction: () => navigation.push('TimeEntry', { entryId: otherEntry.id }),
     };
-  } else if (flag.name === 'clock_event_inside' && eventId) {
+  } else if (flag.name === 'clock_event_inside' && hasVisibleEvent) {
     props = { message: flag.explanation };
   }
   return <Notice tone={flag.tone} icon={flag.icon} {...props} />;

@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { Touchable } from '../../../components/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { t } from '../../../i18n';
 import { addDays, countDaysBetween, formatDay, listDays } from '../../../utils/projectTime';
 import { changeClockOutTime } from './entryTimes';
@@ -15,6 +16,7 @@ const FIELDS = ['clock_in', 'clock_out'];
 
 /** The clock-in and clock-out of useEntryForm's result, each with its day. */
 export function EntryTimeFields({ entryForm: { form, values, times, setTime } }) {
+  const isLargeText = useIsLargeText();
   const { errors } = useFormState({ control: form.control });
   const changeValue = (field, changes) => setTime(field, { ...times[field].value, ...changes });
 
@@ -28,7 +30,7 @@ export function EntryTimeFields({ entryForm: { form, values, times, setTime } })
     <Column gap="md">
       <Row align="flex-start" wrap>
         {FIELDS.map((field) => (
-          <View key={field} style={styles.field}>
+          <View key={field} style={[styles.field, isLargeText && styles.fullWidth]}>
             <TimeField
               label={t(`hours.fields.${field}`)}
               value={times[field].value.time}
@@ -91,4 +93,7 @@ function DayChoice({ label, entryDay, dayOffset, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 156 } });
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexBasis: 156 },
+  fullWidth: { flexBasis: '100%' },
+});

@@ -1,16 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
-import { FieldFrame } from '../../../components/FieldFrame';
-import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { QueryState } from '../../../components/QueryState';
-import { SearchField } from '../../../components/SearchField';
+import { SheetField } from '../../../components/SelectField';
 import { Sheet } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
-import { spacing } from '../../../constants/theme';
+import { SheetNoMatch, SheetSearchField } from '../../../components/SheetSearch';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useProject } from '../../../hooks/useProject';
@@ -20,32 +16,27 @@ import { getRecordNames } from '../formatting';
 
 /** Picks a member of the project. `value` is a User of the API, or null. */
 export function PersonField({ label, value, error, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const name = value?.display_name ?? '';
+  function renderSheet(onClose) {
+    function choosePerson(person) {
+      onClose();
+      onChange(person);
+    }
 
-  function choosePerson(person) {
-    setIsOpen(false);
-    onChange(person);
+    return (
+      <Sheet title={label} onClose={onClose} isTall hasOwnScroll>
+        <PersonList onChoose={choosePerson} />
+      </Sheet>
+    );
   }
 
   return (
-    <FieldFrame label={label} error={error} isFocused={isOpen}>
-      <Touchable
-        aria-label={t('common.labelledValue', { label, value: name })}
-        onPress={() => setIsOpen(true)}
-        style={styles.control}
-      >
-        <Text variant="input" numberOfLines={1}>
-          {name}
-        </Text>
-        <Icon name="account-search-outline" size={22} />
-      </Touchable>
-      {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)} isTall hasOwnScroll>
-          <PersonList onChoose={choosePerson} />
-        </Sheet>
-      )}
-    </FieldFrame>
+    <SheetField
+      label={label}
+      valueLabel={value?.display_name}
+      icon="account-search-outline"
+      error={error}
+      renderSheet={renderSheet}
+    />
   );
 }
 
@@ -70,20 +61,14 @@ function PersonList({ onChoose }) {
 
   return (
     <>
-      <View style={styles.search}>
-        <SearchField label={t('hours.searchPeople')} value={search} onChange={setSearch} />
-      </View>
+      <SheetSearchField label={t('hours.searchPeople')} value={search} onChange={setSearch} />
       <QueryState query={query}>
         {() => (
           <PagedList
             query={query}
             data={query.items.filter((person) => person.app_role !== 'kiosk')}
             renderItem={renderPerson}
-            ListEmptyComponent={
-              <Text color="onSurfaceVariant" align="center" style={styles.noMatch}>
-                {t('common.noMatch')}
-              </Text>
-            }
+            ListEmptyComponent={<SheetNoMatch />}
           />
         )}
       </QueryState>
@@ -91,17 +76,4 @@ function PersonList({ onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({
-  control: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    paddingLeft: spacing.row,
-    paddingRight: spacing.md,
-  },
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  person: { paddingHorizontal: 0 },
-  noMatch: { padding: spacing.xl },
-});
+const styles = StyleSheet.create({ person: { paddingHorizontal: 0 } });

@@ -1,8 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Icon } from '../../../components/Icon';
-import { Row } from '../../../components/Layout';
-import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
+import { TableHeader, TableRow } from '../../../components/Table';
 import { sizes, spacing } from '../../../constants/theme';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
@@ -27,7 +24,7 @@ const COLUMNS = [
   },
   { name: 'source', style: { width: 124, paddingLeft: spacing.sm }, minimumWindowWidth: 1400 },
   { name: 'status', style: { width: 190 } },
-];
+].map((column) => ({ ...column, label: t(`hours.columns.${column.name}`) }));
 
 function useColumns(showsDay) {
   const { width } = useWindowDimensions();
@@ -39,65 +36,32 @@ function useColumns(showsDay) {
 
 export function EntryTableHeader({ showsDay, selection }) {
   const columns = useColumns(showsDay);
-  return (
-    <Row gap="none">
-      {selection?.readyCount > 0 ? (
-        <SelectionCheckbox
-          label={t('hours.selectAllReady')}
-          isChecked={selection.hasAllReady}
-          onPress={selection.toggleAll}
-        />
-      ) : (
-        <View style={selection ? styles.checkboxSpace : styles.inset} />
-      )}
-      <View style={styles.cells}>
-        {columns.map(({ name, style }) => (
-          <Row key={name} style={style}>
-            <Text variant="caption" weight="semibold" color="onSurfaceVariant" numberOfLines={1}>
-              {t(`hours.columns.${name}`)}
-            </Text>
-          </Row>
-        ))}
-        <View style={styles.actionIcon} />
-      </View>
-    </Row>
-  );
+  if (!selection) return <TableHeader columns={columns} />;
+  const leading =
+    selection.readyCount > 0 ? (
+      <SelectionCheckbox
+        label={t('hours.selectAllReady')}
+        isChecked={selection.hasAllReady}
+        onPress={selection.toggleAll}
+      />
+    ) : (
+      <View style={styles.checkboxSpace} />
+    );
+  return <TableHeader columns={columns} leading={leading} />;
 }
 
 /** `type` and `item` are those of a row of listRows. */
 export function EntryTableRow({ type, item, showsDay, selection, onPress }) {
   const columns = useColumns(showsDay);
   const cells = createCells(type, item, useProject());
-  const Container = onPress ? Touchable : View;
+  const leading = SELECTABLE_SECTIONS.includes(item.section) ? (
+    <EntryCheckbox entry={item} selection={selection} />
+  ) : (
+    <View style={styles.checkboxSpace} />
+  );
   return (
-    <Row gap="none">
-      {selection && SELECTABLE_SECTIONS.includes(item.section) ? (
-        <EntryCheckbox entry={item} selection={selection} />
-      ) : (
-        <View style={selection ? styles.checkboxSpace : styles.inset} />
-      )}
-      <Container onPress={onPress} style={styles.cells}>
-        {columns.map(({ name, style }) => (
-          <Row key={name} style={style}>
-            {cells[name]}
-          </Row>
-        ))}
-        <View style={styles.actionIcon}>{onPress && <Icon name="chevron-right" />}</View>
-      </Container>
-    </Row>
+    <TableRow columns={columns} cells={cells} leading={selection && leading} onPress={onPress} />
   );
 }
 
-const styles = StyleSheet.create({
-  cells: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 45,
-    paddingRight: spacing.row,
-  },
-  checkboxSpace: { width: sizes.touchTarget },
-  inset: { width: spacing.row },
-  actionIcon: { width: 20 },
-});
+const styles = StyleSheet.create({ checkboxSpace: { width: sizes.touchTarget } });

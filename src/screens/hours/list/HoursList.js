@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { CardSegment } from '../../../components/Card';
-import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Text } from '../../../components/Text';
+import { TableSectionRow } from '../../../components/Table';
 import { spacing } from '../../../constants/theme';
-import { useColors } from '../../../hooks/useColors';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { EntryTableHeader, EntryTableRow } from './EntryTable';
@@ -46,9 +44,7 @@ export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps
   return (
     <>
       {isWide && rows.length > 0 && (
-        <CardSegment isFirst style={styles.tableHeader}>
-          <EntryTableHeader showsDay={rowProps.showsDay} selection={rowProps.selection} />
-        </CardSegment>
+        <EntryTableHeader showsDay={rowProps.showsDay} selection={rowProps.selection} />
       )}
       <PagedList
         query={query}
@@ -66,7 +62,9 @@ function RowContent({ row, isWide, showsDay, selection, onChangeStatus }) {
   const navigation = useNavigation();
   const canCorrect = usePermission('hours.correct');
   const { type, item } = row;
-  if (type === 'header') return <TableSectionHeader {...row} />;
+  if (type === 'header') {
+    return <TableSectionRow title={t(`hours.sections.${row.name}`)} detail={row.count} />;
+  }
   if (type === 'showAll') {
     return (
       <ListRow
@@ -111,24 +109,8 @@ function CardHeader({ name, count, selection }) {
   );
 }
 
-function TableSectionHeader({ name, count }) {
-  const colors = useColors();
-  return (
-    <Row style={[styles.tableSection, { backgroundColor: colors.background }]}>
-      <Text role="heading" aria-level={2} variant="small" weight="semibold">
-        {t(`hours.sections.${name}`)}
-      </Text>
-      <Text variant="small" color="onSurfaceVariant" tabular>
-        {count}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   cardHeader: { paddingTop: spacing.xs },
   sectionHeader: { minHeight: 40, paddingTop: 0 },
   toggle: { marginRight: -spacing.sm },
-  tableHeader: { marginHorizontal: spacing.screen },
-  tableSection: { paddingHorizontal: spacing.row, paddingVertical: spacing.sm },
 });

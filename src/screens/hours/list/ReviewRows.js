@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { TimeRange } from '../../../components/TimeRange';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -16,7 +17,10 @@ import { EntryCheckbox } from './SelectionCheckbox';
 
 /** A name and a `badge`, above `details` and a `duration`. Long texts wrap below one another. */
 function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
+  // Without a badge the duration has its own column, unless large text needs that width.
+  const hasDurationColumn = !isLargeText && !badge;
   const durationText = duration ? (
     <Text weight="semibold" tabular style={styles.duration}>
       {duration}
@@ -33,14 +37,14 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
             </Text>
             {badge && <Badge {...badge} />}
           </Row>
-          <Row justify="space-between">
+          <Row justify="space-between" wrap={isLargeText} style={styles.details}>
             <Text variant="small" color="onSurfaceVariant">
               {details}
             </Text>
-            {badge && durationText}
+            {!hasDurationColumn && durationText}
           </Row>
         </Column>
-        {!badge && durationText}
+        {hasDurationColumn && durationText}
         {onPress && !checkbox && <Icon name="chevron-right" size={22} style={styles.chevron} />}
       </Container>
     </Row>
@@ -131,6 +135,7 @@ const styles = StyleSheet.create({
   },
   afterCheckbox: { paddingLeft: 0 },
   lines: { gap: 2 },
+  details: { rowGap: 0 },
   duration: { flexShrink: 0 },
   chevron: { marginLeft: -spacing.xs, marginRight: -6 },
 });

@@ -3,6 +3,7 @@ import { Anchor } from '../../../components/Anchor';
 import { Button } from '../../../components/Button';
 import { Column } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
+import { maxFontScales } from '../../../constants/theme';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useMutation } from '../../../hooks/useMutation';
 import { t } from '../../../i18n';
@@ -59,10 +60,20 @@ export function SelectionActions({ selection, readyScope, isWide, isDisabled }) 
   return (
     <>
       <Column gap="none" grow align={isWide ? 'flex-end' : undefined} aria-live="polite">
-        <Text variant={isWide ? 'body' : 'title'} weight="semibold" tabular>
+        <Text
+          variant={isWide ? 'body' : 'title'}
+          weight="semibold"
+          tabular
+          maxFontSizeMultiplier={maxFontScales.figure}
+        >
           {t('hours.selectedCount', { count })}
         </Text>
-        <Text variant="small" color="onSurfaceVariant" tabular>
+        <Text
+          variant="small"
+          color="onSurfaceVariant"
+          tabular
+          maxFontSizeMultiplier={maxFontScales.figure}
+        >
           {t('hours.inTotal', { duration })}
         </Text>
       </Column>

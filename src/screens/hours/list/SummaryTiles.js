@@ -6,8 +6,9 @@ import { Column, Row } from '../../../components/Layout';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { statuses } from '../../../constants/statuses';
-import { radii, spacing, tones } from '../../../constants/theme';
+import { radii, sizes, spacing, tones } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../utils/duration';
 
@@ -46,6 +47,7 @@ function createTileProps(tile, { summary, eventCount, status, onChangeStatus }) 
 
 /** The count of each stage of review. A tile filters the list by its status. */
 export function SummaryTiles({ isWide, ...state }) {
+  const isLargeText = useIsLargeText();
   if (isWide) {
     return (
       <Row align="stretch">
@@ -56,20 +58,28 @@ export function SummaryTiles({ isWide, ...state }) {
     );
   }
   return (
-    <Card style={styles.strip}>
+    <Card divided={isLargeText} style={!isLargeText && styles.strip}>
       {TILES.map((tile, index) => (
-        <CompactTile key={tile.status} hasDivider={index > 0} {...createTileProps(tile, state)} />
+        <CompactTile
+          key={tile.status}
+          isRow={isLargeText}
+          hasDivider={index > 0 && !isLargeText}
+          {...createTileProps(tile, state)}
+        />
       ))}
     </Card>
   );
 }
 
-function CompactTile({ icon, tone, label, figure, isSelected, hasDivider, touchableProps }) {
+function CompactTile({ icon, tone, label, figure, isSelected, isRow, hasDivider, touchableProps }) {
   const colors = useColors();
   return (
     <Touchable
       {...touchableProps}
-      style={[styles.compactTile, isSelected && { backgroundColor: colors.primaryContainer }]}
+      style={[
+        isRow ? styles.rowTile : styles.compactTile,
+        isSelected && { backgroundColor: colors.primaryContainer },
+      ]}
     >
       {hasDivider && <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />}
       <Text variant="headline" tabular>
@@ -110,6 +120,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   strip: { flexDirection: 'row' },
   compactTile: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  rowTile: {
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.row,
+  },
   divider: { position: 'absolute', left: 0, top: spacing.md, bottom: spacing.md, width: 1 },
   wideTile: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.row },
   iconBox: {

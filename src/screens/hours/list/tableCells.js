@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
+import { PersonCell } from '../../../components/PersonCell';
 import { Text } from '../../../components/Text';
 import { formatDayOffset, TimeRange } from '../../../components/TimeRange';
 import { tones } from '../../../constants/theme';
@@ -57,16 +57,8 @@ function renderPlanned(start, end, timeZone) {
 
 function createSharedCells(record, project) {
   const { role, post, company } = getRecordNames(record, project);
-  const name = getPersonName(record);
   return {
-    name: (
-      <>
-        <Avatar name={name} size={28} />
-        <Text weight="semibold" numberOfLines={2}>
-          {name}
-        </Text>
-      </>
-    ),
+    name: <PersonCell name={getPersonName(record)} />,
     day: <CellText isMuted>{record.day ? formatDay(record.day, 'short') : '–'}</CellText>,
     company: <CellText isMuted>{company}</CellText>,
     workplace: <CellText>{joinDetails(role, post) || '–'}</CellText>,
