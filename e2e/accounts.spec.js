@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
-const { test, expect, signIn, submitSignIn } = require('./support/test');
 const { chooseCrewList, waitForPasswordLink } = require('./support/accounts');
+const { openMenuItem } = require('./support/controls');
+const { test, expect, signIn, submitSignIn } = require('./support/test');
 
 test('an imported person is invited and signs in from the mailed link', async ({
   page,
@@ -9,7 +10,7 @@ test('an imported person is invited and signs in from the mailed link', async ({
 }) => {
   const email = `${randomUUID()}@example.org`;
   await signIn(page, festival.admin);
-  await page.goto('/app/users');
+  await openMenuItem(page, /^People/);
   await page.getByRole('button', { name: 'Import', exact: true }).click();
 
   await chooseCrewList(page, [

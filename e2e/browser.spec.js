@@ -1,5 +1,5 @@
 const { BASE_URL } = require('./support/environment');
-const { waitForServiceWorker } = require('./support/serviceWorker');
+const { offerNewerBuild, waitForServiceWorker } = require('./support/serviceWorker');
 const { test, expect, signIn } = require('./support/test');
 
 test.use({ serviceWorkers: 'allow' });
@@ -49,13 +49,8 @@ test('the manifest meets the requirements of an installable app', async ({ page 
 });
 
 test('a newer build is offered, and installs on request', async ({ page }) => {
-  await page.goto('/app/');
-  await waitForServiceWorker(page);
-  await page.reload();
-  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  await offerNewerBuild(page);
 
-  // To the browser, a worker at another address is a newer build.
-  await page.evaluate(() => navigator.serviceWorker.register('/app/service-worker.js?build=2'));
   await page.getByRole('button', { name: 'Update' }).click();
 
   await expect

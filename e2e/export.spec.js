@@ -1,4 +1,5 @@
 const { readFile } = require('node:fs/promises');
+const { openMenuItem } = require('./support/controls');
 const { getDay, getInstant } = require('./support/festival');
 const { test, expect, signIn } = require('./support/test');
 
@@ -22,13 +23,12 @@ async function createHours(festival, postName) {
     .slice(0, 3)
     .map(({ id, version }) => ({ id, version }));
   await checker.post('/time-entries/review', { action: 'approve', entries });
-  return { checker, day };
+  return { checker, company, day };
 }
 
-async function openMenuItem(page, account, name) {
+async function openExport(page, account) {
   await signIn(page, account);
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).click();
+  await openMenuItem(page, 'Export hours');
 }
 
 async function downloadExport(page) {
@@ -39,7 +39,7 @@ async function downloadExport(page) {
 
 test('acceptance check 10: Export', async ({ page, festival }) => {
   const { checker, day } = await createHours(festival, '=1+1');
-  await openMenuItem(page, checker, 'Export hours');
+  await openExport(page, checker);
   await expect(page.getByText('3 rows · 2h 15m')).toBeVisible();
   await expect(page.getByText('Leaves out 1 entry not yet approved')).toBeVisible();
 
@@ -56,7 +56,7 @@ test('acceptance check 10: Export', async ({ page, festival }) => {
 
 test('an export warns the next one and appears in the audit log', async ({ page, festival }) => {
   const { checker } = await createHours(festival, 'Harbour Bar');
-  await openMenuItem(page, checker, 'Export hours');
+  await openExport(page, checker);
 
   await downloadExport(page);
 
@@ -65,9 +65,27 @@ test('an export warns the next one and appears in the audit log', async ({ page,
   await expect(page.getByRole('button', { name: /Marit de Wit.*Export · .*\.csv/ })).toBeVisible();
 });
 
+test("a company manager's file holds their own company only", async ({ page, festival }) => {
+  const { company, day } = await createHours(festival, 'Harbour Bar');
+  const manager = await festival.createUser('Bas Terpstra', 'company_manager', {
+    company_id: company.id,
+  });
+  await festival.createTimeEntry(await festival.createUser('Ruben Kok', 'crew'), {
+    clock_in: getInstant(day, '10:00'),
+    clock_out: getInstant(day, '18:00'),
+  });
+  await openExport(page, manager);
+  await page.getByRole('switch', { name: 'Approved only' }).click();
+  await expect(page.getByText('4 rows · 3h 00m')).toBeVisible();
+
+  const rows = (await downloadExport(page)).trim().split('\r\n').slice(1);
+
+  expect(rows.map((row) => row.split(',')[1])).toEqual(Array(4).fill('Tapline Crew'));
+});
+
 test('markup in a printed list is shown as typed', async ({ page, festival }) => {
   const { checker } = await createHours(festival, '<b>late</b>');
-  await openMenuItem(page, checker, 'Export hours');
+  await openExport(page, checker);
 
   await page.getByRole('button', { name: 'Print' }).click();
 

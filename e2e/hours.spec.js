@@ -1,9 +1,9 @@
 const { formatInTimeZone } = require('date-fns-tz');
+const { findButton } = require('./support/controls');
 const { TIME_ZONE } = require('./support/festival');
 const { createHoursScenario, openHours } = require('./support/hoursScenario');
 const { test, expect } = require('./support/test');
 
-const findButton = (page, name) => page.getByRole('button', { name }).last();
 const findHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('acceptance check 8: correction', async ({ page, festival }) => {
@@ -44,6 +44,24 @@ test('a day without exceptions is approved in three taps', async ({ page, festiv
     { status: 'approved' },
     { status: 'approved' },
   ]);
+});
+
+test('an entry is corrected with a preset reason in four taps and the time', async ({
+  page,
+  festival,
+}) => {
+  const scenario = await createHoursScenario(festival);
+  await scenario.createEntry('Ruben Kok');
+
+  await openHours(page, scenario.checker);
+  await findButton(page, /^Ruben Kok/).click();
+  await page.getByLabel('Clock out', { exact: true }).fill('18:20');
+  await findButton(page, 'Asked to stay').click();
+  await findButton(page, 'Save correction').click();
+
+  await expect
+    .poll(scenario.listEntries)
+    .toMatchObject([{ status: 'corrected', worked_minutes: 500 }]);
 });
 
 test("a stale device's clock-out leaves approved hours as they are until it is dismissed", async ({

@@ -1,5 +1,5 @@
 const { readFile } = require('node:fs/promises');
-const { getDay, getInstant } = require('./support/festival');
+const { getInstant } = require('./support/festival');
 const { test, expect, signIn } = require('./support/test');
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
@@ -17,7 +17,7 @@ test('a shift goes from the plan, through offline clocking, to the payroll file'
   festival,
 }) => {
   test.slow();
-  const day = getDay(-3);
+  const day = festival.project.start_date;
   const company = await festival.createCompany('Tapline Crew');
   const crew = await festival.createUser('Noor Visser', 'crew', { company_id: company.id });
   const checker = await festival.createUser('Marit de Wit', 'hours_checker');

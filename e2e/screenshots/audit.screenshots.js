@@ -1,14 +1,51 @@
+const { openMenuItem, pressButton } = require('../support/controls');
+const { getDay, getInstant } = require('../support/festival');
 const { captureOffline, captureReadStates } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
-const { test } = require('../support/test');
+const { captureWithText, LONG_NAME, signInToDemo } = require('../support/screenshots');
+const { test, signIn } = require('../support/test');
 
 test('audit log', async ({ page }) => {
   await signInToDemo(page, 'admin');
-  await page.getByRole('tab', { name: 'More' }).click();
   await captureReadStates(page, 'audit', {
     path: '/audit',
-    openScreen: () => page.getByRole('button', { name: 'Audit log' }).click(),
+    openScreen: () => openMenuItem(page, 'Audit log'),
   });
-  await captureScreen(page, 'audit');
+  await captureWithText(page, 'audit', 'Read-only');
   await captureOffline(page, 'audit');
+
+  await pressButton(page, 'Person: All');
+  await captureWithText(page, 'audit-person', 'Amira Berg');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Day: All');
+  await captureWithText(page, 'audit-day', 'Show this day');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Search$/);
+  await page.getByRole('searchbox').fill('nobody');
+  await captureWithText(page, 'audit-no-match', 'Clear filters');
+});
+
+test('audit log of a correction', async ({ page, festival }) => {
+  const checker = await festival.createUser(LONG_NAME, 'hours_checker');
+  await signIn(page, checker);
+  await openMenuItem(page, 'Audit log');
+  await captureWithText(page, 'audit-empty', 'Nothing has changed yet');
+
+  const person = await festival.createUser('Ruben Kok', 'crew');
+  const day = getDay(-2);
+  const entry = await festival.createTimeEntry(person, {
+    clock_in: getInstant(day, '13:52'),
+    clock_out: getInstant(getDay(-1), '07:04'),
+  });
+  await checker.patch(`/time-entries/${entry.id}`, {
+    version: 1,
+    clock_out: getInstant(day, '23:10'),
+    reason: 'Forgot to clock out',
+  });
+  await pressButton(page, 'Refresh');
+  await captureWithText(page, 'audit-correction', 'Forgot to clock out');
+
+  await pressButton(page, /Created.*Time entry/);
+  await captureWithText(page, 'audit-entry', "Show this record's history");
 });

@@ -18,7 +18,7 @@ async function waitForPasswordLink(email) {
       .split(`Mail to ${email}:`)
       .slice(1)
       .at(-1)
-      ?.match(/http\S+#\w+/)[0];
+      ?.match(/http\S+#\w+(?=\s)/)?.[0];
   await expect.poll(findLink, { timeout: 60_000 }).toBeDefined();
   return findLink();
 }

@@ -10,7 +10,9 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the project date `dayOffset` days from today. */
 function getDay(dayOffset = 0) {
-  return formatInTimeZone(Date.now() + dayOffset * DAY_MS, TIME_ZONE, 'yyyy-MM-dd');
+  // The offset is added in UTC, because a local day with a clock change is not 24 hours long.
+  const today = formatInTimeZone(Date.now(), TIME_ZONE, 'yyyy-MM-dd');
+  return formatInTimeZone(Date.parse(today) + dayOffset * DAY_MS, 'UTC', 'yyyy-MM-dd');
 }
 
 /** Returns the ISO instant of a project day and 'HH:MM'. */

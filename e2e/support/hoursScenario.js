@@ -9,7 +9,7 @@ async function openHours(page, account) {
 
 /** Adds a checker and a shift from 10:00 to 18:00 two days ago, with functions that work it. */
 async function createHoursScenario(festival) {
-  const day = getDay(-2);
+  const [day, nextDay] = [getDay(-2), getDay(-1)];
   const getTime = (time) => getInstant(day, time);
   const company = await festival.createCompany('Tapline Crew');
   const jobRole = await festival.createJobRole('Bartender');
@@ -63,7 +63,7 @@ async function createHoursScenario(festival) {
     const { entry } = await checker.get(`/time-entries/${record.id}`);
     const entries = [{ id: entry.id, version: entry.version }];
     await checker.post('/time-entries/review', { action: 'approve', entries });
-    const lateTimes = { clock_in: record.clock_in, clock_out: getInstant(getDay(-1), '09:00') };
+    const lateTimes = { clock_in: record.clock_in, clock_out: getInstant(nextDay, '09:00') };
     await syncRecords(person, [
       createRecord(person, { ...lateTimes, id: record.id, source: 'self' }),
     ]);

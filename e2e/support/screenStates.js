@@ -1,3 +1,4 @@
+const { findText } = require('./controls');
 const { captureScreen } = require('./screenshots');
 const { expect } = require('./test');
 
@@ -12,8 +13,6 @@ function createPathMatcher(path) {
     path instanceof RegExp ? path : new RegExp(`^${path.replace(/{\w+}/g, '[^/]+')}$`);
   return ({ pathname }) => pattern.test(pathname);
 }
-
-const findVisibleText = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
 /**
  * Captures `<name>-loading` and `<name>-failed`, and retries, which leaves the screen loaded.
@@ -35,7 +34,7 @@ async function captureReadStates(page, name, { path, openScreen }) {
   await captureScreen(page, `${name}-loading`);
 
   releaseReads();
-  const failure = findVisibleText(page, "This couldn't be loaded");
+  const failure = findText(page, "This couldn't be loaded");
   await expect(failure).toBeVisible();
   await captureScreen(page, `${name}-failed`);
 
@@ -50,7 +49,7 @@ async function captureReadStates(page, name, { path, openScreen }) {
 /** Captures the loaded screen without a network as `<name>-offline`, and goes online again. */
 async function captureOffline(page, name, noticeText = /^Offline\. Showing data/) {
   await page.context().setOffline(true);
-  const notice = findVisibleText(page, noticeText);
+  const notice = findText(page, noticeText);
   await expect(notice).toBeVisible();
   await captureScreen(page, `${name}-offline`);
   await page.context().setOffline(false);
@@ -66,7 +65,7 @@ async function captureRefusedWrite(page, name, { path, submit }) {
   await page.route(matchesPath, refuseWrite);
 
   await submit();
-  await expect(findVisibleText(page, json.message)).toBeVisible();
+  await expect(findText(page, json.message)).toBeVisible();
   await captureScreen(page, `${name}-refused`);
   await page.unroute(matchesPath, refuseWrite);
 }

@@ -1,8 +1,11 @@
 const { AxeBuilder } = require('@axe-core/playwright');
 const accounts = require('../../dev/accounts.json');
+const { findText } = require('./controls');
 const { setFontScale } = require('./fontScale');
 const { expect, signIn } = require('./test');
 
+// 60 characters
+const LONG_NAME = 'Maximiliana Wilhelmina van Oldenbarnevelt-Vandenberghe Smits';
 const PHONE = { width: 390, height: 844 };
 const ALL_VARIANTS = [
   { name: 'light', axeOptions: {} },
@@ -73,4 +76,10 @@ async function captureScreen(page, name) {
   await applyVariant(page, {});
 }
 
-module.exports = { captureScreen, signInToDemo };
+/** Captures the screen once it shows `text`. */
+async function captureWithText(page, name, text) {
+  await expect(findText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+module.exports = { LONG_NAME, captureScreen, captureWithText, signInToDemo };
