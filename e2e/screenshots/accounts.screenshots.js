@@ -85,7 +85,7 @@ test('the first people of a project', async ({ page, festival }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Add person');
-  await page.getByLabel('E-mail').fill(email);
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await pressButton(page, 'Save');
   await captureWithText(page, 'user-new', 'Choose one.');
   await page.getByLabel('Name', { exact: true }).fill('Zoë Brandsma');

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: spacing.row,
     paddingRight: spacing.md,
+    paddingVertical: spacing.sm,
   },
   accessory: { marginLeft: -spacing.sm, marginRight: spacing.sm },
 });

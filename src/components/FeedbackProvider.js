@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../constants/theme';
@@ -12,6 +12,8 @@ import { Text } from './Text';
 
 // Keeps a snackbar clear of the tab bar and of footer buttons.
 const SNACKBAR_OFFSET = 76;
+// A longer text scrolls, so that the dialog's buttons stay in the window.
+const DIALOG_TEXT_HEIGHT_RATIO = 0.55;
 
 /** Renders the snackbar and the confirmation dialog of useFeedback above every screen and sheet. */
 export function FeedbackProvider({ children }) {
@@ -72,14 +74,21 @@ function ConfirmationDialog({
   isDestructive,
   onAnswer,
 }) {
+  const windowHeight = useWindowDimensions().height;
   const contentRef = useModalFocus(() => onAnswer(false));
   return (
     <Dialog visible onDismiss={() => onAnswer(false)} style={styles.dialog}>
       <Column ref={contentRef} role="alertdialog" aria-label={title} style={styles.dialogContent}>
-        <Text role="heading" aria-level={2} variant="headline">
-          {title}
-        </Text>
-        {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+        <ScrollView
+          style={{ maxHeight: windowHeight * DIALOG_TEXT_HEIGHT_RATIO }}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.dialogTexts}
+        >
+          <Text role="heading" aria-level={2} variant="headline">
+            {title}
+          </Text>
+          {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+        </ScrollView>
         <Row wrap style={styles.dialogActions}>
           <Button
             mode="outlined"
@@ -108,5 +117,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,
   },
+  dialogTexts: { gap: spacing.sm },
   dialogActions: { marginTop: spacing.md },
 });

@@ -1,14 +1,12 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { radii, spacing } from '../constants/theme';
-import { t } from '../i18n';
 import { normalizeSearch } from '../utils/search';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
-import { SearchField } from './SearchField';
 import { Sheet } from './Sheet';
+import { SheetNoMatch, SheetSearchField } from './SheetSearch';
 import { Swatch } from './Swatch';
-import { Text } from './Text';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 14;
 
@@ -50,11 +48,7 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
 
   return (
     <Sheet title={title} onClose={onClose} isTall={hasSearch} hasOwnScroll>
-      {hasSearch && (
-        <View style={styles.search}>
-          <SearchField value={search} onChange={setSearch} />
-        </View>
-      )}
+      {hasSearch && <SheetSearchField value={search} onChange={setSearch} />}
       <FlatList
         data={matches}
         renderItem={renderOption}
@@ -62,19 +56,13 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
         initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH + 1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        ListEmptyComponent={
-          <Text color="onSurfaceVariant" align="center" style={styles.noMatch}>
-            {t('common.noMatch')}
-          </Text>
-        }
+        ListEmptyComponent={<SheetNoMatch />}
       />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
   option: { minHeight: 48, borderRadius: radii.input, paddingHorizontal: spacing.sm },
-  noMatch: { padding: spacing.xl },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { limits } from '../constants/limits';
-import { fontFamilies, radii, spacing } from '../constants/theme';
+import { fontFamilies, maxFontScales, radii, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { t } from '../i18n';
 import { Icon } from './Icon';
@@ -34,6 +34,7 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={limits.nameLength}
+        maxFontSizeMultiplier={maxFontScales.control}
         {...inputProps}
         value={value}
         onChangeText={onChange}

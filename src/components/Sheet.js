@@ -9,8 +9,9 @@ import {
 } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, sizes, spacing } from '../constants/theme';
+import { maxFontScales, radii, sizes, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsWide } from '../hooks/useIsWide';
 import { useModalFocus } from '../hooks/useModalFocus';
 import { t } from '../i18n';
@@ -50,6 +51,7 @@ export function SheetFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const panelRef = useModalFocus(onClose);
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_DISTANCE));
 
@@ -97,9 +99,14 @@ export function SheetFrame({
             <Text role="heading" aria-level={2} variant="headline" numberOfLines={2}>
               {title}
             </Text>
-            {subtitle ? <Text color="onSurfaceVariant">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text color="onSurfaceVariant" maxFontSizeMultiplier={maxFontScales.control}>
+                {subtitle}
+              </Text>
+            ) : null}
+            {isLargeText && accessory ? <Row style={styles.accessoryLine}>{accessory}</Row> : null}
           </Column>
-          {accessory}
+          {!isLargeText && accessory}
           <IconButton
             icon="close"
             label={t('common.close')}
@@ -135,5 +142,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
+  accessoryLine: { marginTop: spacing.xs },
   body: { flexShrink: 1 },
 });

@@ -24,7 +24,10 @@ export function ChangeLines({ lines, maxTextLines, isPlain }) {
   const valueStyle = hasColumns && styles.valueColumn;
   const textProps = { variant: 'small', tabular: true, numberOfLines: maxTextLines };
   return (
-    <Column gap="xs" style={!isPlain && [styles.panel, { backgroundColor: colors.background }]}>
+    <Column
+      gap={hasColumns ? 'xs' : 'md'}
+      style={!isPlain && [styles.panel, { backgroundColor: colors.background }]}
+    >
       {lines.map((line) => (
         <Row
           key={line.field}

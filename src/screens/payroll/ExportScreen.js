@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { getErrorMessage } from '../../api/ApiError';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateTimeFields';
 import { EmptyState } from '../../components/EmptyState';
@@ -36,7 +34,6 @@ export function ExportScreen({ route }) {
   const { files } = useServices();
   const { askConfirmation, showSnackbar } = useFeedback();
   const [fileFormat, setFileFormat] = usePreference('exportFileFormat', DEFAULT_FILE_FORMAT);
-  const [errorMessage, setErrorMessage] = useState(null);
   const selection = useExportSelection(route.params?.day);
   const { preview, totals, query } = selection;
   const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], useNow());
@@ -47,12 +44,11 @@ export function ExportScreen({ route }) {
       files.shareFile(await api.download('/export', { query: { ...query, ...fileFormat } })),
     {
       onSuccess: () => showSnackbar(t('payroll.exported', { count: totals.row_count })),
-      onError: (error) => setErrorMessage(getErrorMessage(error)),
+      showsErrorSnackbar: false,
     },
   );
 
   async function exportHours() {
-    setErrorMessage(null);
     const isConfirmed =
       warnings.length === 0 ||
       (await askConfirmation({
@@ -88,7 +84,7 @@ export function ExportScreen({ route }) {
       background="surface"
       header={<ScreenHeader title={t('payroll.title')} />}
       footer={preview.data && footer}
-      errorMessage={errorMessage}
+      errorMessage={download.errorMessage}
     >
       <QueryState query={preview}>
         {(data) => (

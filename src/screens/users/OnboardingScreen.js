@@ -13,7 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { tones } from '../../constants/theme';
+import { maxFontScales, tones } from '../../constants/theme';
 import { useProject } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
@@ -122,7 +122,7 @@ function Invitations({ onboarding, companyId, onOpenState }) {
         title={label}
         trailing={
           <Row gap="xs">
-            <Text variant="title" tabular>
+            <Text variant="title" tabular maxFontSizeMultiplier={maxFontScales.control}>
               {getCount(state)}
             </Text>
             <Icon name="chevron-right" size={22} />

@@ -106,7 +106,7 @@ export function UsersScreen({ navigation, route }) {
       isFullWidth={isWide}
       header={
         <ScreenHeader title={t('users.title')} subtitle={listedProject?.project.name}>
-          {isWide && realProject && <BulkActions mode="text" size="compact" />}
+          {isWide && realProject && <BulkActions mode="text" size="compact" hasIcons />}
           {isLargeText ? (
             <IconButton {...addProps} isTonal />
           ) : (
@@ -152,19 +152,19 @@ export function UsersScreen({ navigation, route }) {
   );
 }
 
-function BulkActions(buttonProps) {
+function BulkActions({ hasIcons, ...buttonProps }) {
   const navigation = useNavigation();
   return (
     <>
       <Button
         {...buttonProps}
-        icon="tray-arrow-up"
+        icon={hasIcons && 'tray-arrow-up'}
         label={t('users.import.open')}
         onPress={() => navigation.navigate('UserImport')}
       />
       <Button
         {...buttonProps}
-        icon="email-fast-outline"
+        icon={hasIcons && 'email-fast-outline'}
         label={t('users.onboarding.title')}
         onPress={() => navigation.navigate('Onboarding')}
       />

@@ -45,7 +45,7 @@ async function chooseOption(fieldLabel, optionLabel) {
 describe('list', () => {
   test('a search without a match can be cleared', async () => {
     await openScreen('Users');
-    await fillField('Name, e-mail or badge code', 'nobody');
+    await fillField('Name, e-mail or badge', 'nobody');
     await advanceTime(300);
 
     await pressControl('Clear filters');
