@@ -33,8 +33,8 @@ func ApplyProposal(tx *gorm.DB, viewer *model.Viewer, proposalID uuid.UUID, now 
 	if err != nil {
 		return proposal, err
 	}
-	// Two proposals can share a person without sharing a shift, or even a project.
-	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended('autostaff:' || viewer_org_id(), 0))").Error; err != nil {
+	// Another write can book one of these people without sharing a shift, or even a project.
+	if err := tx.Exec("SELECT pg_advisory_xact_lock(get_schedule_lock_key())").Error; err != nil {
 		return proposal, err
 	}
 	shiftIDs := tx.Table("proposed_assignments").Select("shift_id").Where("proposal_id = ? AND NOT is_removed", proposalID)
