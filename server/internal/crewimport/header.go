@@ -59,10 +59,10 @@ type header struct {
 	duplicate string
 }
 
-// findHeader returns the first rows' best header and its index, or -1 when no row names a name column.
+// findHeader returns the best header among rows and its index, or -1 when no row names a name column.
 func findHeader(rows []row) (best header, bestIndex int) {
 	bestIndex = -1
-	for index, row := range rows[:min(len(rows), maxTitleRowCount+1)] {
+	for index, row := range rows {
 		candidate := parseHeader(row.cells)
 		hasName := candidate.hasField(fieldName) || candidate.hasField(fieldFirstName) || candidate.hasField(fieldLastName)
 		if hasName && len(candidate.columnIndexes) > len(best.columnIndexes) {
@@ -94,16 +94,6 @@ func parseHeader(cells []string) header {
 func (h header) hasField(field string) bool {
 	_, isPresent := h.columnIndexes[field]
 	return isPresent
-}
-
-// hasValues is false for a row that fills only ignored columns, such as a running number.
-func (h header) hasValues(source row) bool {
-	for _, index := range h.columnIndexes {
-		if index < len(source.cells) && source.cells[index] != "" {
-			return true
-		}
-	}
-	return false
 }
 
 // getHeading returns the field's heading in the file, or in the template when the file lacks it.

@@ -6,17 +6,28 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"slices"
 	"strings"
 	"unicode"
 
 	"github.com/gogs/chardet"
 	"golang.org/x/net/html/charset"
+
+	"tentpole/internal/apperror"
 )
 
-const delimiters = ",;\t|"
+const (
+	delimiters = ",;\t|"
+	// maxRowBytes bounds encoding/csv, which needs about 40 bytes for each cell of a row.
+	maxRowBytes = 256 << 10
+	// detectorPadding is four multi-byte characters, from which chardet is certain of valid UTF-8.
+	// With fewer it often prefers a legacy encoding.
+	detectorPadding = "\uFEFF\uFEFF\uFEFF\uFEFF"
+)
 
 var (
 	errNotText         = newFileError("This file isn't a CSV or Excel list." + saveAsAdvice)
+	errRowTooLong      = apperror.TooLarge("A row is longer than the limit of 256 KB." + saveAsAdvice)
 	lineBreakConverter = strings.NewReplacer("\r\n", "\n", "\r", "\n")
 )
 
@@ -25,12 +36,8 @@ func readText(content []byte) (*List, error) {
 	if err != nil || strings.ContainsRune(text, 0) {
 		return nil, errNotText
 	}
-	text = lineBreakConverter.Replace(text)
-	rows, err := splitRows(text, chooseDelimiter(text))
-	if err != nil {
-		return nil, err
-	}
-	list, err := newList(rows)
+	text = lineBreakConverter.Replace(strings.TrimRight(text, "\r\n"))
+	list, err := readList(newCSVRowReader(text, chooseDelimiter(text)))
 	if err != nil {
 		return nil, err
 	}
@@ -39,7 +46,7 @@ func readText(content []byte) (*List, error) {
 }
 
 func decodeText(content []byte) (text, charsetName string, err error) {
-	detected, err := chardet.NewTextDetector().DetectBest(content)
+	detected, err := chardet.NewTextDetector().DetectBest(slices.Concat(content, []byte(detectorPadding)))
 	if err != nil {
 		return "", "", err
 	}
@@ -47,8 +54,10 @@ func decodeText(content []byte) (text, charsetName string, err error) {
 	if err != nil {
 		return "", "", err
 	}
-	decoded, err := io.ReadAll(reader)
-	return strings.TrimPrefix(string(decoded), "\uFEFF"), detected.Charset, err
+	var decoded strings.Builder
+	decoded.Grow(len(content))
+	_, err = io.Copy(&decoded, reader)
+	return strings.TrimPrefix(decoded.String(), "\uFEFF"), detected.Charset, err
 }
 
 // refuseMisreadNames refuses a legacy encoding that turned a letter into a symbol, as reading
@@ -73,18 +82,7 @@ func isUnlikelyInName(character rune) bool {
 func chooseDelimiter(text string) rune {
 	bestDelimiter, bestCount := ',', 0
 	for _, delimiter := range delimiters {
-		reader := newCSVReader(text, delimiter)
-		var rows []row
-		for len(rows) <= maxTitleRowCount {
-			cells, err := reader.Read()
-			if errors.Is(err, io.EOF) {
-				break
-			}
-			// A row that this delimiter cannot split is no header.
-			if withRow, rowError := appendRow(rows, 0, cells); err == nil && rowError == nil {
-				rows = withRow
-			}
-		}
+		rows, _ := readFirstRows(skipUnreadableRows(newCSVRowReader(text, delimiter)))
 		if header, _ := findHeader(rows); len(header.columnIndexes) > bestCount {
 			bestDelimiter, bestCount = delimiter, len(header.columnIndexes)
 		}
@@ -92,34 +90,44 @@ func chooseDelimiter(text string) rune {
 	return bestDelimiter
 }
 
-func splitRows(text string, delimiter rune) ([]row, error) {
-	reader := newCSVReader(text, delimiter)
-	var rows []row
+// skipUnreadableRows lets the search for a header pass rows that a delimiter cannot split.
+func skipUnreadableRows(readRow rowReader) rowReader {
+	return func() (row, error) {
+		next, err := readRow()
+		if errors.Is(err, io.EOF) {
+			return next, err
+		}
+		return next, nil
+	}
+}
+
+// newCSVRowReader leaves LazyQuotes off, with which an unclosed quote silently swallows the rows below.
+func newCSVRowReader(text string, delimiter rune) rowReader {
+	source := &io.LimitedReader{R: strings.NewReader(text)}
+	reader := csv.NewReader(source)
+	reader.Comma = delimiter
+	reader.FieldsPerRecord = -1
+	reader.TrimLeadingSpace = delimiter != '\t'
+	reader.ReuseRecord = true
 	// A line break inside a cell starts a line of the file but no row of a spreadsheet.
 	innerLineBreakCount := 0
-	for {
+
+	return func() (row, error) {
+		source.N = maxRowBytes
 		cells, err := reader.Read()
-		if errors.Is(err, io.EOF) {
-			return rows, nil
-		}
 		if parseError, isParseError := errors.AsType[*csv.ParseError](err); isParseError {
-			return nil, newFileError(fmt.Sprintf("Row %d has a misplaced or unclosed quotation mark. Remove it, and try again.",
+			return row{}, newFileError(fmt.Sprintf("Row %d has a misplaced or unclosed quotation mark. Remove it, and try again.",
 				parseError.StartLine-innerLineBreakCount))
+		}
+		if source.N == 0 {
+			return row{}, errRowTooLong
+		}
+		if err != nil {
+			return row{}, err
 		}
 		line, _ := reader.FieldPos(0)
 		number := line - innerLineBreakCount
 		innerLineBreakCount += strings.Count(strings.Join(cells, ""), "\n")
-		if rows, err = appendRow(rows, number, cells); err != nil {
-			return nil, err
-		}
+		return row{number: number, cells: cells}, nil
 	}
-}
-
-// newCSVReader leaves LazyQuotes off, with which an unclosed quote silently swallows the rows below.
-func newCSVReader(text string, delimiter rune) *csv.Reader {
-	reader := csv.NewReader(strings.NewReader(text))
-	reader.Comma = delimiter
-	reader.FieldsPerRecord = -1
-	reader.TrimLeadingSpace = delimiter != '\t'
-	return reader
 }

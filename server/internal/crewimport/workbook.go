@@ -4,11 +4,18 @@ import (
 	"archive/zip"
 	"bytes"
 	"errors"
-	"strings"
+	"io"
 
 	"github.com/xuri/excelize/v2"
 
 	"tentpole/internal/apperror"
+)
+
+const (
+	maxUnzippedBytes = 100 << 20
+	// sheetMemoryBytes is the size from which excelize reads a sheet or the shared strings from a
+	// temporary file.
+	sheetMemoryBytes = 256 << 10
 )
 
 var errDamagedWorkbook = newFileError("This file is damaged or isn't an Excel workbook." + saveAsAdvice)
@@ -18,7 +25,7 @@ func readWorkbook(content []byte) (*List, error) {
 	if err := checkUnzippedSize(content); err != nil {
 		return nil, err
 	}
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes})
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: sheetMemoryBytes})
 	if err != nil {
 		return nil, errDamagedWorkbook
 	}
@@ -69,47 +76,16 @@ func readSheet(workbook *excelize.File, sheetName string) (*List, error) {
 	}
 	defer func() { _ = sheetRows.Close() }()
 
-	var rows []row
-	for number := 1; sheetRows.Next(); number++ {
+	number := 0
+	return readList(func() (row, error) {
+		if !sheetRows.Next() && sheetRows.Error() == nil {
+			return row{}, io.EOF
+		}
+		number++
 		cells, err := sheetRows.Columns()
-		if err != nil || number > excelize.TotalRows {
-			return nil, errDamagedWorkbook
+		if err != nil || sheetRows.Error() != nil || number > excelize.TotalRows {
+			return row{}, errDamagedWorkbook
 		}
-		if rows, err = appendRow(rows, number, cells); err != nil {
-			return nil, err
-		}
-	}
-	if sheetRows.Error() != nil {
-		return nil, errDamagedWorkbook
-	}
-	return newList(rows)
-}
-
-// CreateTemplate returns an empty workbook. Its columns are text, so that codes keep leading zeros.
-func CreateTemplate() (*bytes.Buffer, error) {
-	const sheetName, textFormat, columnWidth = "Crew", 49, 24
-	workbook := excelize.NewFile()
-	defer func() { _ = workbook.Close() }()
-
-	var headings []string
-	for _, field := range templateFields {
-		headings = append(headings, headingsByField[field][0])
-	}
-	roleChoices := excelize.NewDataValidation(true)
-	roleChoices.Sqref = "D2:D50001"
-	textStyle, textStyleError := workbook.NewStyle(&excelize.Style{NumFmt: textFormat})
-	headerStyle, headerStyleError := workbook.NewStyle(&excelize.Style{Font: &excelize.Font{Bold: true}})
-	err := errors.Join(textStyleError, headerStyleError,
-		workbook.SetSheetName(workbook.GetSheetName(0), sheetName),
-		workbook.SetColStyle(sheetName, "A:G", textStyle),
-		workbook.SetColWidth(sheetName, "A", "G", columnWidth),
-		workbook.SetSheetRow(sheetName, "A1", &headings),
-		workbook.SetRowStyle(sheetName, 1, 1, headerStyle),
-		roleChoices.SetDropList(strings.Split(importableRoles, ", ")),
-		workbook.AddDataValidation(sheetName, roleChoices),
-	)
-	if err != nil {
-		return nil, err
-	}
-	return workbook.WriteToBuffer()
+		return row{number: number, cells: cells}, nil
+	})
 }

@@ -5,7 +5,6 @@ import (
 	"context"
 	"errors"
 	"mime/multipart"
-	"net/http"
 	"net/url"
 
 	"github.com/google/uuid"
@@ -18,18 +17,12 @@ import (
 	"tentpole/internal/model"
 )
 
-// mediaMemoryBytes is the part of an upload that stays in memory; the rest goes to a temporary file.
-const mediaMemoryBytes = 1 << 20
-
 var errStorageUnavailable = apperror.Unavailable("Image storage can't be reached. Try again later.")
 
 func (s *server) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	form, err := request.Body.ReadForm(mediaMemoryBytes)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return nil, media.ErrTooManyBytes
-	}
+	form, err := readUploadForm(request.Body, media.ErrTooManyBytes)
 	if err != nil {
-		return nil, apperror.Invalid("malformed_request", "The upload is incomplete. Try again.")
+		return nil, err
 	}
 	defer func() { _ = form.RemoveAll() }()
 

@@ -3,16 +3,15 @@ package httpapi
 import (
 	"cmp"
 	"context"
-	"errors"
 	"io"
 	"log/slog"
 	"mime/multipart"
-	"net/http"
 	"net/url"
 	"strconv"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
@@ -26,13 +25,14 @@ import (
 // importProgressTimeout bounds the wait for a second connection while the import holds one.
 const importProgressTimeout = 500 * time.Millisecond
 
+// importSlots bounds the memory of imports, because each holds its whole list. A waiting import
+// holds only a temporary file.
+var importSlots = semaphore.NewWeighted(1)
+
 func (s *server) ImportUsers(ctx context.Context, request api.ImportUsersRequestObject) (api.ImportUsersResponseObject, error) {
-	form, err := request.Body.ReadForm(crewimport.MaxFileBytes)
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return nil, crewimport.ErrFileTooLarge
-	}
+	form, err := readUploadForm(request.Body, crewimport.ErrFileTooLarge)
 	if err != nil {
-		return nil, apperror.Invalid("malformed_request", "The upload is incomplete. Try again.")
+		return nil, err
 	}
 	defer func() { _ = form.RemoveAll() }()
 
@@ -40,6 +40,10 @@ func (s *server) ImportUsers(ctx context.Context, request api.ImportUsersRequest
 	if err != nil {
 		return nil, err
 	}
+	if err := importSlots.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer importSlots.Release(1)
 	list, err := readImportFile(form.File["file"])
 	if err != nil {
 		return nil, err
@@ -94,8 +98,8 @@ func readImportFile(headers []*multipart.FileHeader) (*crewimport.List, error) {
 		return nil, err
 	}
 	defer func() { _ = file.Close() }()
-	content, err := io.ReadAll(file)
-	if err != nil {
+	content := make([]byte, headers[0].Size)
+	if _, err := io.ReadFull(file, content); err != nil {
 		return nil, err
 	}
 	return crewimport.ReadFile(content)
