@@ -200,13 +200,19 @@ func TestReadFile_FaultyRowNamesItsField(t *testing.T) {
 	}
 }
 
-func TestReadFile_UnreadableFileNamesTheCause(t *testing.T) {
-	var oversized bytes.Buffer
-	archive := zip.NewWriter(&oversized)
-	_, err := archive.CreateRaw(&zip.FileHeader{Name: "xl/worksheets/sheet1.xml", UncompressedSize64: maxUnzippedBytes + 1})
+// createArchiveHeader returns an archive that declares one part of byteCount bytes.
+func createArchiveHeader(t *testing.T, partName string, byteCount uint64) string {
+	t.Helper()
+	var content bytes.Buffer
+	archive := zip.NewWriter(&content)
+	_, err := archive.CreateRaw(&zip.FileHeader{Name: partName, UncompressedSize64: byteCount})
 	require.NoError(t, err)
 	require.NoError(t, archive.Close())
+	return content.String()
+}
 
+func TestReadFile_UnreadableFileNamesTheCause(t *testing.T) {
+	repeatedTextRows := slices.Repeat([][]any{{strings.Repeat("x", 32_000)}}, 350)
 	contentByCause := map[string]string{
 		"is empty":                       "",
 		"no people below":                "Name,E-mail\n",
@@ -217,10 +223,11 @@ func TestReadFile_UnreadableFileNamesTheCause(t *testing.T) {
 		"damaged":                        "PK\x03\x04truncated",
 		"isn't a CSV or Excel list":      "\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR",
 		"limit of 10 MB":                 strings.Repeat("x", MaxFileBytes+1),
-		"limit of 100 MB":                oversized.String(),
+		"limit of 100 MB":                createArchiveHeader(t, "xl/worksheets/sheet1.xml", maxUnzippedBytes+1),
+		"limit of 20 MB":                 createArchiveHeader(t, "xl/styles.xml", maxInMemoryBytes+1),
 		"limit of 200 columns":           "Name\nZoe" + strings.Repeat(",", maxColumnCount) + "x",
 		"limit of 256 KB":                "Name\nZoe" + strings.Repeat(",", 2*maxRowBytes),
-		"limit of 11 million characters": string(createWorkbook(t, nil, slices.Concat([][]any{{"Name"}}, slices.Repeat([][]any{{strings.Repeat("x", 32_000)}}, 350))...)),
+		"limit of 11 million characters": string(createWorkbook(t, nil, append([][]any{{"Name"}}, repeatedTextRows...)...)),
 		"limit of 50,000 rows":           "Name\n" + strings.Repeat("Zoe\n", maxRowCount+1),
 	}
 	for cause, content := range contentByCause {

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"errors"
 	"io"
+	"strings"
 
 	"github.com/xuri/excelize/v2"
 
@@ -13,9 +14,12 @@ import (
 
 const (
 	maxUnzippedBytes = 100 << 20
-	// sheetMemoryBytes is the size from which excelize reads a sheet or the shared strings from a
+	// maxInMemoryBytes bounds the parts that excelize cannot stream, such as styles and pivot caches.
+	maxInMemoryBytes = 20 << 20
+	// streamedPartBytes is the size above which excelize reads a sheet or the shared strings from a
 	// temporary file.
-	sheetMemoryBytes = 256 << 10
+	streamedPartBytes = 16 << 10
+	copyAdvice        = " Copy the list to a new workbook."
 )
 
 var errDamagedWorkbook = newFileError("This file is damaged or isn't an Excel workbook." + saveAsAdvice)
@@ -25,7 +29,7 @@ func readWorkbook(content []byte) (*List, error) {
 	if err := checkUnzippedSize(content); err != nil {
 		return nil, err
 	}
-	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: sheetMemoryBytes})
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: streamedPartBytes})
 	if err != nil {
 		return nil, errDamagedWorkbook
 	}
@@ -53,19 +57,30 @@ func readWorkbook(content []byte) (*List, error) {
 	return list, nil
 }
 
-// checkUnzippedSize exists for its message: excelize enforces the limit with an untyped error.
+// checkUnzippedSize trusts the declared sizes, because archive/zip fails a read past them.
 func checkUnzippedSize(content []byte) error {
 	archive, err := zip.NewReader(bytes.NewReader(content), int64(len(content)))
 	if err != nil {
 		return errDamagedWorkbook
 	}
-	var byteCount uint64
+	var byteCount, inMemoryByteCount uint64
 	for _, file := range archive.File {
 		if byteCount += min(file.UncompressedSize64, maxUnzippedBytes+1); byteCount > maxUnzippedBytes {
-			return apperror.TooLarge("The workbook unpacks to more than the limit of 100 MB. Copy the list to a new workbook.")
+			return apperror.TooLarge("The workbook unpacks to more than the limit of 100 MB." + copyAdvice)
+		}
+		if !isStreamed(file) {
+			inMemoryByteCount += file.UncompressedSize64
 		}
 	}
+	if inMemoryByteCount > maxInMemoryBytes {
+		return apperror.TooLarge("The workbook's formatting, pictures and pivot tables take more than the limit of 20 MB." + copyAdvice)
+	}
 	return nil
+}
+
+func isStreamed(file *zip.File) bool {
+	name := strings.ToLower(file.Name)
+	return file.UncompressedSize64 > streamedPartBytes && (strings.HasPrefix(name, "xl/worksheets/sheet") || name == "xl/sharedstrings.xml")
 }
 
 // readSheet takes each cell as Excel shows it, so the number 417 with the format 00000 is "00417".

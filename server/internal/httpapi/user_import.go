@@ -11,7 +11,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
@@ -25,10 +24,6 @@ import (
 // importProgressTimeout bounds the wait for a second connection while the import holds one.
 const importProgressTimeout = 500 * time.Millisecond
 
-// importSlots bounds the memory of imports, because each holds its whole list. A waiting import
-// holds only a temporary file.
-var importSlots = semaphore.NewWeighted(1)
-
 func (s *server) ImportUsers(ctx context.Context, request api.ImportUsersRequestObject) (api.ImportUsersResponseObject, error) {
 	form, err := readUploadForm(request.Body, crewimport.ErrFileTooLarge)
 	if err != nil {
@@ -40,10 +35,11 @@ func (s *server) ImportUsers(ctx context.Context, request api.ImportUsersRequest
 	if err != nil {
 		return nil, err
 	}
-	if err := importSlots.Acquire(ctx, 1); err != nil {
+	releaseSlot, err := acquireImportSlot(ctx)
+	if err != nil {
 		return nil, err
 	}
-	defer importSlots.Release(1)
+	defer releaseSlot()
 	list, err := readImportFile(form.File["file"])
 	if err != nil {
 		return nil, err
