@@ -21,6 +21,14 @@ import (
 // JSON is a request body.
 type JSON = map[string]any
 
+// HTTPClient has its own transport, because closing any httptest.Server closes the connections of
+// the default one, also while a parallel test is about to use them.
+var HTTPClient = &http.Client{Transport: &http.Transport{ExpectContinueTimeout: time.Minute}}
+
+// largeBodyBytes is the size above which the server may refuse a body unread. Writing it regardless
+// would race with the closing of the connection.
+const largeBodyBytes = 1 << 20
+
 // Client calls the API as one user. Every response is checked against openapi.yaml.
 type Client struct {
 	User      model.User
@@ -103,11 +111,14 @@ func (c *Client) SendRaw(t testing.TB, method, path string, header http.Header, 
 	request, err := http.NewRequestWithContext(t.Context(), method, c.fixture.ServerURL+path, bytes.NewReader(content))
 	require.NoError(t, err)
 	request.Header = header
+	if len(content) > largeBodyBytes {
+		request.Header.Set("Expect", "100-continue")
+	}
 	if c.User.ID != uuid.Nil {
 		request.Header.Set("Authorization", "Bearer "+c.GetAccessToken(t))
 	}
 
-	httpResponse, err := http.DefaultClient.Do(request)
+	httpResponse, err := HTTPClient.Do(request)
 	require.NoError(t, err)
 	defer func() { _ = httpResponse.Body.Close() }()
 	body, err := io.ReadAll(httpResponse.Body)

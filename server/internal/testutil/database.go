@@ -6,7 +6,6 @@ import (
 	"context"
 	"crypto/rand"
 	"fmt"
-	"log/slog"
 	"net/url"
 	"os"
 	"strings"
@@ -50,7 +49,7 @@ var sharedDatabase *Database
 
 // RunWithDatabase is the body of a package's TestMain. Without PostgreSQL the tests fail.
 func RunWithDatabase(m *testing.M) {
-	slog.SetDefault(slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelError})))
+	captureLogs()
 	databaseURL, dropDatabase, err := CreateEmptyDatabase()
 	if err == nil {
 		sharedDatabase, err = openDatabase(databaseURL)
@@ -61,6 +60,9 @@ func RunWithDatabase(m *testing.M) {
 	}
 	exitCode := m.Run()
 	dropDatabase()
+	if exitCode != 0 {
+		printCapturedLogs()
+	}
 	os.Exit(exitCode)
 }
 
