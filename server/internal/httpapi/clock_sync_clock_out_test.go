@@ -12,6 +12,7 @@ import (
 )
 
 func TestSync_LoneClockOutClosesTheOpenEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 	f.sendRecord(t, f.CrewA, clockIn)
@@ -23,6 +24,7 @@ func TestSync_LoneClockOutClosesTheOpenEntry(t *testing.T) {
 }
 
 func TestSync_LoneClockOutBeforeTheOpenEntryIsUnmatched(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("17:00")
 	f.sendRecord(t, f.CrewA, clockIn)
@@ -35,6 +37,7 @@ func TestSync_LoneClockOutBeforeTheOpenEntryIsUnmatched(t *testing.T) {
 }
 
 func TestSync_RepeatedLoneClockOutNeedsNoReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.sendRecord(t, f.CrewA, f.createClockIn("10:00"))
 
@@ -44,6 +47,7 @@ func TestSync_RepeatedLoneClockOutNeedsNoReview(t *testing.T) {
 }
 
 func TestSync_UnmatchedClockOutIsPairedWhenItsClockInArrives(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.sendRecord(t, f.KioskA, f.createLoneClockOut("18:00"))
 	clockIn := f.createClockIn("10:00")
@@ -55,6 +59,7 @@ func TestSync_UnmatchedClockOutIsPairedWhenItsClockInArrives(t *testing.T) {
 }
 
 func TestSync_PairingWorksWhileALaterEntryIsOpen(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.sendRecords(t, f.KioskA, f.createLoneClockOut("12:00"), f.createRecord(f.CrewA, "kiosk", "clock_in", parseClockTime("17:00")))
 	clockIn := f.createClockIn("08:00")
@@ -65,6 +70,7 @@ func TestSync_PairingWorksWhileALaterEntryIsOpen(t *testing.T) {
 }
 
 func TestSync_UnmatchedClockOutSkipsAClockInThatTheBatchClosesEarlier(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.sendRecord(t, f.KioskA, f.createLoneClockOut("18:00"))
 	morning, afternoon := f.createClockIn("08:00"), f.createClockIn("13:00")
@@ -76,6 +82,7 @@ func TestSync_UnmatchedClockOutSkipsAClockInThatTheBatchClosesEarlier(t *testing
 }
 
 func TestSync_UnmatchedClockOutIsNotPairedAcrossAnotherEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 12:00", ClockOut: "2027-07-09 14:00"})
 	f.sendRecord(t, f.KioskA, f.createLoneClockOut("18:00"))
@@ -87,6 +94,7 @@ func TestSync_UnmatchedClockOutIsNotPairedAcrossAnotherEntry(t *testing.T) {
 }
 
 func TestSync_ClockOutAfterARefusedClockInAppliesItAndEndsTheEntryInside(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	inner := f.createRecord(f.CrewA, "lead", "clock_in", parseClockTime("09:00"))
 	f.sendRecord(t, f.LeadA, inner)
@@ -101,6 +109,7 @@ func TestSync_ClockOutAfterARefusedClockInAppliesItAndEndsTheEntryInside(t *test
 }
 
 func TestSync_NewClosedEntryLeavesAnEarlierEntryOpen(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-08 18:00"})
 
@@ -112,6 +121,7 @@ func TestSync_NewClosedEntryLeavesAnEarlierEntryOpen(t *testing.T) {
 }
 
 func TestSync_NewerClockOutReplacesTheRecordedOneAndIsFlagged(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 
@@ -123,6 +133,7 @@ func TestSync_NewerClockOutReplacesTheRecordedOneAndIsFlagged(t *testing.T) {
 }
 
 func TestSync_NewerRecordChangesThePostButNotTheClockIn(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 	changes := testutil.JSON{"post_id": f.Post.ID, "clock_in": parseClockTime("06:00"), "updated_at": f.Now()}
@@ -135,6 +146,7 @@ func TestSync_NewerRecordChangesThePostButNotTheClockIn(t *testing.T) {
 }
 
 func TestSync_OlderClockOutIsStaleAndKeptForReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 
@@ -146,6 +158,7 @@ func TestSync_OlderClockOutIsStaleAndKeptForReview(t *testing.T) {
 }
 
 func TestSync_OlderClockOutStillClosesAnOpenEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := extendClockRecord(f.createClockIn("10:00"), testutil.JSON{"updated_at": parseClockTime("20:00")})
 
@@ -155,6 +168,7 @@ func TestSync_OlderClockOutStillClosesAnOpenEntry(t *testing.T) {
 }
 
 func TestSync_NoRecordReopensAClosedEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 
@@ -164,6 +178,7 @@ func TestSync_NoRecordReopensAClosedEntry(t *testing.T) {
 }
 
 func TestSync_StaleDeviceCannotChangeAReviewedEntry(t *testing.T) {
+	t.Parallel()
 	for _, status := range []string{model.EntryApproved, model.EntryCorrected, model.EntryRejected} {
 		t.Run(status, func(t *testing.T) {
 			f := newSyncFixture(t)
@@ -180,6 +195,7 @@ func TestSync_StaleDeviceCannotChangeAReviewedEntry(t *testing.T) {
 }
 
 func TestSync_ClockOutClosesACorrectedEntryThatIsOpen(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", Status: model.EntryCorrected})
 	record := addClockOut(extendClockRecord(f.createClockIn("10:30"), testutil.JSON{"id": entry.ID}), "18:00")

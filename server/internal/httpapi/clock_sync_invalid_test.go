@@ -17,6 +17,7 @@ import (
 )
 
 func TestSync_InvalidRecordIsStoredAndDoesNotBlockTheNext(t *testing.T) {
+	t.Parallel()
 	testCases := map[string]testutil.JSON{
 		"ends before it starts": {"clock_out": parseClockTime("09:00")},
 		"over 24 hours ahead":   {"clock_in": parseClockTime("2027-07-10 18:01")},
@@ -44,6 +45,7 @@ func TestSync_InvalidRecordIsStoredAndDoesNotBlockTheNext(t *testing.T) {
 }
 
 func TestSync_ItemThatIsNoObjectIsInvalid(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 
 	results := f.sendRecords(t, f.CrewA, nil, 7, "text", f.createClockIn("11:00"))
@@ -52,6 +54,7 @@ func TestSync_ItemThatIsNoObjectIsInvalid(t *testing.T) {
 }
 
 func TestSync_PersonOutsideTheSendersScopeIsInvalid(t *testing.T) {
+	t.Parallel()
 	f, otherFixture := newSyncFixture(t), newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewB, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 	senders := map[*testutil.Client]string{f.CrewA: "self", f.KioskA: "kiosk", f.LeadA: "lead", f.ManagerB: "lead", otherFixture.Admin: "lead"}
@@ -65,6 +68,7 @@ func TestSync_PersonOutsideTheSendersScopeIsInvalid(t *testing.T) {
 }
 
 func TestSync_CrewCannotPutARecordOfAColleagueInReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 
 	f.sendRecord(t, f.CrewA, f.createRecord(f.CrewB, "self", "clock_in", f.Now()))
@@ -73,6 +77,7 @@ func TestSync_CrewCannotPutARecordOfAColleagueInReview(t *testing.T) {
 }
 
 func TestSync_KioskTapOfAPersonWhoChangedCompanyIsKeptForReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.Exec(t, "UPDATE project_members SET company_id = ? WHERE user_id = ?", f.CompanyB.ID, f.CrewA.User.ID)
 
@@ -82,6 +87,7 @@ func TestSync_KioskTapOfAPersonWhoChangedCompanyIsKeptForReview(t *testing.T) {
 }
 
 func TestSync_KioskForAllCompaniesClocksAnyMember(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	kiosk := f.CreateUser(t, testutil.UserOptions{Role: model.RoleKiosk, CanClockAllCompanies: true})
 	record := f.createRecord(f.CrewB, "kiosk", "clock_in", f.Now())
@@ -92,6 +98,7 @@ func TestSync_KioskForAllCompaniesClocksAnyMember(t *testing.T) {
 }
 
 func TestSync_KnownIdWithAnotherPersonIsInvalid(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewB, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 	record := addClockOut(f.createEntryRecord(entry), "18:00")
@@ -103,6 +110,7 @@ func TestSync_KnownIdWithAnotherPersonIsInvalid(t *testing.T) {
 }
 
 func TestSync_BatchOf501IsRefused(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 
 	response := f.postRecords(t, f.CrewA, f.Now(), slices.Repeat([]any{f.createClockIn("10:00")}, 501)...)
@@ -144,6 +152,7 @@ func TestSync_RecordThatAConstraintRefusesIsKeptForReviewAndTheNextApplies(t *te
 }
 
 func TestSync_ConcurrentBatchesInOppositeOrderOpenOneEntryEach(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	people := make([]*testutil.Client, 60)
 	for index := range people {

@@ -27,6 +27,7 @@ func (f syncFixture) loadCheckIn(t *testing.T, record testutil.JSON) model.Check
 }
 
 func TestSync_ClockInOverridesNoShow(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	getState := f.assignCrewA(t, model.AssignmentNoShow)
 
@@ -36,6 +37,7 @@ func TestSync_ClockInOverridesNoShow(t *testing.T) {
 }
 
 func TestSync_CheckInOpensALeadEntryForAPersonWithoutOne(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	checkIn := f.createCheckIn("18:00")
 
@@ -47,6 +49,7 @@ func TestSync_CheckInOpensALeadEntryForAPersonWithoutOne(t *testing.T) {
 }
 
 func TestSync_CheckInWithAnOpenEntrySetsPresenceOnly(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	open := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 17:00"})
 	checkIn := f.createCheckIn("18:00")
@@ -58,6 +61,7 @@ func TestSync_CheckInWithAnOpenEntrySetsPresenceOnly(t *testing.T) {
 }
 
 func TestSync_CheckInLongBeforeTheOpenEntryIsKeptForReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 17:00"})
 
@@ -67,6 +71,7 @@ func TestSync_CheckInLongBeforeTheOpenEntryIsKeptForReview(t *testing.T) {
 }
 
 func TestSync_CheckInThatArrivesAfterTheClockOutOpensNothing(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", ClockOut: "2027-07-09 17:00"})
 
@@ -77,6 +82,7 @@ func TestSync_CheckInThatArrivesAfterTheClockOutOpensNothing(t *testing.T) {
 }
 
 func TestSync_CheckInAtAnotherLeadsPostIsInvalid(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.Insert(t, &model.MemberPost{ID: uuid.New(), ProjectID: f.Project.ID, UserID: f.LeadA.User.ID, PostID: f.CreatePost(t, "Gate").ID})
 
@@ -84,12 +90,14 @@ func TestSync_CheckInAtAnotherLeadsPostIsInvalid(t *testing.T) {
 }
 
 func TestSync_KioskCannotCheckIn(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 
 	assert.Equal(t, api.ClockRecordOutcomeInvalid, f.sendRecord(t, f.KioskA, f.createCheckIn("18:00")).Outcome)
 }
 
 func TestSync_UndoRejectsTheEntryThatTheCheckInOpenedAndRestoresTheState(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	getState := f.assignCrewA(t, model.AssignmentComing)
 	checkIn := f.createCheckIn("18:00")
@@ -101,6 +109,7 @@ func TestSync_UndoRejectsTheEntryThatTheCheckInOpenedAndRestoresTheState(t *test
 }
 
 func TestSync_UndoKeepsThePersonsOwnEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	open := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 17:00"})
 	checkIn := f.createCheckIn("18:00")
@@ -112,6 +121,7 @@ func TestSync_UndoKeepsThePersonsOwnEntry(t *testing.T) {
 }
 
 func TestSync_UndoKeepsAnEntryThatAnotherCheckInConfirms(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	first := f.createCheckIn("17:00")
 
@@ -121,6 +131,7 @@ func TestSync_UndoKeepsAnEntryThatAnotherCheckInConfirms(t *testing.T) {
 }
 
 func TestSync_UndoOfARefusedCheckInTakesItOutOfReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 17:00"})
 	checkIn := f.createCheckIn("16:00")

@@ -133,6 +133,7 @@ func (s *clockSimulation) requireNoApprovedOverlap(rt *rapid.T) {
 }
 
 func TestSync_TapsOfSeveralDevicesInAnyOrderAreStoredAndNeverPaidTwice(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockOffsets := rapid.SampledFrom([]time.Duration{0, 0, 90 * time.Second, -time.Hour, 3 * time.Hour})
 

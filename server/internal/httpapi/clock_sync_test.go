@@ -16,6 +16,7 @@ import (
 )
 
 func TestSync_ClockInTakesTheShiftsRolePostAndDay(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	shift := f.CreateShift(t, testutil.ShiftOptions{Start: "2027-07-08 22:00", End: "2027-07-09 06:00", Assignees: []*testutil.Client{f.CrewA}})
 	record := f.createClockIn("00:30")
@@ -29,6 +30,7 @@ func TestSync_ClockInTakesTheShiftsRolePostAndDay(t *testing.T) {
 }
 
 func TestSync_ClockInTakesOnlyAShiftWithinTwoHours(t *testing.T) {
+	t.Parallel()
 	for clockIn, isPlanned := range map[string]bool{"16:00": true, "15:59": false} {
 		t.Run(clockIn, func(t *testing.T) {
 			f := newSyncFixture(t)
@@ -43,6 +45,7 @@ func TestSync_ClockInTakesOnlyAShiftWithinTwoHours(t *testing.T) {
 }
 
 func TestSync_RunningShiftWinsOverTheNextOne(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	crew := []*testutil.Client{f.CrewA}
 	running := f.CreateShift(t, testutil.ShiftOptions{Start: "2027-07-09 12:00", End: "2027-07-09 18:00", Assignees: crew})
@@ -55,6 +58,7 @@ func TestSync_RunningShiftWinsOverTheNextOne(t *testing.T) {
 }
 
 func TestSync_DeletedShiftAndPostAreDroppedAndTheEntryIsKept(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	record := extendClockRecord(f.createClockIn("17:00"), testutil.JSON{"shift_id": uuid.New(), "post_id": uuid.New()})
 
@@ -66,6 +70,7 @@ func TestSync_DeletedShiftAndPostAreDroppedAndTheEntryIsKept(t *testing.T) {
 }
 
 func TestSync_StatusAndMinutesOfTheClientAreIgnored(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	record := extendClockRecord(addClockOut(f.createClockIn("10:00"), "18:00"), testutil.JSON{"status": "approved", "worked_minutes": 999})
 
@@ -77,6 +82,7 @@ func TestSync_StatusAndMinutesOfTheClientAreIgnored(t *testing.T) {
 }
 
 func TestSync_MinutesAreElapsedTimeAcrossAClockChange(t *testing.T) {
+	t.Parallel()
 	testCases := []struct {
 		clockIn, clockOut string
 		expectedMinutes   int
@@ -93,6 +99,7 @@ func TestSync_MinutesAreElapsedTimeAcrossAClockChange(t *testing.T) {
 }
 
 func TestSync_LostResponseLeavesOneEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 	clockOut := addClockOut(clockIn, "18:00")
@@ -108,6 +115,7 @@ func TestSync_LostResponseLeavesOneEntry(t *testing.T) {
 }
 
 func TestSync_DoubleClockInAnswers409WithTheOpenTime(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	open := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 17:00"})
 
@@ -120,6 +128,7 @@ func TestSync_DoubleClockInAnswers409WithTheOpenTime(t *testing.T) {
 }
 
 func TestSync_RepeatScanIsAConflictThatNeedsNoReview(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	first := f.createRecord(f.CrewA, "kiosk", "clock_in", f.Now())
 	second := f.createRecord(f.CrewA, "kiosk", "clock_in", f.Now().Add(7*time.Second))
@@ -132,6 +141,7 @@ func TestSync_RepeatScanIsAConflictThatNeedsNoReview(t *testing.T) {
 }
 
 func TestSync_LateKioskClockInIsKeptForReviewAndItsQueueArrives(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	colleague := f.CreateUser(t, testutil.UserOptions{CompanyID: &f.CompanyA.ID})
 	f.sendRecord(t, f.LeadA, f.createRecord(f.CrewA, "lead", "clock_in", parseClockTime("09:00")))
@@ -147,6 +157,7 @@ func TestSync_LateKioskClockInIsKeptForReviewAndItsQueueArrives(t *testing.T) {
 }
 
 func TestSync_ClockInInsideAClosedEntryIsAConflict(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", ClockOut: "2027-07-09 16:00"})
 
@@ -156,6 +167,7 @@ func TestSync_ClockInInsideAClosedEntryIsAConflict(t *testing.T) {
 }
 
 func TestSync_RejectedEntryBlocksNothing(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", Status: model.EntryRejected})
 
@@ -163,6 +175,7 @@ func TestSync_RejectedEntryBlocksNothing(t *testing.T) {
 }
 
 func TestSync_RefusedIdStaysRefusedAndIsReviewedOnce(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	blocker := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 	refused := f.createClockIn("12:00")
@@ -176,6 +189,7 @@ func TestSync_RefusedIdStaysRefusedAndIsReviewedOnce(t *testing.T) {
 }
 
 func TestSync_ForcedClockInEndsTheOverdueEntryAndFlagsIt(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-08 18:00"})
 	refused := f.createClockIn("17:50")
@@ -192,6 +206,7 @@ func TestSync_ForcedClockInEndsTheOverdueEntryAndFlagsIt(t *testing.T) {
 }
 
 func TestSync_DeviceClockOffsetFlagsTheEntryAndKeepsTheTappedTime(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	record := f.createClockIn("17:00")
 
@@ -203,6 +218,7 @@ func TestSync_DeviceClockOffsetFlagsTheEntryAndKeepsTheTappedTime(t *testing.T) 
 }
 
 func TestSync_CorrectDeviceThatSyncsAnHourLateIsNotFlagged(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	record := addClockOut(f.createClockIn("10:00"), "17:00")
 
@@ -213,6 +229,7 @@ func TestSync_CorrectDeviceThatSyncsAnHourLateIsNotFlagged(t *testing.T) {
 }
 
 func TestSync_OwnEntryThatFirstArrivesLongAfterItsClockOutIsFlagged(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("10:00")
 
@@ -222,6 +239,7 @@ func TestSync_OwnEntryThatFirstArrivesLongAfterItsClockOutIsFlagged(t *testing.T
 }
 
 func TestSync_LateClockOutOfAnEntryThatArrivedOnTimeIsNotFlagged(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	clockIn := f.createClockIn("18:00")
 	f.sendRecord(t, f.CrewA, clockIn)
@@ -233,6 +251,7 @@ func TestSync_LateClockOutOfAnEntryThatArrivedOnTimeIsNotFlagged(t *testing.T) {
 }
 
 func TestSync_OpenPracticeEntryDoesNotBlockARealOne(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	practice := f.Project
 	practice.ID, practice.IsPractice, practice.PracticeOwnerID = uuid.New(), true, &f.CrewA.User.ID
@@ -246,6 +265,7 @@ func TestSync_OpenPracticeEntryDoesNotBlockARealOne(t *testing.T) {
 }
 
 func TestSync_OpenEntryOfAnotherRealProjectIsAConflict(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	other := f.CreateProject(t, "2027-07-09", "2027-07-10")
 	f.Insert(t, &model.ProjectMember{ID: uuid.New(), ProjectID: other.ID, UserID: f.CrewA.User.ID})
@@ -257,6 +277,7 @@ func TestSync_OpenEntryOfAnotherRealProjectIsAConflict(t *testing.T) {
 }
 
 func TestSync_HeartbeatListsOnlyKiosksAndLeads(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	for _, sender := range []*testutil.Client{f.KioskA, f.CrewA} {
 		for _, queueLength := range []int{3, 7} {

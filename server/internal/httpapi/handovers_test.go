@@ -52,6 +52,7 @@ func (s offerScenario) fetchOwnStatus(t *testing.T) api.ShiftOfferStatus {
 }
 
 func TestHandover_TakingAnOfferLeavesTheAssignment(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	s.takeOffer(t)
@@ -62,6 +63,7 @@ func TestHandover_TakingAnOfferLeavesTheAssignment(t *testing.T) {
 }
 
 func TestHandover_ManagerSeesBothNames(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	s.takeOffer(t)
 
@@ -72,6 +74,7 @@ func TestHandover_ManagerSeesBothNames(t *testing.T) {
 }
 
 func TestHandover_ApprovalMovesThePositionWithinAFullQuota(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	reservePositions(t, s.Fixture, s.shift, s.CompanyA, 1)
 
@@ -82,6 +85,7 @@ func TestHandover_ApprovalMovesThePositionWithinAFullQuota(t *testing.T) {
 }
 
 func TestHandover_ApprovalRefusesANewOverlap(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	handoverPath := s.takeOffer(t)
 	createTomorrowShift(t, s.Fixture, 1, s.colleague)
@@ -90,6 +94,7 @@ func TestHandover_ApprovalRefusesANewOverlap(t *testing.T) {
 }
 
 func TestHandover_ApprovalRefusesAStartedShift(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	handoverPath := s.takeOffer(t)
 	s.SetNow(s.shift.StartsAt)
@@ -98,6 +103,7 @@ func TestHandover_ApprovalRefusesAStartedShift(t *testing.T) {
 }
 
 func TestHandover_ApprovalRefusesATakerWhoChangedCompany(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	handoverPath := s.takeOffer(t)
 	s.Exec(t, "UPDATE project_members SET company_id = ? WHERE user_id = ?", s.CompanyB.ID, s.colleague.User.ID)
@@ -106,6 +112,7 @@ func TestHandover_ApprovalRefusesATakerWhoChangedCompany(t *testing.T) {
 }
 
 func TestHandover_LeadCannotApproveTheirOwn(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	s.Exec(t, "INSERT INTO role_permissions (org_id, app_role, permission, allowed) VALUES (?, 'lead', 'schedule.staff', true)", s.Organization.ID)
 	s.colleague = s.LeadA
@@ -114,6 +121,7 @@ func TestHandover_LeadCannotApproveTheirOwn(t *testing.T) {
 }
 
 func TestHandover_DeclineKeepsTheAssignment(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	testutil.RequireStatus(t, s.ManagerA.Post(t, s.takeOffer(t)+"/decline", nil), http.StatusNoContent)
@@ -123,6 +131,7 @@ func TestHandover_DeclineKeepsTheAssignment(t *testing.T) {
 }
 
 func TestHandover_DeclinedShiftCanBeOfferedAgain(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	testutil.RequireStatus(t, s.ManagerA.Post(t, s.takeOffer(t)+"/decline", nil), http.StatusNoContent)
 
@@ -132,6 +141,7 @@ func TestHandover_DeclinedShiftCanBeOfferedAgain(t *testing.T) {
 }
 
 func TestHandover_WithdrawnRequestReopensTheOffer(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	testutil.RequireStatus(t, s.colleague.Delete(t, s.takeOffer(t)), http.StatusNoContent)
@@ -140,6 +150,7 @@ func TestHandover_WithdrawnRequestReopensTheOffer(t *testing.T) {
 }
 
 func TestHandover_WithdrawnOfferCannotBeApproved(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	handoverPath := s.takeOffer(t)
 
@@ -149,6 +160,7 @@ func TestHandover_WithdrawnOfferCannotBeApproved(t *testing.T) {
 }
 
 func TestHandover_OneOfConcurrentTakersGetsTheOffer(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	countByStatus := postAtOnce(t, createCompanyCrew(t, s.Fixture, s.CompanyA.ID, 5), []string{s.takePath})
@@ -157,6 +169,7 @@ func TestHandover_OneOfConcurrentTakersGetsTheOffer(t *testing.T) {
 }
 
 func TestHandover_AnotherCompanysCrewCannotSeeOrTakeTheOffer(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	assert.Empty(t, fetchOpenShifts(t, s.Fixture, s.CrewB))
@@ -164,6 +177,7 @@ func TestHandover_AnotherCompanysCrewCannotSeeOrTakeTheOffer(t *testing.T) {
 }
 
 func TestHandover_AnotherCompanysManagerCannotSeeOrDecide(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	handoverPath := s.takeOffer(t)
 
@@ -173,6 +187,7 @@ func TestHandover_AnotherCompanysManagerCannotSeeOrDecide(t *testing.T) {
 }
 
 func TestHandover_ColleagueCannotOfferOrWithdrawAnothersShift(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 
 	testutil.RequireStatus(t, s.LeadA.Put(t, s.offerPath, nil), http.StatusNotFound)
@@ -180,6 +195,7 @@ func TestHandover_ColleagueCannotOfferOrWithdrawAnothersShift(t *testing.T) {
 }
 
 func TestHandover_GiverCannotReadWhoTookTheOffer(t *testing.T) {
+	t.Parallel()
 	s := createOfferScenario(t)
 	s.takeOffer(t)
 	var rowCount int64

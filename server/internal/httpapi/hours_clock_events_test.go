@@ -52,6 +52,7 @@ func (f hoursFixture) dismissEvent(t *testing.T, checker *testutil.Client, event
 }
 
 func TestStaleDevice_ApprovedEntryStaysAndTheClockOutAwaitsReview(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "18:00")
 	fixture.reviewEntry(t, "approve", entry.ID)
@@ -69,6 +70,7 @@ func TestStaleDevice_ApprovedEntryStaysAndTheClockOutAwaitsReview(t *testing.T) 
 }
 
 func TestLateUpload_ApplyingTheRefusedClockInCorrectsTheEntry(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:20", "")
 	event, _ := fixture.refuseClockIn(t, "09:50")
@@ -83,6 +85,7 @@ func TestLateUpload_ApplyingTheRefusedClockInCorrectsTheEntry(t *testing.T) {
 }
 
 func TestClockEventInsideAnEntry_BlocksApprovalUntilDismissed(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	event, _ := fixture.refuseClockIn(t, "13:00")
@@ -93,6 +96,7 @@ func TestClockEventInsideAnEntry_BlocksApprovalUntilDismissed(t *testing.T) {
 }
 
 func TestApplyClockEvent_ResolvedEventLeavesTheEntryUnchanged(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	event, _ := fixture.refuseClockIn(t, "13:00")
@@ -105,6 +109,7 @@ func TestApplyClockEvent_ResolvedEventLeavesTheEntryUnchanged(t *testing.T) {
 }
 
 func TestApplyClockEvent_AnotherPersonsEntryIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	event, _ := fixture.refuseClockIn(t, "13:00")
@@ -115,6 +120,7 @@ func TestApplyClockEvent_AnotherPersonsEntryIsRefused(t *testing.T) {
 }
 
 func TestApplyClockEvent_DevicesLaterClockOutClosesTheAddedEntry(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	forgotten := fixture.createEntry(t, fixture.CrewA, "06:00", "")
 	event, record := fixture.refuseClockIn(t, "10:00")
@@ -129,6 +135,7 @@ func TestApplyClockEvent_DevicesLaterClockOutClosesTheAddedEntry(t *testing.T) {
 }
 
 func TestUnmatchedClockOut_IsOfferedWithTheNearestEntry(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "06:00", "08:00")
 	nearest := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
@@ -140,6 +147,7 @@ func TestUnmatchedClockOut_IsOfferedWithTheNearestEntry(t *testing.T) {
 }
 
 func TestClockEvents_AreHiddenFromOtherCompaniesAndOrganizations(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	event, _ := fixture.refuseClockIn(t, "13:00")
@@ -166,6 +174,7 @@ func (f hoursFixture) createEntryWithHistory(t *testing.T) uuid.UUID {
 }
 
 func TestGetTimeEntry_ManagerReadsEachClockEventAndChangeOnceInOrder(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entryID := fixture.createEntryWithHistory(t)
 
@@ -187,6 +196,7 @@ func TestGetTimeEntry_ManagerReadsEachClockEventAndChangeOnceInOrder(t *testing.
 }
 
 func TestGetTimeEntry_ClockedTimesSurviveCorrections(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	clocked := fixture.getDetail(t, fixture.createEntryWithHistory(t)).Clocked
@@ -196,6 +206,7 @@ func TestGetTimeEntry_ClockedTimesSurviveCorrections(t *testing.T) {
 }
 
 func TestEntryHistory_IsHiddenFromAnotherCompanyAlsoInADirectQuery(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entryID := fixture.createEntryWithHistory(t)
 

@@ -36,6 +36,7 @@ func (f hoursFixture) addEntry(t *testing.T, fields testutil.JSON) testutil.Resp
 }
 
 func TestCorrectTimeEntry_SavesAsCorrectedAndKeepsTheAbsentTime(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "")
 	clockIn := entry.ClockIn.Add(30500 * time.Millisecond)
@@ -50,6 +51,7 @@ func TestCorrectTimeEntry_SavesAsCorrectedAndKeepsTheAbsentTime(t *testing.T) {
 }
 
 func TestCorrectTimeEntry_RefusesBadInput(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	testCases := map[string]struct {
@@ -72,6 +74,7 @@ func TestCorrectTimeEntry_RefusesBadInput(t *testing.T) {
 }
 
 func TestCorrectTimeEntry_ApprovedEntryIsLockedUntilReopened(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	correction := testutil.JSON{"clock_out": parseHoursTime("15:00")}
@@ -83,6 +86,7 @@ func TestCorrectTimeEntry_ApprovedEntryIsLockedUntilReopened(t *testing.T) {
 }
 
 func TestCorrectTimeEntry_MovesTheDayOfAnUnplannedEntryOnly(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	unplanned := fixture.CreateTimeEntry(t, fixture.CrewB, testutil.EntryOptions{ClockIn: "2027-07-09 00:30", ClockOut: "2027-07-09 04:00"})
 
@@ -96,6 +100,7 @@ func TestCorrectTimeEntry_MovesTheDayOfAnUnplannedEntryOnly(t *testing.T) {
 }
 
 func TestAddTimeEntry_TakesTheAssignedShiftAndAwaitsApproval(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.CreateAssignment(t, fixture.shift, fixture.CrewA)
 
@@ -106,6 +111,7 @@ func TestAddTimeEntry_TakesTheAssignedShiftAndAwaitsApproval(t *testing.T) {
 }
 
 func TestAddTimeEntry_CountsElapsedMinutesAcrossClockChanges(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.SetNow(testutil.ParseLocalTime("2027-11-01 12:00"))
 
@@ -118,6 +124,7 @@ func TestAddTimeEntry_CountsElapsedMinutesAcrossClockChanges(t *testing.T) {
 }
 
 func TestAddTimeEntry_RecordsOutsideTheProjectAreNotFound(t *testing.T) {
+	t.Parallel()
 	fixture, otherFixture := newHoursFixture(t), newHoursFixture(t)
 
 	for field, id := range map[string]uuid.UUID{
@@ -129,6 +136,7 @@ func TestAddTimeEntry_RecordsOutsideTheProjectAreNotFound(t *testing.T) {
 }
 
 func TestAddTimeEntry_SecondOpenEntryIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "08:00", "")
 
@@ -143,6 +151,7 @@ func (f hoursFixture) createForgottenEntry(t *testing.T) model.TimeEntry {
 }
 
 func TestSuggestedClockOut_IsTheMedianOfColleaguesLastClockOuts(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createForgottenEntry(t)
 	fixture.createEntry(t, fixture.CrewB, "10:00", "12:00")
@@ -158,6 +167,7 @@ func TestSuggestedClockOut_IsTheMedianOfColleaguesLastClockOuts(t *testing.T) {
 }
 
 func TestSuggestedClockOut_IsTheShiftEndWithoutColleagues(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "18:01")
@@ -166,6 +176,7 @@ func TestSuggestedClockOut_IsTheShiftEndWithoutColleagues(t *testing.T) {
 }
 
 func TestSuggestedClockOut_StopsAtThePersonsNextClockIn(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createForgottenEntry(t)
 
@@ -175,6 +186,7 @@ func TestSuggestedClockOut_StopsAtThePersonsNextClockIn(t *testing.T) {
 }
 
 func TestSuggestedClockOut_UnplannedEntryFollowsColleaguesAtItsPost(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.SetNow(testutil.ParseLocalTime("2027-07-10 09:00"))
 	entry := fixture.CreateTimeEntry(t, fixture.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:30", PostID: &fixture.Post.ID})
@@ -186,6 +198,7 @@ func TestSuggestedClockOut_UnplannedEntryFollowsColleaguesAtItsPost(t *testing.T
 }
 
 func TestSuggestedClockOut_IsAbsentForAPlausibleEntry(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "17:00")
@@ -194,6 +207,7 @@ func TestSuggestedClockOut_IsAbsentForAPlausibleEntry(t *testing.T) {
 }
 
 func TestSuggestedClockOut_IsHiddenFromAViewerWhoCannotCorrect(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createForgottenEntry(t)
 

@@ -34,6 +34,7 @@ func parseHoursTime(timeOfDay string) time.Time {
 }
 
 func TestEntryFlags_DeviationFromPlanCountsAboveThirtyMinutes(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	testCases := []struct {
 		clockIn, clockOut string
@@ -54,6 +55,7 @@ func TestEntryFlags_DeviationFromPlanCountsAboveThirtyMinutes(t *testing.T) {
 }
 
 func TestEntryFlags_BreakIsNoDeviation(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	beforeBreak := fixture.createEntry(t, fixture.CrewA, "10:00", "12:30")
@@ -64,6 +66,7 @@ func TestEntryFlags_BreakIsNoDeviation(t *testing.T) {
 }
 
 func TestEntryFlags_FollowAnEditedShift(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "11:00", "16:00")
 
@@ -73,6 +76,7 @@ func TestEntryFlags_FollowAnEditedShift(t *testing.T) {
 }
 
 func TestEntryFlags_OverlongStartsAboveSixteenHours(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	exact := fixture.createEntry(t, fixture.CrewA, "00:00", "16:00")
@@ -83,6 +87,7 @@ func TestEntryFlags_OverlongStartsAboveSixteenHours(t *testing.T) {
 }
 
 func TestEntryFlags_EntryWithoutShiftIsUnplanned(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	entry := fixture.CreateTimeEntry(t, fixture.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", ClockOut: "2027-07-09 12:00"})
@@ -91,6 +96,7 @@ func TestEntryFlags_EntryWithoutShiftIsUnplanned(t *testing.T) {
 }
 
 func TestEntryFlags_OpenEntryIsFlaggedAtTheLaterOfDayEndAndTwoHoursAfterItsShift(t *testing.T) {
+	t.Parallel()
 	testCases := map[string]struct{ start, end, expectedTime string }{
 		"day shift":         {"2027-07-09 10:00", "2027-07-09 16:00", "2027-07-10 06:00"},
 		"night shift":       {"2027-07-09 22:00", "2027-07-10 07:00", "2027-07-10 09:00"},
@@ -112,6 +118,7 @@ func TestEntryFlags_OpenEntryIsFlaggedAtTheLaterOfDayEndAndTwoHoursAfterItsShift
 }
 
 func TestEntryFlags_FollowAnEditedDayEnd(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "")
 
@@ -121,6 +128,7 @@ func TestEntryFlags_FollowAnEditedDayEnd(t *testing.T) {
 }
 
 func TestEntryFlags_TouchingEntriesDoNotOverlap(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	first := fixture.createEntry(t, fixture.CrewA, "10:00", "12:00")
@@ -130,6 +138,7 @@ func TestEntryFlags_TouchingEntriesDoNotOverlap(t *testing.T) {
 }
 
 func TestEntryFlags_RejectingOneEntryClearsTheOverlapOfTheOther(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	first := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	second := fixture.createEntry(t, fixture.CrewA, "10:05", "16:00")
@@ -141,6 +150,7 @@ func TestEntryFlags_RejectingOneEntryClearsTheOverlapOfTheOther(t *testing.T) {
 }
 
 func TestEntryFlags_OverlapCountsAHiddenProjectWithoutShowingIt(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 
@@ -152,6 +162,7 @@ func TestEntryFlags_OverlapCountsAHiddenProjectWithoutShowingIt(t *testing.T) {
 }
 
 func TestEntryFlags_PracticeEntryNeverOverlapsARealOne(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	practice := fixture.CreateProject(t, "2027-07-05", "2027-07-14")
@@ -163,6 +174,7 @@ func TestEntryFlags_PracticeEntryNeverOverlapsARealOne(t *testing.T) {
 }
 
 func TestEntryFlags_DeviceFlagsLastUntilACorrection(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	fixture.Exec(t, `UPDATE time_entries SET has_device_clock_offset = true, has_late_upload = true,
@@ -185,6 +197,7 @@ func (f hoursFixture) listUnclockedNames(t *testing.T, viewer *testutil.Client) 
 }
 
 func TestListUnclockedAssignments_ListsOnlyPeopleWithoutHoursOnAnEndedShift(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	absent, present, unplanned := fixture.createCrew(t, "Absent"), fixture.createCrew(t, "Present"), fixture.createCrew(t, "Unplanned")
 	for _, person := range []*testutil.Client{absent, present, unplanned} {
@@ -198,6 +211,7 @@ func TestListUnclockedAssignments_ListsOnlyPeopleWithoutHoursOnAnEndedShift(t *t
 }
 
 func TestListUnclockedAssignments_ManagerSeesOnlyOwnCompany(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.CreateAssignment(t, fixture.shift, fixture.CrewA)
 	otherAssignment := fixture.CreateAssignment(t, fixture.shift, fixture.CrewB)

@@ -18,6 +18,7 @@ func fetchEntryDetailText(t *testing.T, viewer *testutil.Client, entryID uuid.UU
 }
 
 func TestEntryHistory_NamesAnotherCompanysRefusedSenderOnlyToTheOrganizer(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewB, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 
@@ -28,6 +29,7 @@ func TestEntryHistory_NamesAnotherCompanysRefusedSenderOnlyToTheOrganizer(t *tes
 }
 
 func TestEntryHistory_HidesTheNewCompanysLeadWhoClosedTheEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewB, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 	f.Exec(t, "UPDATE project_members SET company_id = ? WHERE user_id = ?", f.CompanyA.ID, f.CrewB.User.ID)
@@ -39,6 +41,7 @@ func TestEntryHistory_HidesTheNewCompanysLeadWhoClosedTheEntry(t *testing.T) {
 }
 
 func TestEntryHistory_NamesTheManagersOwnLead(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00"})
 

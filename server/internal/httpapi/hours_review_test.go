@@ -51,6 +51,7 @@ func (f hoursFixture) createReadyEntries(t *testing.T, entryCount int) {
 }
 
 func TestReviewTimeEntries_GivesEachEntryItsOwnOutcome(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	late := fixture.createEntry(t, fixture.CrewA, "11:00", "16:00")
 	changed := fixture.createEntry(t, fixture.CrewB, "10:00", "16:00")
@@ -69,6 +70,7 @@ func TestReviewTimeEntries_GivesEachEntryItsOwnOutcome(t *testing.T) {
 }
 
 func TestReviewTimeEntries_RejectingAndReopeningNeedAReason(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entries := []api.EntryVersion{{ID: fixture.createEntry(t, fixture.CrewA, "10:00", "16:00").ID, Version: 1}}
 
@@ -79,6 +81,7 @@ func TestReviewTimeEntries_RejectingAndReopeningNeedAReason(t *testing.T) {
 }
 
 func TestReviewTimeEntries_ApprovedEntryCannotBeRejectedWithoutReopening(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	fixture.reviewEntry(t, "approve", entry.ID)
@@ -87,6 +90,7 @@ func TestReviewTimeEntries_ApprovedEntryCannotBeRejectedWithoutReopening(t *test
 }
 
 func TestReviewTimeEntries_ReopeningRestoresTheEarlierStatus(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	corrected := fixture.createEntry(t, fixture.CrewB, "10:00", "16:00")
 	fixture.correctEntry(t, corrected.ID, testutil.JSON{"clock_out": parseHoursTime("16:10")})
@@ -103,6 +107,7 @@ func TestReviewTimeEntries_ReopeningRestoresTheEarlierStatus(t *testing.T) {
 }
 
 func TestReviewTimeEntries_ReopeningNeverGivesAPersonTwoOpenEntries(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	rejected := fixture.createEntry(t, fixture.CrewA, "10:00", "")
 	fixture.reviewEntry(t, "reject", rejected.ID)
@@ -112,6 +117,7 @@ func TestReviewTimeEntries_ReopeningNeverGivesAPersonTwoOpenEntries(t *testing.T
 }
 
 func TestHoursWrites_AreForbiddenToPlannersAndManagers(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 
@@ -124,6 +130,7 @@ func TestHoursWrites_AreForbiddenToPlannersAndManagers(t *testing.T) {
 }
 
 func TestReviewTimeEntries_ConcurrentReviewsInOppositeOrderApproveEachEntryOnce(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createReadyEntries(t, 40)
 	var entries []api.EntryVersion
@@ -145,6 +152,7 @@ func TestReviewTimeEntries_ConcurrentReviewsInOppositeOrderApproveEachEntryOnce(
 }
 
 func TestReviewTimeEntries_ConcurrentApprovalsNeverOverlap(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	for range 10 {
 		person := fixture.createCrew(t, "")
@@ -168,6 +176,7 @@ func TestReviewTimeEntries_ConcurrentApprovalsNeverOverlap(t *testing.T) {
 }
 
 func TestApproveReady_ApprovesBeyondOnePageAndOneBatch(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createReadyEntries(t, timesheet.ReviewBatchSize+1)
 
@@ -178,6 +187,7 @@ func TestApproveReady_ApprovesBeyondOnePageAndOneBatch(t *testing.T) {
 }
 
 func TestApproveReady_LeavesExceptionsExclusionsAndOtherCompanies(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	fixture.createEntry(t, fixture.createCrew(t, "Late"), "11:00", "16:00")
@@ -192,6 +202,7 @@ func TestApproveReady_LeavesExceptionsExclusionsAndOtherCompanies(t *testing.T) 
 }
 
 func TestApproveReady_SkipsWhatArrivedChangedOrBecameReadyAfterTheSnapshot(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	changed := fixture.createEntry(t, fixture.createCrew(t, "Changed"), "10:00", "16:00")
@@ -210,6 +221,7 @@ func TestApproveReady_SkipsWhatArrivedChangedOrBecameReadyAfterTheSnapshot(t *te
 }
 
 func TestApproveReady_MalformedSnapshotIsRefused(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 

@@ -59,6 +59,7 @@ func (f syncFixture) uploadMedia(t *testing.T, uploader *testutil.Client, purpos
 }
 
 func TestGetMedia_ReturnsTheImageWithTheTypeOfItsContent(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	for _, format := range []string{"jpeg", "png", "webp"} {
 		response := f.CrewA.Get(t, "/media/"+f.uploadMedia(t, f.CrewA, model.PurposeClockPhoto, format))
@@ -69,6 +70,7 @@ func TestGetMedia_ReturnsTheImageWithTheTypeOfItsContent(t *testing.T) {
 }
 
 func TestUploadMedia_OtherContentIsRefused(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	for _, content := range [][]byte{encodeSampleImage(t, "gif"), []byte("<svg/>"), {}} {
 		testutil.RequireError(t, f.postMedia(t, f.CrewA, model.PurposeClockPhoto, content), http.StatusUnprocessableEntity, "unsupported_image")
@@ -76,6 +78,7 @@ func TestUploadMedia_OtherContentIsRefused(t *testing.T) {
 }
 
 func TestUploadMedia_RefusalNamesTheExceededLimit(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	contentByLimit := map[string][]byte{
 		"15 MB":         append(encodeSampleImage(t, "png"), make([]byte, 15<<20)...),
@@ -89,18 +92,21 @@ func TestUploadMedia_RefusalNamesTheExceededLimit(t *testing.T) {
 }
 
 func TestUploadMedia_CrewCannotUploadASiteMap(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 
 	testutil.RequireStatus(t, f.postMedia(t, f.CrewA, model.PurposeSiteMap, encodeSampleImage(t, "png")), http.StatusForbidden)
 }
 
 func TestUploadMedia_ToAnotherOrganizationsProjectIsNotFound(t *testing.T) {
+	t.Parallel()
 	f, otherFixture := newSyncFixture(t), newSyncFixture(t)
 
 	testutil.RequireStatus(t, f.postMedia(t, otherFixture.Admin, model.PurposeSiteMap, encodeSampleImage(t, "png")), http.StatusNotFound)
 }
 
 func TestGetMedia_SiteMapIsForProjectMembers(t *testing.T) {
+	t.Parallel()
 	f, otherFixture := newSyncFixture(t), newSyncFixture(t)
 	path := "/media/" + f.uploadMedia(t, f.Planner, model.PurposeSiteMap, "png")
 
@@ -109,6 +115,7 @@ func TestGetMedia_SiteMapIsForProjectMembers(t *testing.T) {
 }
 
 func TestGetMedia_ClockPhotoIsForThoseWhoSeeItsEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	key := f.uploadMedia(t, f.KioskA, model.PurposeClockPhoto, "jpeg")
 	f.sendRecord(t, f.KioskA, extendClockRecord(f.createClockIn("18:00"), testutil.JSON{"source": "kiosk", "photo_key": key}))
@@ -122,6 +129,7 @@ func TestGetMedia_ClockPhotoIsForThoseWhoSeeItsEntry(t *testing.T) {
 }
 
 func TestSync_PhotoOfAnotherUploaderIsInvalid(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	key := f.uploadMedia(t, f.CrewB, model.PurposeClockPhoto, "jpeg")
 
@@ -131,6 +139,7 @@ func TestSync_PhotoOfAnotherUploaderIsInvalid(t *testing.T) {
 }
 
 func TestSync_LatePhotoIsAddedToAnApprovedEntry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	entry := f.CreateTimeEntry(t, f.CrewA, testutil.EntryOptions{ClockIn: "2027-07-09 10:00", ClockOut: "2027-07-09 17:00", Status: model.EntryApproved})
 	entry.PhotoKey = new(f.uploadMedia(t, f.CrewA, model.PurposeClockPhoto, "jpeg"))
@@ -142,6 +151,7 @@ func TestSync_LatePhotoIsAddedToAnApprovedEntry(t *testing.T) {
 }
 
 func TestSync_WorksWhileStorageIsDown(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	key := f.uploadMedia(t, f.CrewA, model.PurposeClockPhoto, "jpeg")
 	f.Media.IsDown.Store(true)
@@ -152,6 +162,7 @@ func TestSync_WorksWhileStorageIsDown(t *testing.T) {
 }
 
 func TestUploadMedia_WhileStorageIsDownAsksForARetry(t *testing.T) {
+	t.Parallel()
 	f := newSyncFixture(t)
 	f.Media.IsDown.Store(true)
 

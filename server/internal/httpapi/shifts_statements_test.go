@@ -53,5 +53,6 @@ func countScheduleStatements(t *testing.T, rowCount int) map[string]int64 {
 }
 
 func TestScheduleRoutes_StatementCountDoesNotGrowWithRows(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, countScheduleStatements(t, 2), countScheduleStatements(t, 40))
 }

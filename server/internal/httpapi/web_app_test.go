@@ -41,6 +41,7 @@ func getWebFile(t *testing.T, path string) *httptest.ResponseRecorder {
 }
 
 func TestWebApp_ScreenAddressServesTheRevalidatedIndex(t *testing.T) {
+	t.Parallel()
 	response := getWebFile(t, "/app/hours/entries")
 
 	assert.Equal(t, "<!doctype html>", response.Body.String())
@@ -48,6 +49,7 @@ func TestWebApp_ScreenAddressServesTheRevalidatedIndex(t *testing.T) {
 }
 
 func TestWebApp_AllowsNoOtherHost(t *testing.T) {
+	t.Parallel()
 	policy := getWebFile(t, "/app/").Header().Get("Content-Security-Policy")
 
 	assert.Contains(t, policy, "default-src 'self'")
@@ -55,6 +57,7 @@ func TestWebApp_AllowsNoOtherHost(t *testing.T) {
 }
 
 func TestWebApp_HashedFileIsCompressedAndImmutable(t *testing.T) {
+	t.Parallel()
 	response := getWebFile(t, "/app/"+hashedBundleName)
 
 	assert.Equal(t, "gzip", response.Header().Get("Content-Encoding"))
@@ -62,13 +65,16 @@ func TestWebApp_HashedFileIsCompressedAndImmutable(t *testing.T) {
 }
 
 func TestWebApp_MissingFileIsNotFound(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, http.StatusNotFound, getWebFile(t, "/app/missing.js").Code)
 }
 
 func TestWebApp_FileOutsideTheDirectoryIsNotFound(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, http.StatusNotFound, getWebFile(t, "/app/../settings.env").Code)
 }
 
 func TestWebApp_RootRedirectsToTheApp(t *testing.T) {
+	t.Parallel()
 	assert.Equal(t, "/app/", getWebFile(t, "/").Header().Get("Location"))
 }
