@@ -4,6 +4,8 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 process.env.TZ = 'America/New_York';
 
 const UNTRANSPILED_PACKAGES = ['@noble', '@shopify/flash-list'];
+// These builds are plain CommonJS already, and transforming them slows a run without a cache.
+const PRECOMPILED_FILES = '/node_modules/react-native-[^/]+/lib/commonjs/.+\\.js$';
 
 function createProject(platform) {
   return {
@@ -13,14 +15,17 @@ function createProject(platform) {
     modulePathIgnorePatterns: ['<rootDir>/(build|dist|dev|server)/'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
-    ),
+    clearMocks: true,
+    transformIgnorePatterns: [
+      PRECOMPILED_FILES,
+      ...transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+      ),
+    ],
   };
 }
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1GB',
 };

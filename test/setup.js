@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import { configure } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { i18n } from '../src/i18n';
@@ -31,22 +32,27 @@ i18n.options.missingKeyHandler = (_languages, _namespace, key) => {
   throw new Error(`translation key "${key}" is missing`);
 };
 
-// @react-navigation/stack reads this deprecated React Native export when it is imported.
-const printWarning = console.warn;
-console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been')) printWarning(message, ...details);
-};
+// React captures a stack for every element that it creates, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
 
-let consoleErrorSpy;
+// @react-navigation/stack reads this deprecated React Native export when it is imported.
+const IGNORED_WARNING = 'InteractionManager has been deprecated';
+
+const loggedProblems = [];
+
+for (const level of ['warn', 'error']) {
+  console[level] = (...parts) => {
+    const message = format(...parts);
+    if (!message.startsWith(IGNORED_WARNING)) loggedProblems.push(`console.${level}: ${message}`);
+  };
+}
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick', 'queueMicrotask'] });
-  consoleErrorSpy = jest.spyOn(console, 'error');
 });
 
+// A warning or error fails its test; one that is logged during an import fails the first test.
 afterEach(() => {
-  const loggedErrors = consoleErrorSpy.mock.calls.map(([message]) => String(message));
-  consoleErrorSpy.mockRestore();
   jest.clearAllTimers();
-  expect(loggedErrors).toEqual([]);
+  expect(loggedProblems.splice(0)).toEqual([]);
 });
