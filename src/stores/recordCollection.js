@@ -64,6 +64,8 @@ export function createRecordCollection({ storage, freeStorage, store, field, key
 
     /** Rejects, and adds nothing, when the storage refuses the write. */
     async addRecords(records) {
+      // AsyncStorage throws for an empty multiSet.
+      if (records.length === 0) return;
       await writeRecords(records);
       setRecords(records);
     },

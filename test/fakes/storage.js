@@ -11,6 +11,7 @@ export function createFakeStorage() {
     removeItem: (key) => storage.multiRemove([key]),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
     async multiSet(pairs) {
+      if (pairs.length === 0) throw new Error('AsyncStorage refuses an empty multiSet');
       if (storage.isFull) throw new Error('database or disk is full');
       pairs.forEach(([key, value]) => values.set(key, value));
     },
