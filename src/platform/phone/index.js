@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { appShell } from './appShell';
 import { DateTimeInput } from './DateTimeInput';
+import { fetchResponse } from './fetchResponse';
 import { files } from './files';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -17,7 +18,7 @@ export function createPhoneServices({ apiUrl }) {
   if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the phone app is built');
   return {
     apiUrl,
-    fetch: (url, init) => fetch(url, init),
+    fetch: fetchResponse,
     openSocket: (url) => new WebSocket(url),
     createId: randomUUID,
     storage: AsyncStorage,
