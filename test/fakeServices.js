@@ -53,7 +53,12 @@ export function createFakeServices(fakeApi) {
     network: createFakeNetwork(fakeApi),
     haptics: { signalSuccess: jest.fn(), signalWarning: jest.fn() },
     clipboard: { copyText: jest.fn(async () => true) },
-    files: { shareFile: jest.fn(async () => {}), pickDocument: jest.fn(), pickImage: jest.fn() },
+    files: {
+      shareFile: jest.fn(async () => {}),
+      deleteDownloads: jest.fn(async () => {}),
+      pickDocument: jest.fn(),
+      pickImage: jest.fn(),
+    },
     printer: createFakePrinter(),
     photos: createFakePhotos(),
     scanner: createFakeScanner(),

@@ -4,6 +4,7 @@ import { createFakeApi, createRefusal } from '../../test/fakeApi';
 import { createFakeServices } from '../../test/fakeServices';
 import { createUser } from '../../test/fixtures';
 import outboxVersion1 from '../../test/outboxVersion1.json';
+import { limits } from '../constants/limits';
 import { MINUTE_MS } from '../utils/duration';
 import { createRuntime } from './runtime';
 
@@ -184,6 +185,59 @@ test('a full storage does not keep answered records in the queue', async () => {
   await goOnline();
 
   expect(listPendingIds(app)).toEqual([]);
+});
+
+test('a full storage does not interrupt the sync of a long queue', async () => {
+  const { api, services, startApp, goOnline } = await createDevice('kiosk');
+  const app = await startApp();
+  const tapCount = limits.syncBatchSize + 1;
+  for (let index = 0; index < tapCount; index += 1) await app.enqueueTap(`tap-${index}`);
+  services.storage.isFull = true;
+
+  await goOnline();
+
+  expect(listSentIds(api)).toHaveLength(tapCount);
+});
+
+test('a tap that meets a full storage takes the space of the cached reads', async () => {
+  const { services, startApp } = await createDevice();
+  const { storage } = services;
+  await storage.multiSet([
+    ['cache-index', JSON.stringify([['board', 2]])],
+    ['cache:board', '{}'],
+  ]);
+  const app = await startApp();
+  jest.spyOn(storage, 'multiSet').mockRejectedValueOnce(new Error('database or disk is full'));
+
+  await app.enqueueTap('tap');
+
+  expect(listPendingIds(app)).toEqual(['tap']);
+  expect(await storage.getItem('cache:board')).toBeNull();
+});
+
+test('a tap is sent again after a termination between its request and the response', async () => {
+  const { api, startApp, goOnline } = await createDevice();
+  const firstRun = await startApp();
+  await firstRun.enqueueTap('tap');
+  api.routes[SYNC_ROUTE] = () => new Promise(() => {});
+  await goOnline();
+  firstRun.stopApp();
+  api.routes[SYNC_ROUTE] = acceptAll;
+
+  const secondRun = await startApp();
+  await waitForSync();
+
+  expect(listSentIds(api)).toEqual(['tap', 'tap']);
+  expect(listPendingIds(secondRun)).toEqual([]);
+});
+
+test('signing out deletes the downloaded files', async () => {
+  const { services, startApp } = await createDevice();
+  const app = await startApp();
+
+  await app.session.signOut();
+
+  expect(services.files.deleteDownloads).toHaveBeenCalled();
 });
 
 test('a deactivated user without records is signed out by the timer', async () => {

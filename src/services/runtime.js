@@ -11,7 +11,7 @@ import { createSession } from './session';
 
 /** Builds the app's stores and long-lived services on top of the device's `services`. */
 export function createRuntime(services) {
-  const { storage, createId, photos } = services;
+  const { storage, createId, files, photos } = services;
   const session = createSession(services);
   const preferences = createPreferences(storage);
   const cache = createReadCache(storage);
@@ -58,6 +58,8 @@ export function createRuntime(services) {
       cache.clearEntries();
       roster.clearRoster();
       reminders.clearReminders();
+      // After a failure the files stay in the cache directory until the next sign-out.
+      files.deleteDownloads().catch(() => {});
     }
     clockSync.resetState();
     if (user && isRestored) sendOutbox();

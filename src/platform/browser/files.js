@@ -19,6 +19,8 @@ export const files = {
     Object.assign(document.createElement('a'), { href, download: name }).click();
     setTimeout(() => URL.revokeObjectURL(href), OBJECT_URL_LIFETIME_MS);
   },
+  // A browser's downloads belong to its user.
+  deleteDownloads: async () => {},
   pickDocument: () => pickFile('.csv,.tsv,.txt,.xlsx'),
   pickImage: () => pickFile('image/jpeg,image/png,image/webp'),
 };

@@ -1,16 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
+import { deleteDownloads, saveDownload } from './downloads';
 
 /** The pickers resolve to `{name, size, file}` for `api.upload`, or to null when cancelled. */
 export const files = {
   async shareFile({ name, mimeType, bytes }) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(bytes);
+    const file = await saveDownload(name, bytes);
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
+
+  /** Deletes the shared files and cached images, which hold personal data. */
+  deleteDownloads,
 
   // Android reports CSV files under many MIME types, so the server judges the content instead.
   async pickDocument() {

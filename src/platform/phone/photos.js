@@ -1,9 +1,11 @@
-import { Camera, CameraView } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
 import { photoFormat } from '../../constants/photos';
+import { requestCameraPermission } from './cameraPermission';
+import { getDownloadedFile, saveDownload } from './downloads';
 
 // The system may empty the cache directory at any time, but never the document directory.
 const getPhotoDirectory = () => new Directory(Paths.document, 'clock-photos');
@@ -37,7 +39,7 @@ function Viewfinder({ ref, facing, onReady, onError, style }) {
 
 export const photos = {
   Viewfinder,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  requestPermission: requestCameraPermission,
   openSettings: () => Linking.openSettings(),
 
   async savePhoto(name, temporaryUri) {
@@ -58,12 +60,8 @@ export const photos = {
 
   /** Resolves to a local URI of a media object, and calls `download` only for an uncached one. */
   async getImageUri(key, download) {
-    const file = new File(Paths.cache, `media-${key}`);
-    if (!file.exists) {
-      const { bytes } = await download();
-      file.create({ overwrite: true });
-      file.write(bytes);
-    }
+    const file = getDownloadedFile(`media-${key}`);
+    if (!file.exists) await saveDownload(file.name, (await download()).bytes);
     return file.uri;
   },
 };

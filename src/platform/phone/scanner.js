@@ -1,5 +1,6 @@
-import { Camera, CameraView } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import { StyleSheet } from 'react-native';
+import { requestCameraPermission } from './cameraPermission';
 
 const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
 
@@ -18,6 +19,6 @@ function ScannerView({ facing, onScan, onError }) {
 
 export const scanner = {
   isSupported: true,
-  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+  requestPermission: requestCameraPermission,
   ScannerView,
 };
