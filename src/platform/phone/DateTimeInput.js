@@ -7,10 +7,10 @@ import { Sheet } from '../../components/Sheet';
 import { t } from '../../i18n';
 
 // The pickers run in UTC, which has no clock changes, so the device's zone never alters a value.
-const parseDay = (day) => day && new Date(`${day}T12:00:00Z`);
+const parseDay = (day) => (day ? new Date(`${day}T12:00:00Z`) : undefined);
 const CONVERTERS = {
   date: {
-    parse: (day) => parseDay(day) || new Date(),
+    parse: (day) => parseDay(day) ?? new Date(),
     format: (date) => date.toISOString().slice(0, 10),
   },
   time: {
@@ -18,6 +18,11 @@ const CONVERTERS = {
     format: (date) => date.toISOString().slice(11, 16),
   },
 };
+
+function clampDate(date, { minimumDate, maximumDate }) {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
 
 /**
  * Covers its parent and opens the native picker. `mode` is 'date', with values 'YYYY-MM-DD' from
@@ -36,10 +41,12 @@ export function DateTimeInput({ mode, label, value, minimum, maximum, onChange }
 
   function openPicker() {
     Keyboard.dismiss();
-    if (Platform.OS === 'ios') return setDraftDate(parse(value));
+    // iOS shows a value outside the range as the nearest limit, without reporting that change.
+    const initialDate = clampDate(parse(value), pickerProps);
+    if (Platform.OS === 'ios') return setDraftDate(initialDate);
     return DateTimePickerAndroid.open({
       ...pickerProps,
-      value: parse(value),
+      value: initialDate,
       is24Hour: true,
       onValueChange: (_event, date) => onChange(format(date)),
     });
