@@ -10,11 +10,20 @@ module.exports = {
   version: require('./package.json').version,
   userInterfaceStyle: 'automatic',
   icon: resolvePath('assets/icon.png'),
-  ios: { bundleIdentifier: 'app.tentpole.crew', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'app.tentpole.crew',
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        "Tentpole connects to your organization's server when it is on the site's network.",
+    },
+  },
   android: {
     package: 'app.tentpole.crew',
     // A restored backup would resend another device's outbox under its device id.
     allowBackup: false,
+    // Without it Android 12 and later may deliver a shift reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: resolvePath('assets/adaptive-icon.png'),
       backgroundColor: '#1976D2',
