@@ -32,6 +32,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // An open keyboard covers the bottom inset.
+      keyboardVerticalOffset={-bottomInset}
       style={[styles.fill, safeArea, { backgroundColor: colors[background] }]}
     >
       <View style={[styles.fill, columnStyle, !footer && { paddingBottom: bottomInset }]}>

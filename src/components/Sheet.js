@@ -65,6 +65,8 @@ export function SheetFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // An open keyboard covers the bottom inset.
+      keyboardVerticalOffset={-insets.bottom}
       role="dialog"
       aria-label={title}
       aria-modal

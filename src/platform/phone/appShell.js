@@ -7,6 +7,8 @@ export const appShell = {
 
   /** Makes the back button close a sheet or dialog, until the returned function is called. */
   holdModal({ isActive, onClose }) {
+    // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (!isActive()) return false;
       Keyboard.dismiss();
