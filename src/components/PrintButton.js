@@ -32,7 +32,13 @@ export function PrintButton({
         <OptionSheet
           title={label}
           options={[
-            { value: 'print', icon: 'printer-outline', label: t('printing.sendToPrinter') },
+            {
+              value: 'print',
+              icon: 'printer-outline',
+              label: t('printing.sendToPrinter'),
+              // The system's dialog does not tell the app that it found no printer.
+              description: t('printing.noPrinterHint'),
+            },
             { value: 'pdf', icon: 'file-pdf-box', label: t('printing.sharePdf') },
           ]}
           onChange={(choice) => (choice === 'pdf' ? sharePdf() : print())}

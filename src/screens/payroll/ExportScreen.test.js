@@ -195,6 +195,15 @@ describe('printing', () => {
     expect(screen.getByText('Choose fewer days.')).toBeOnTheScreen();
   });
 
+  test('a phone says what to do when its print dialog finds no printer', async () => {
+    const sharePdf = jest.fn();
+    await renderExport({ prepareServices: ({ printer }) => Object.assign(printer, { sharePdf }) });
+
+    await pressControl('Print');
+
+    expect(screen.getByText(/Connect a USB printer and retry/)).toBeOnTheScreen();
+  });
+
   test('a phone also offers a PDF', async () => {
     const sharePdf = jest.fn(async () => {});
     await renderExport({ prepareServices: ({ printer }) => Object.assign(printer, { sharePdf }) });
