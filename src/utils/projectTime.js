@@ -2,8 +2,8 @@
 // 'HH:MM', and an instant is an ISO string, a Date or epoch milliseconds.
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { formatInTimeZone } from 'date-fns-tz';
 import { t } from '../i18n';
+import { getUtcOffset, getUtcOffsetMs } from './utcOffset';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -19,30 +19,14 @@ const DAY_PATTERNS = {
   full: 'd MMMM yyyy',
 };
 
-const formattersByZone = new Map();
-
-function getFormatter(timeZone) {
-  if (!formattersByZone.has(timeZone)) {
-    const digits = '2-digit';
-    const fields = { year: 'numeric', month: digits, day: digits, hour: digits, minute: digits };
-    formattersByZone.set(
-      timeZone,
-      new Intl.DateTimeFormat('en-US', { ...fields, timeZone, hourCycle: 'h23' }),
-    );
-  }
-  return formattersByZone.get(timeZone);
-}
-
 /**
- * Returns `{day, time}` as clocks in `timeZone` show them. It uses Intl parts because
+ * Returns `{day, time}` as clocks in `timeZone` show them. It adds the offset itself, because
  * formatInTimeZone is an hour off when the wall time falls in the device's own clock change.
  */
 export function getWallTime(instant, timeZone) {
-  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(({ type, value }) => [type, value]),
-  );
-  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  const instantMs = new Date(instant).getTime();
+  const text = new Date(instantMs + getUtcOffsetMs(instantMs, timeZone)).toISOString();
+  return { day: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
 export function formatTime(instant, timeZone) {
@@ -64,17 +48,13 @@ export function getNearestProjectDay(instant, project) {
   return [project.start_date, getProjectDay(instant, project), project.end_date].sort()[1];
 }
 
-function parseAsUtc({ day, time }) {
-  return Date.parse(`${day}T${time}:00Z`);
-}
-
 /**
  * Returns, in order, the ISO instants at which clocks in `timeZone` show `time` on `day`: none
  * inside a forward clock change, two inside a backward one, and otherwise one.
  */
 export function findInstants(day, time, timeZone) {
-  const wallMs = parseAsUtc({ day, time });
-  const getOffsetMs = (instantMs) => parseAsUtc(getWallTime(instantMs, timeZone)) - instantMs;
+  const wallMs = Date.parse(`${day}T${time}:00Z`);
+  const getOffsetMs = (instantMs) => getUtcOffsetMs(instantMs, timeZone);
   const offsets = new Set([getOffsetMs(wallMs - DAY_MS), getOffsetMs(wallMs + DAY_MS)]);
   return [...offsets]
     .filter((offsetMs) => getOffsetMs(wallMs - offsetMs) === offsetMs)
@@ -156,5 +136,5 @@ export function formatZoneName(timeZone) {
 
 /** Returns "UTC+02:00". */
 export function formatUtcOffset(instant, timeZone) {
-  return formatInTimeZone(instant, timeZone, "'UTC'xxx");
+  return `UTC${getUtcOffset(new Date(instant).getTime(), timeZone)}`;
 }

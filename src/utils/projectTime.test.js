@@ -19,6 +19,32 @@ test("a time inside the device's own clock change is not moved", () => {
   expect(formatTime('2027-03-14T01:30:00Z', ZONE)).toBe('02:30');
 });
 
+test.each([
+  ['Europe/Amsterdam', '2027-03-28T01:00:00Z', '01:59', '03:00'],
+  ['America/St_Johns', '2027-11-07T04:30:00Z', '01:59', '01:00'],
+  ['Australia/Lord_Howe', '2027-10-02T15:30:00Z', '01:59', '02:30'],
+])('clocks in %s change at %s from %s to %s', (zone, change, expectedBefore, expectedAfter) => {
+  expect(formatTime(Date.parse(change) - 1, zone)).toBe(expectedBefore);
+  expect(formatTime(change, zone)).toBe(expectedAfter);
+});
+
+test('a device that knows a zone only by its former name shows its times', () => {
+  const { DateTimeFormat } = Intl;
+  const constructor = jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
+    if (options?.timeZone === 'Asia/Kolkata') throw new RangeError('Incorrect timeZone');
+    return new DateTimeFormat(locale, options);
+  });
+
+  const time = formatTime('2027-07-11T12:00:00Z', 'Asia/Kolkata');
+  constructor.mockRestore();
+
+  expect(time).toBe('17:30');
+});
+
+test('an unknown zone is refused', () => {
+  expect(() => formatTime('2027-07-11T12:00:00Z', 'Europe/Atlantis')).toThrow(RangeError);
+});
+
 test('a time inside a forward clock change has no instant', () => {
   expect(findInstants('2027-03-28', '02:30', ZONE)).toEqual([]);
 });
