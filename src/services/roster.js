@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { limits } from '../constants/limits';
+import { fetchAllPages } from '../api/fetchAllPages';
 import { createRosterStorage } from '../stores/rosterStorage';
 import { addSearchKey, indexPeople } from '../utils/rosterSearch';
 
@@ -44,18 +44,11 @@ export function createRoster({ api, storage, createId }) {
     const fetchedAt = Date.now();
     let pageCount = 0;
 
-    async function fetchList(path, mapItem = (item) => item) {
-      const items = [];
-      let cursor;
-      do {
-        const query = { project_id: projectId, limit: limits.pageSize, cursor };
-        const page = await api.get(path, { query });
-        items.push(...page.items.map(mapItem));
-        cursor = page.next_cursor;
+    const fetchList = (path, mapItem = (item) => item) =>
+      fetchAllPages(api, path, { query: { project_id: projectId } }, (items) => {
         pageCount += 1;
-      } while (cursor);
-      return items;
-    }
+        return items.map(mapItem);
+      });
 
     const lists = await PARTS[name].fetchLists(fetchList);
     return { scope, fetchedAt, pageCount, lists };

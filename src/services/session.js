@@ -83,7 +83,8 @@ export function createSession({ apiUrl, fetch, storage, tokenStorage }) {
     const sendWithToken = () => {
       // A request that began as one user must never go out as another.
       if (!userId || getUserId() !== userId) throw new ApiError(0);
-      return fetch(url, { ...init, headers: { ...init.headers, ...getAuthorizationHeader() } });
+      const headers = { ...init.headers, Authorization: `Bearer ${tokens.access}` };
+      return fetch(url, { ...init, headers });
     };
 
     if (userId && !tokens.access) await refreshTokens();
@@ -95,17 +96,12 @@ export function createSession({ apiUrl, fetch, storage, tokenStorage }) {
     return sendWithToken();
   }
 
-  function getAuthorizationHeader() {
-    return { Authorization: `Bearer ${tokens.access}` };
-  }
-
   return {
     store,
     api,
     publicApi,
     restoreSession,
     acceptSession,
-    getAuthorizationHeader,
 
     async signIn({ email, password }) {
       const body = { email, password, use_cookie: tokenStorage.usesCookie };

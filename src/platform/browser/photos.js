@@ -1,19 +1,13 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 import { photoFormat } from '../../constants/photos';
+import { openCamera, stopStream, VIDEO_STYLE } from './camera';
 import { storage } from './storage';
-
-const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 const capturedBlobs = new Map();
 const imageUriByKey = new Map();
 
 const getStorageKey = (name) => `photo-file:${name}`;
-const stopStream = (stream) => stream.getTracks().forEach((track) => track.stop());
-const openCamera = async (facing) =>
-  navigator.mediaDevices.getUserMedia({
-    video: { facingMode: facing === 'front' ? 'user' : 'environment' },
-  });
 
 async function captureFrame(video) {
   const scale = Math.min(1, photoFormat.maxSide / Math.max(video.videoWidth, video.videoHeight));

@@ -1,10 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { openCamera, stopStream, VIDEO_STYLE } from './camera';
 
 const DETECTION_INTERVAL_MS = 200;
-const FACING_MODES = { front: 'user', back: 'environment' };
-const VIDEO_STYLE = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
-
-const stopStream = (stream) => stream.getTracks().forEach((track) => track.stop());
 
 /** Fills its parent, and calls `onScan(text)` for each frame that shows a QR code. */
 function ScannerView({ facing, onScan, onError }) {
@@ -27,8 +24,7 @@ function ScannerView({ facing, onScan, onError }) {
       }
     }
 
-    navigator.mediaDevices
-      .getUserMedia({ video: { facingMode: FACING_MODES[facing] } })
+    openCamera(facing)
       .then((stream) => detectCodes(stream).finally(() => stopStream(stream)))
       .catch(() => isMounted && reportError());
     return () => {
