@@ -98,7 +98,7 @@ export function SheetFrame({
       >
         <Row gap="xs" style={styles.header}>
           <Column gap="none" grow>
-            <Text role="heading" aria-level={2} variant="headline" numberOfLines={2}>
+            <Text role="heading" aria-level={2} variant="headline">
               {title}
             </Text>
             {subtitle ? (
