@@ -1,4 +1,5 @@
 const { formatInTimeZone } = require('date-fns-tz');
+const { listEntries } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 const { TIME_ZONE } = require('./support/festival');
 
@@ -7,10 +8,6 @@ const HOUR_MS = 60 * 60 * 1000;
 
 const formatProjectTime = (instant) => formatInTimeZone(instant, TIME_ZONE, 'HH:mm');
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
-
-async function listEntries(festival) {
-  return (await festival.admin.get(`/time-entries?project_id=${festival.project.id}`)).items;
-}
 
 async function openClock(page, person) {
   await signIn(page, person);

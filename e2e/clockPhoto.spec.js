@@ -1,11 +1,10 @@
 const { testCameraOptions } = require('./support/camera');
+const { listEntries } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 
 test.use(testCameraOptions);
 
 test('a photo whose upload fails follows its time after a reload', async ({ page, festival }) => {
-  const listEntries = async () =>
-    (await festival.admin.get(`/time-entries?project_id=${festival.project.id}`)).items;
   await signIn(page, await festival.createUser('Noor Visser', 'crew'));
   await page.getByRole('tab', { name: 'Clock' }).click();
   await page.route('**/media', (route) => route.abort());
@@ -16,9 +15,9 @@ test('a photo whose upload fails follows its time after a reload', async ({ page
   const failedUpload = page.waitForRequest('**/media');
   await page.getByRole('button', { name: 'Clock in', exact: true }).click();
   await failedUpload;
-  await expect.poll(listEntries).toHaveLength(1);
+  await expect.poll(() => listEntries(festival)).toHaveLength(1);
   await page.unroute('**/media');
   await page.reload();
 
-  await expect.poll(listEntries).toMatchObject([{ photo_key: expect.any(String) }]);
+  await expect.poll(() => listEntries(festival)).toMatchObject([{ photo_key: expect.any(String) }]);
 });

@@ -1,4 +1,11 @@
-const { enterPin, getSearchField, scanBadge, startKiosk } = require('./support/kiosk');
+const {
+  enterPin,
+  getSearchField,
+  installBadgeCamera,
+  scanBadge,
+  startKiosk,
+} = require('./support/kiosk');
+const { listEntries } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 
 async function createCrew(festival, deviceRole) {
@@ -9,10 +16,6 @@ async function createCrew(festival, deviceRole) {
     soren: await festival.createUser('Søren Berg', 'crew', { ...fields, badge_code: '00418' }),
     operator: await festival.createUser('Crew Gate', deviceRole, fields),
   };
-}
-
-async function listEntries(festival) {
-  return (await festival.admin.get(`/time-entries?project_id=${festival.project.id}`)).items;
 }
 
 test('acceptance check 6: kiosk', async ({ page, festival }) => {
@@ -70,17 +73,7 @@ test('the scanner still works after buttons were pressed', async ({ page, festiv
 
 test('the camera reports a badge that the browser detects', async ({ page, festival }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  // Chromium on Linux has no BarcodeDetector, and the machine has no camera.
-  await page.addInitScript(() => {
-    window.BarcodeDetector = class {
-      detect = async () => [{ rawValue: '00417' }];
-    };
-    navigator.mediaDevices.getUserMedia = async () => {
-      const canvas = document.createElement('canvas');
-      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 300, 150), 100);
-      return canvas.captureStream();
-    };
-  });
+  await installBadgeCamera(page, ['00417']);
   await startKiosk(page, operator);
 
   await page.getByRole('button', { name: 'Scan a badge' }).click();

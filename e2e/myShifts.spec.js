@@ -1,14 +1,9 @@
+const { createBar } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 
-async function createCrewWithShift(festival) {
-  const crew = await festival.createUser('Noor Visser', 'crew');
-  const jobRole = await festival.createJobRole('Bartender');
-  await festival.createShift({ job_role_id: jobRole.id, assignees: [crew] });
-  return crew;
-}
-
 test('a confirmed shift stays marked as coming after a reload', async ({ page, festival }) => {
-  await signIn(page, await createCrewWithShift(festival));
+  const { person } = await createBar(festival);
+  await signIn(page, person);
 
   await page.getByRole('button', { name: "I'm coming" }).click();
   await expect(page.getByText('Coming', { exact: true })).toBeVisible();
@@ -23,7 +18,8 @@ test('a copied calendar address serves the shift until it is revoked', async ({
   festival,
 }) => {
   const page = await openDevice({ permissions: ['clipboard-read', 'clipboard-write'] });
-  await signIn(page, await createCrewWithShift(festival));
+  const { person } = await createBar(festival);
+  await signIn(page, person);
   await page.getByRole('tab', { name: 'More' }).click();
   await page.getByRole('button', { name: 'Calendar feed' }).click();
 

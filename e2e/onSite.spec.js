@@ -1,24 +1,8 @@
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 const { ROOT_DIRECTORY } = require('./support/environment');
+const { createBar, getInstantIn } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
-
-/** Creates Harbour Bar with a running shift for two, one of whom is Noor. */
-async function createBar(festival) {
-  const [company, jobRole, post] = await Promise.all([
-    festival.createCompany('Tapline Crew'),
-    festival.createJobRole('Bartender'),
-    festival.createPost('Harbour Bar', { map_x: 0.4, map_y: 0.5 }),
-  ]);
-  const noor = await festival.createUser('Noor Visser', 'crew', { company_id: company.id });
-  await festival.createShift({
-    job_role_id: jobRole.id,
-    post_id: post.id,
-    required: 2,
-    assignees: [noor],
-  });
-  return { company, post, noor };
-}
 
 async function openOnSite(page, account) {
   await signIn(page, account);
@@ -35,7 +19,7 @@ async function getPosition(festival) {
 }
 
 test('acceptance check 7: site map', async ({ festival, page, openDevice }) => {
-  const { noor } = await createBar(festival);
+  const { person: noor } = await createBar(festival);
   const crewPhone = await openDevice();
   await signIn(crewPhone, noor);
   await crewPhone.getByRole('tab', { name: 'Clock' }).click();
@@ -56,12 +40,9 @@ test("a lead's offline check-in reaches the map when the network returns", async
   page,
   openDevice,
 }) => {
-  const { company } = await createBar(festival);
+  const { createMember } = await createBar(festival);
   const leadPhone = await openDevice();
-  await openOnSite(
-    leadPhone,
-    await festival.createUser('Sanne Koster', 'lead', { company_id: company.id }),
-  );
+  await openOnSite(leadPhone, await createMember('Sanne Koster', 'lead'));
   await openOnSite(page, festival.admin);
   const checkInButton = leadPhone.getByRole('button', { name: 'Check in Noor Visser' });
   await expect(checkInButton).toBeVisible();
@@ -80,8 +61,8 @@ test('closing a bar clocks out people who clocked in on their own phones', async
   festival,
   page,
 }) => {
-  const { noor } = await createBar(festival);
-  await festival.createTimeEntry(noor, { clock_in: new Date(Date.now() - 600_000).toISOString() });
+  const { person: noor } = await createBar(festival);
+  await festival.createTimeEntry(noor, { clock_in: getInstantIn(-10) });
   await openOnSite(page, festival.admin);
   await page.getByRole('tab', { name: 'Bars' }).click();
 
@@ -147,12 +128,9 @@ test('a two-finger pinch zooms the map around the fingers', async ({ festival, o
 });
 
 test('an uploaded map image appears for another viewer', async ({ festival, page, openDevice }) => {
-  const { company } = await createBar(festival);
+  const { createMember } = await createBar(festival);
   const managerPhone = await openDevice();
-  await openOnSite(
-    managerPhone,
-    await festival.createUser('Bas Terpstra', 'company_manager', { company_id: company.id }),
-  );
+  await openOnSite(managerPhone, await createMember('Bas Terpstra', 'company_manager'));
   await openOnSite(page, festival.admin);
   const buffer = await readFile(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
   page.on('filechooser', (chooser) =>

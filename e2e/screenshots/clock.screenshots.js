@@ -1,27 +1,12 @@
 const { testCameraOptions } = require('../support/camera');
+const { captureOffline } = require('../support/screenStates');
 const { captureScreen } = require('../support/screenshots');
+const { createBar, fillStorage, getInstantIn, LONG_NAMES } = require('../support/siteScenario');
 const { test, expect, signIn } = require('../support/test');
-
-const MINUTE_MS = 60_000;
 
 test.use(testCameraOptions);
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
-const getInstantIn = (minutes) =>
-  new Date((Math.floor(Date.now() / MINUTE_MS) + minutes) * MINUTE_MS).toISOString();
-
-async function createBartender(festival, minutesUntilShift) {
-  const noor = await festival.createUser('Noor Visser', 'crew');
-  await festival.createPost('Main Gate', { type: 'gate' });
-  await festival.createShift({
-    job_role_id: (await festival.createJobRole('Bartender')).id,
-    post_id: (await festival.createPost('Harbour Bar')).id,
-    starts_at: getInstantIn(minutesUntilShift),
-    note: 'Black shirt. Report to Sanne.',
-    assignees: [noor],
-  });
-  return noor;
-}
 
 async function openClock(page, person) {
   await signIn(page, person);
@@ -30,18 +15,60 @@ async function openClock(page, person) {
 }
 
 test('clock before a shift', async ({ page, festival }) => {
-  await openClock(page, await createBartender(festival, 5));
+  const { person } = await createBar(festival, { minutesUntilShift: 5 });
+  await festival.createPost('Main Gate', { type: 'gate' });
+  await openClock(page, person);
+  await expect(page.getByText(/^Next shift/)).toBeVisible();
   await captureScreen(page, 'clock');
+  await captureOffline(page, 'clock');
 
+  await pressButton(page, 'Change post');
+  await captureScreen(page, 'clock-post');
+  await pressButton(page, 'Close');
+
+  await fillStorage(page);
+  await pressButton(page, 'Clock in');
+  await expect(page.getByText("Your time wasn't saved")).toBeVisible();
+  await captureScreen(page, 'clock-storage-full');
+});
+
+test('clock without its shifts', async ({ page, festival }) => {
+  let releaseReads;
+  const readsReleased = new Promise((resolve) => (releaseReads = resolve));
+  await page.route('**/me/shifts?*', (route) => readsReleased.then(() => route.abort()));
+  await openClock(page, await festival.createUser('Noor Visser', 'crew'));
+  await captureScreen(page, 'clock-loading');
+
+  releaseReads();
+  await expect(page.getByText("Your shifts couldn't be loaded")).toBeVisible();
+  await captureScreen(page, 'clock-failed');
+});
+
+test('clock photo', async ({ page, festival }) => {
+  await openClock(page, await festival.createUser('Noor Visser', 'crew'));
   await pressButton(page, 'Add photo');
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await captureScreen(page, 'clock-photo');
+
+  await pressButton(page, 'Take photo');
+  await expect(page.getByRole('button', { name: 'Use photo' })).toBeVisible();
+  await captureScreen(page, 'clock-photo-preview');
+  await pressButton(page, 'Close');
+
+  await page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = () =>
+      Promise.reject(new DOMException('Permission denied', 'NotAllowedError'));
+  });
+  await pressButton(page, 'Add photo');
+  await expect(page.getByText("The camera isn't available")).toBeVisible();
+  await captureScreen(page, 'clock-photo-unavailable');
 });
 
 test('clock during a shift', async ({ page, festival }) => {
-  const noor = await createBartender(festival, -188);
-  await festival.createTimeEntry(noor, { clock_in: getInstantIn(-192) });
-  await openClock(page, noor);
+  const { person } = await createBar(festival, { minutesUntilShift: -188 });
+  await festival.createTimeEntry(person, { clock_in: getInstantIn(-192) });
+  await openClock(page, person);
+  await expect(page.getByText('Worked so far')).toBeVisible();
   await pressButton(page, 'Clock in');
   await captureScreen(page, 'clock-double');
   await pressButton(page, 'OK');
@@ -50,7 +77,7 @@ test('clock during a shift', async ({ page, festival }) => {
   await pressButton(page, 'Take a break');
   await captureScreen(page, 'clock-break');
   await pressButton(page, 'End break');
-  await captureScreen(page, 'clock-offline');
+  await captureScreen(page, 'clock-unsent');
 
   await page.route('**/time-entries/sync', (route) => route.abort());
   await page.context().setOffline(false);
@@ -66,23 +93,35 @@ test('clock during a shift', async ({ page, festival }) => {
   await captureScreen(page, 'sign-in-unsent');
 });
 
+test('clock with long names', async ({ page, festival }) => {
+  const { person } = await createBar(festival, { names: LONG_NAMES });
+  await festival.createTimeEntry(person, { clock_in: getInstantIn(-62) });
+  await openClock(page, person);
+  await expect(page.getByText('Worked so far')).toBeVisible();
+  await captureScreen(page, 'clock-long-names');
+});
+
 test('clock after a missed clock-out', async ({ page, festival }) => {
   const noor = await festival.createUser('Noor Visser', 'crew');
   await festival.createTimeEntry(noor, { clock_in: getInstantIn(-25 * 60) });
   await openClock(page, noor);
+  await expect(page.getByText('Over 16 hours')).toBeVisible();
   await captureScreen(page, 'clock-overdue');
 
   await pressButton(page, 'Clock in');
   await captureScreen(page, 'clock-overdue-offer');
 });
 
-test('sync status', async ({ page, festival }) => {
+test('a clock-out without a clock-in', async ({ page, festival }) => {
   await openClock(page, await festival.createUser('Noor Visser', 'crew'));
   await pressButton(page, 'Clock out');
+  await captureScreen(page, 'clock-out-confirmation');
   await pressButton(page, 'Yes, clock out');
+  await expect(page.getByRole('button', { name: 'View' })).toBeVisible();
+  await captureScreen(page, 'clock-refused');
+
   await pressButton(page, 'View');
   await captureScreen(page, 'sync-status-refused');
-
   await pressButton(page, 'Clear');
   await pressButton(page, 'Clear list');
   await captureScreen(page, 'sync-status-empty');

@@ -1,76 +1,158 @@
 const accounts = require('../../dev/accounts.json');
+const {
+  enterPin,
+  getSearchField,
+  installBadgeCamera,
+  scanBadge,
+  startKiosk,
+} = require('../support/kiosk');
+const { captureOffline, captureReadStates } = require('../support/screenStates');
 const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { createBar, fillStorage, getInstantIn, LONG_NAMES } = require('../support/siteScenario');
 const { test, expect, signIn, submitSignIn } = require('../support/test');
 
-const getSearchField = (page) => page.getByRole('searchbox');
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+
+// The result's countdown and the abandoned-search timer would end a state during its pictures.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    const { setInterval } = window;
+    window.setInterval = (callback, delayMs) =>
+      [1000, 30_000].includes(delayMs) ? 0 : setInterval(callback, delayMs);
+  }),
+);
+
+async function captureResult(page, name) {
+  await expect(page.getByRole('button', { name: 'Next person' })).toBeVisible();
+  await captureScreen(page, name);
+  await pressButton(page, 'Next person');
+  await expect(getSearchField(page)).toBeFocused();
+}
 
 test('kiosk search', async ({ page }) => {
   await submitSignIn(
     page,
     accounts.find((account) => account.app_role === 'kiosk'),
   );
+  await expect(page.getByText(/^Ready for/)).toBeVisible();
+  await captureScreen(page, 'kiosk-first-pin');
+
+  await enterPin(page, '25802580');
   await expect(getSearchField(page)).toBeVisible();
   await captureScreen(page, 'kiosk');
+  await captureOffline(page, 'kiosk');
 
   await getSearchField(page).fill('Sm');
   await captureScreen(page, 'kiosk-search');
+  await getSearchField(page).fill('Qqq');
+  await captureScreen(page, 'kiosk-no-match');
+});
+
+test('kiosk without people', async ({ page, festival }) => {
+  await captureReadStates(page, 'kiosk', {
+    path: '/roster',
+    async openScreen() {
+      await submitSignIn(page, await festival.createUser('Crew Gate kiosk', 'kiosk'));
+      await enterPin(page, '25802580');
+    },
+  });
+  await expect(page.getByText('Nobody to clock yet')).toBeVisible();
+  await captureScreen(page, 'kiosk-empty');
 });
 
 test('start kiosk', async ({ page }) => {
   await signInToDemo(page, 'lead');
-  await page.goto('/app/start-kiosk');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, 'Start kiosk');
   await expect(page.getByText(/^Ready for/)).toBeVisible();
   await captureScreen(page, 'kiosk-start');
 });
 
-test('kiosk results, exit and devices', async ({ page, openDevice, festival }) => {
-  const fields = { company_id: (await festival.createCompany('Quayside Staff')).id };
-  const crew = await festival.createUser('Lotte Smit', 'crew', { ...fields, badge_code: '00417' });
-  await festival.createShift({
-    job_role_id: (await festival.createJobRole('Bartender')).id,
-    post_id: (await festival.createPost('Harbour Bar')).id,
-    assignees: [crew],
-  });
-  // Holds the countdown, the only one-second interval, while the pictures are taken.
-  await page.addInitScript(() => {
-    const { setInterval } = window;
-    window.setInterval = (callback, delayMs) =>
-      delayMs === 1000 ? 0 : setInterval(callback, delayMs);
-  });
-  await submitSignIn(page, await festival.createUser('Crew Gate kiosk', 'kiosk', fields));
+test('kiosk results', async ({ page, festival }) => {
+  const { createMember } = await createBar(festival);
+  const bram = await createMember('Bram Smeets', 'crew', { badge_code: '00418' });
+  await festival.createTimeEntry(bram, { clock_in: getInstantIn(-25 * 60) });
+  await startKiosk(page, await createMember('Crew Gate kiosk', 'kiosk'));
 
-  async function captureScan(code, name) {
-    await getSearchField(page).fill(code);
-    await page.keyboard.press('Enter');
-    await expect(page.getByRole('button', { name: 'Next person' })).toBeVisible();
-    await captureScreen(page, name);
-  }
-  const showNextPerson = () => page.getByRole('button', { name: 'Next person' }).press('Enter');
+  await scanBadge(page, '00417');
+  await captureResult(page, 'kiosk-clocked-in');
+  await scanBadge(page, '99999');
+  await captureResult(page, 'kiosk-unknown-badge');
+  await scanBadge(page, '00417');
+  await captureResult(page, 'kiosk-already-clocked-in');
+  await scanBadge(page, '00418');
+  await captureResult(page, 'kiosk-overdue');
 
-  await captureScan('00417', 'kiosk-clocked-in');
-  await showNextPerson();
-  await captureScan('99999', 'kiosk-unknown-badge');
-  await showNextPerson();
-  await getSearchField(page).fill('Lotte');
-  await page.getByRole('button', { name: 'Clock in instead' }).click();
-  await captureScreen(page, 'kiosk-already-clocked-in');
-  await showNextPerson();
-  await getSearchField(page).fill('Lotte');
-  await page.getByRole('button', { name: 'Clock out, Lotte' }).click();
-  await captureScreen(page, 'kiosk-clocked-out');
-  await showNextPerson();
+  await page.context().setOffline(true);
+  await getSearchField(page).fill('Noor');
+  await pressButton(page, 'Clock out, Noor');
+  await captureResult(page, 'kiosk-clocked-out');
 
-  await page.getByRole('button', { name: 'Exit' }).click();
-  for (const digit of '25802580')
-    await page.getByRole('button', { name: digit, exact: true }).click();
-  await captureScreen(page, 'kiosk-menu');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Exit' }).click();
+  await fillStorage(page);
+  await getSearchField(page).fill('Noor');
+  await pressButton(page, 'Clock in, Noor');
+  await captureResult(page, 'kiosk-storage-full');
+});
+
+test('kiosk camera and long names', async ({ page, festival }) => {
+  const { createMember } = await createBar(festival, { names: LONG_NAMES });
+  await installBadgeCamera(page, []);
+  await startKiosk(page, await createMember('Crew Gate kiosk', 'kiosk'));
+
+  await getSearchField(page).fill('Maria');
+  await captureScreen(page, 'kiosk-search-long-names');
+  await pressButton(page, 'Clock in, Maria');
+  await captureResult(page, 'kiosk-result-long-names');
+
+  await pressButton(page, 'Scan a badge');
+  await captureScreen(page, 'kiosk-camera');
+});
+
+test('leaving the kiosk', async ({ page, festival }) => {
+  const { createMember } = await createBar(festival);
+  await startKiosk(page, await createMember('Crew Gate kiosk', 'kiosk'));
+
+  await pressButton(page, 'Exit');
   await captureScreen(page, 'kiosk-pin');
+  await enterPin(page, '2580');
+  await captureScreen(page, 'kiosk-menu');
+  await pressButton(page, 'Close');
 
-  const office = await openDevice();
-  await signIn(office, festival.admin);
-  await office.goto('/app/devices');
-  await expect(office.getByText('Crew Gate kiosk')).toBeVisible();
-  await captureScreen(office, 'devices');
+  await pressButton(page, 'Exit');
+  await enterPin(page, '1111'.repeat(5));
+  await expect(page.getByText(/^Too many attempts/)).toBeVisible();
+  await captureScreen(page, 'kiosk-pin-locked');
+  await pressButton(page, 'Forgot the PIN?');
+  await page.getByLabel('Password', { exact: true }).fill('wrong password');
+  await pressButton(page, 'Unlock');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'kiosk-pin-recovery-refused');
+});
+
+test('devices', async ({ page, festival }) => {
+  const { createMember } = await createBar(festival);
+  await signIn(page, await festival.createUser('Marit de Wit', 'hours_checker'));
+  await page.getByRole('tab', { name: 'More' }).click();
+  const openScreen = () => pressButton(page, 'Devices');
+  await captureReadStates(page, 'devices', { path: '/devices', openScreen });
+  await captureScreen(page, 'devices-empty');
+
+  for (const [name, appRole, queueLength] of [
+    ['Crew Gate kiosk', 'kiosk', 0],
+    [LONG_NAMES.person, 'lead', 12],
+  ]) {
+    const operator = await createMember(name, appRole);
+    await operator.post('/time-entries/sync', {
+      device_id: operator.id,
+      project_id: festival.project.id,
+      sent_at: new Date().toISOString(),
+      queue_length: queueLength,
+      entries: [],
+    });
+  }
+  await pressButton(page, 'Back');
+  await openScreen();
+  await expect(page.getByText('Crew Gate kiosk')).toBeVisible();
+  await captureScreen(page, 'devices');
+  await captureOffline(page, 'devices');
 });

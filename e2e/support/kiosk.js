@@ -19,4 +19,18 @@ async function scanBadge(page, badgeCode) {
   await page.keyboard.press('Enter');
 }
 
-module.exports = { enterPin, getSearchField, scanBadge, startKiosk };
+/** Gives the page a camera that sees `badgeCodes`. Chromium on Linux has no BarcodeDetector. */
+function installBadgeCamera(page, badgeCodes) {
+  return page.addInitScript((codes) => {
+    window.BarcodeDetector = class {
+      detect = async () => codes.map((rawValue) => ({ rawValue }));
+    };
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 300, 150), 100);
+      return canvas.captureStream();
+    };
+  }, badgeCodes);
+}
+
+module.exports = { enterPin, getSearchField, installBadgeCamera, scanBadge, startKiosk };
