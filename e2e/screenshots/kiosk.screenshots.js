@@ -88,6 +88,11 @@ test('kiosk results', async ({ page, festival }) => {
   await pressButton(page, 'Clock out, Noor');
   await captureResult(page, 'kiosk-clocked-out');
 
+  await page.route('**/time-entries/sync', (route) => route.abort());
+  await page.context().setOffline(false);
+  await expect(page.getByText("Can't sync right now")).toBeVisible({ timeout: 60_000 });
+  await captureScreen(page, 'kiosk-sync-failure');
+
   await fillStorage(page);
   await getSearchField(page).fill('Noor');
   await pressButton(page, 'Clock in, Noor');

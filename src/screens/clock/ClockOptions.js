@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { PhotoSheet } from './PhotoSheet';
@@ -14,9 +15,11 @@ import { PhotoSheet } from './PhotoSheet';
 /** The buttons for a break, the post and the photo. */
 export function ClockOptions({ clock, actions, postId }) {
   const { posts } = useProject();
+  const isLargeText = useIsLargeText();
   const [openSheet, setOpenSheet] = useState(null);
   if (clock.isInOtherProject) return null;
 
+  const Container = isLargeText ? Column : Row;
   const closeSheet = () => setOpenSheet(null);
   const options = [
     clock.openEntry && {
@@ -37,9 +40,14 @@ export function ClockOptions({ clock, actions, postId }) {
   ].filter(Boolean);
 
   return (
-    <Row align="stretch">
+    <Container align="stretch">
       {options.map((option) => (
-        <OptionButton key={option.icon} {...option} isStacked={options.length > 2} />
+        <OptionButton
+          key={option.icon}
+          {...option}
+          isStacked={!isLargeText && options.length > 2}
+          grow={!isLargeText}
+        />
       ))}
       {openSheet === 'post' && (
         <OptionSheet
@@ -61,11 +69,11 @@ export function ClockOptions({ clock, actions, postId }) {
           onClose={closeSheet}
         />
       )}
-    </Row>
+    </Container>
   );
 }
 
-function OptionButton({ icon, label, onPress, isStacked }) {
+function OptionButton({ icon, label, onPress, isStacked, grow }) {
   const colors = useColors();
   return (
     <Touchable
@@ -73,6 +81,7 @@ function OptionButton({ icon, label, onPress, isStacked }) {
       onPress={() => onPress()}
       style={[
         styles.option,
+        grow && styles.grow,
         !isStacked && styles.inline,
         { backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
@@ -92,7 +101,6 @@ function OptionButton({ icon, label, onPress, isStacked }) {
 
 const styles = StyleSheet.create({
   option: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
@@ -101,5 +109,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.button,
   },
+  grow: { flex: 1 },
   inline: { flexDirection: 'row', gap: spacing.sm },
 });

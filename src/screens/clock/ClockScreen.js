@@ -78,7 +78,7 @@ export function ClockScreen() {
             onPress={actions[action]}
           />
           <Row gap="none" justify="center" wrap>
-            <Text variant="small" color="onSurfaceVariant">
+            <Text variant="small" color="onSurfaceVariant" align="center">
               {t(`clock.hints.${hint}`)}
             </Text>
             <Button

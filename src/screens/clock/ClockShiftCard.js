@@ -33,8 +33,8 @@ export function ClockShiftCard({ clock, postId }) {
   return (
     <Card divided>
       <Column gap="none" style={styles.summary}>
-        <Row justify="space-between">
-          <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>
+        <Row justify="space-between" wrap style={styles.caption}>
+          <Text variant="small" color="onSurfaceVariant">
             {joinDetails(
               t(isCurrent ? 'clock.shift.current' : 'clock.shift.next'),
               formatDay(shift.day),
@@ -48,7 +48,7 @@ export function ClockShiftCard({ clock, postId }) {
           end={shift.ends_at}
           timeZone={timeZone}
         />
-        <Text variant="input" numberOfLines={2}>
+        <Text variant="input">
           {joinDetails(jobRoleById.get(shift.job_role_id)?.name, postById.get(shiftPostId)?.name)}
         </Text>
       </Column>
@@ -68,7 +68,7 @@ function Countdown({ shift, now }) {
   }
   const duration = formatMinutes(Math.abs(minutesLeft));
   return (
-    <Text variant="small" color="onSurfaceVariant" tabular style={styles.countdown}>
+    <Text variant="small" color="onSurfaceVariant" tabular>
       {t(minutesLeft >= 0 ? 'clock.shift.left' : 'clock.shift.ended', { duration })}
     </Text>
   );
@@ -115,6 +115,6 @@ function NoShiftCard({ clock, postName }) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: spacing.row, paddingVertical: spacing.md },
-  countdown: { flexShrink: 0 },
+  caption: { rowGap: 0 },
   note: { paddingHorizontal: spacing.row, paddingVertical: spacing.sm },
 });

@@ -36,13 +36,13 @@ export function ClockStatus({ clock }) {
         <Badge {...badge} isPill />
       </Column>
       {minutes === undefined ? (
-        <Text variant="display" tabular maxFontSizeMultiplier={1.3}>
+        <Text variant="display" tabular>
           {formatTime(clock.now, timeZone)}
         </Text>
       ) : (
         <DurationFigure variant="display" minutes={minutes} />
       )}
-      <Text variant="small" color="onSurfaceVariant">
+      <Text variant="small" color="onSurfaceVariant" align="center">
         {caption}
       </Text>
     </Column>

@@ -2,34 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
-import { Notice } from '../../components/Notice';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useIsKioskMode } from '../../hooks/useIsKioskMode';
-import { usePendingRecords } from '../../hooks/usePendingRecords';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
-import { isSyncFailing } from '../../services/clockSync';
+import { SyncFailureNotice } from './SyncFailureNotice';
+import { useIsSyncFailing } from './useIsSyncFailing';
 
 // Leaves the screen's title and back button free.
-const HEADER_HEIGHT = 64;
+const HEADER_HEIGHT = { regular: 64, largeText: 88 };
 
-/** Appears above every screen after three failed retries, until a sync succeeds or it is closed. */
+/**
+ * Appears above every screen after three failed retries, until a sync succeeds or it is closed. A
+ * kiosk shows a SyncFailureNotice instead, because nobody is there to uncover its search field.
+ */
 export function SyncFailureBanner() {
-  return useStore(useRuntime().clockSync.store, isSyncFailing) ? <Banner /> : null;
+  const isKioskMode = useIsKioskMode();
+  return useIsSyncFailing() && !isKioskMode ? <Banner /> : null;
 }
 
 function Banner() {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isKioskMode = useIsKioskMode();
-  const count = usePendingRecords().length;
+  const headerHeight = HEADER_HEIGHT[useIsLargeText() ? 'largeText' : 'regular'];
   const [isClosed, setIsClosed] = useState(false);
-  if (isClosed || count === 0) return null;
+  if (isClosed) return null;
 
   function openSyncStatus() {
     setIsClosed(true);
@@ -37,7 +38,7 @@ function Banner() {
   }
 
   return (
-    <View style={[styles.position, { top: insets.top + HEADER_HEIGHT }]}>
+    <View style={[styles.position, { top: insets.top + headerHeight }]}>
       <Row
         gap="none"
         style={[
@@ -45,12 +46,8 @@ function Banner() {
           { backgroundColor: colors.errorContainer, borderColor: colors.error },
         ]}
       >
-        <Notice
-          tone="error"
-          icon="cloud-alert-outline"
-          title={t('clock.sync.failingTitle')}
-          message={t('clock.sync.failingMessage', { count })}
-          actionLabel={isKioskMode ? undefined : t('clock.sync.view')}
+        <SyncFailureNotice
+          actionLabel={t('clock.sync.view')}
           onAction={openSyncStatus}
           style={styles.notice}
         />

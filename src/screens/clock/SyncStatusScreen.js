@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VirtualList } from '../../components/VirtualList';
-import { spacing } from '../../constants/theme';
+import { sizes, spacing } from '../../constants/theme';
 import { useAnsweredRecords } from '../../hooks/useAnsweredRecords';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -164,5 +164,5 @@ function SyncNotices() {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
-  section: { minHeight: 48, paddingTop: spacing.sm },
+  section: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

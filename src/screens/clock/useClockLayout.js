@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const MIN_DIAMETER = 168;
 const MAX_DIAMETER = 224;
@@ -10,11 +11,13 @@ const SHORT_HEIGHT = 680;
 
 /**
  * Keeps the round button and its confirmation in view without scrolling: a short window gets a
- * smaller button, and the shortest gets the shift card below it.
+ * smaller button, and the shortest, like large text, gets the shift card below it.
  */
 export function useClockLayout() {
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const height = useWindowDimensions().height - insets.top - insets.bottom;
+  if (isLargeText) return { diameter: MIN_DIAMETER, isTall: false, isShort: true };
   return {
     diameter: Math.min(MAX_DIAMETER, Math.max(MIN_DIAMETER, height - OTHER_CONTENT_HEIGHT)),
     isTall: height >= TALL_HEIGHT,

@@ -9,6 +9,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useProject } from '../../hooks/useProject';
@@ -68,6 +69,7 @@ export function DevicesScreen() {
 function DeviceRow({ device, fetchedAt }) {
   const { timeZone } = useProject();
   const now = useNow();
+  const isLargeText = useIsLargeText();
   const isSilent = fetchedAt - Date.parse(device.last_sync_at) > SILENT_AFTER_MS;
   const hasQueue = device.queue_length > 0;
   const lastSync = t('kiosk.devices.lastSync', {
@@ -85,7 +87,7 @@ function DeviceRow({ device, fetchedAt }) {
       title={device.display_name}
       subtitle={`${identity}\n${lastSync}`}
       trailing={
-        <Column gap="xs" align="flex-end">
+        <Column gap="xs" align={isLargeText ? 'flex-start' : 'flex-end'}>
           {isSilent ? (
             <Badge tone="error" icon="cloud-off-outline" label={t('kiosk.devices.silent')} />
           ) : (

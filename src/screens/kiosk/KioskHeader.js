@@ -10,6 +10,8 @@ import { usePendingRecords } from '../../hooks/usePendingRecords';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 export function KioskHeader({ onExit }) {
   const { project, membership, postById } = useProject();
   const pendingCount = usePendingRecords().length;
@@ -19,10 +21,10 @@ export function KioskHeader({ onExit }) {
     <Row style={styles.header}>
       <Logo size={36} />
       <Column gap="none" grow>
-        <Text role="heading" aria-level={1} variant="denseTitle" numberOfLines={1}>
+        <Text role="heading" aria-level={1} variant="denseTitle" {...LINE_PROPS}>
           {onlyPost?.name ?? t('kiosk.title')}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        <Text variant="caption" color="onSurfaceVariant" {...LINE_PROPS}>
           {project.name}
         </Text>
       </Column>
@@ -40,7 +42,9 @@ export function KioskHeader({ onExit }) {
       {onExit && (
         <Touchable aria-label={t('kiosk.exit.button')} onPress={onExit} style={styles.exit}>
           <Icon name="lock-outline" size={18} />
-          <Text color="onSurfaceVariant">{t('kiosk.exit.button')}</Text>
+          <Text color="onSurfaceVariant" {...LINE_PROPS}>
+            {t('kiosk.exit.button')}
+          </Text>
         </Touchable>
       )}
     </Row>

@@ -186,6 +186,16 @@ describe('scan', () => {
     expect(replacement).toMatchObject({ id: refusedTap.id, ends_open_entry: true });
   });
 
+  test('a failing sync is reported under the search field, with nothing to close', async () => {
+    await renderKiosk({ routes: { [SYNC_ROUTE]: createRefusal(503, 'unavailable', 'Down.') } });
+    await scanWithKeyboard('00417');
+
+    await advanceTime(20_000);
+
+    expect(screen.getByText("Can't sync right now")).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Hide this message' })).toBeNull();
+  });
+
   test('a scan that cannot be stored is not confirmed', async () => {
     const { services } = await renderKiosk();
     services.storage.isFull = true;

@@ -16,6 +16,8 @@ import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { formatTime, formatZoneName } from '../../utils/projectTime';
 import { searchRoster } from '../../utils/rosterSearch';
+import { SyncFailureNotice } from '../clock/SyncFailureNotice';
+import { useIsSyncFailing } from '../clock/useIsSyncFailing';
 import { PersonCard } from './PersonCard';
 
 const MAX_RESULT_COUNT = 12;
@@ -158,10 +160,12 @@ function SearchResults({ matches, clock }) {
 function IdlePrompt({ camera }) {
   const { timeZone } = useProject();
   const now = useNow();
+  const isSyncFailing = useIsSyncFailing();
   return (
     <Column gap="lg" align="center" justify="center" style={styles.prompt}>
+      {isSyncFailing && <SyncFailureNotice style={styles.notice} />}
       <Column gap="none" align="center">
-        <Text variant="display" tabular maxFontSizeMultiplier={1.3}>
+        <Text variant="display" tabular>
           {formatTime(now, timeZone)}
         </Text>
         <Text color="onSurfaceVariant">{formatZoneName(timeZone)}</Text>
@@ -203,6 +207,7 @@ const styles = StyleSheet.create({
   },
   idleArea: { flexGrow: 1 },
   prompt: { flexGrow: 1, paddingBottom: spacing.xxl },
+  notice: { alignSelf: 'stretch' },
   hint: { maxWidth: 280 },
   scanButton: { minHeight: 72, width: '100%', maxWidth: 360 },
 });

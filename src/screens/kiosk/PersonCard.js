@@ -5,7 +5,8 @@ import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { fixedColors, radii, spacing } from '../../constants/theme';
+import { fixedColors, maxFontScales, radii, spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
@@ -21,13 +22,15 @@ export function PersonCard({ person, state, onClock }) {
   const action = getLikelyAction(state, now);
   const otherAction = getOtherAction(action);
   const { gradient, label: labelColor } = fixedColors[action];
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   const name = person.display_name;
 
   return (
     <Card style={styles.card}>
-      <Row align="flex-start" gap="md">
-        <Column gap="none" grow align="flex-start" style={styles.details}>
-          <Text variant="headline" numberOfLines={3} style={styles.name}>
+      <Container gap={isLargeText ? 'none' : 'md'} align="stretch">
+        <Column gap="none" grow={!isLargeText} align="flex-start" style={styles.details}>
+          <Text variant="headline" style={styles.name}>
             {name}
           </Text>
           <Text color="onSurfaceVariant" numberOfLines={2}>
@@ -45,14 +48,19 @@ export function PersonCard({ person, state, onClock }) {
             style={styles.state}
           />
         </Column>
-        <Column gap="none" style={styles.actions}>
+        <Column gap="none" style={!isLargeText && styles.actions}>
           <Touchable
             aria-label={t(`kiosk.actionFor.${action}`, { name })}
             onPress={() => onClock(action)}
             style={[styles.largeButton, { backgroundColor: gradient[0] }]}
           >
             <Icon name={ACTION_ICONS[action]} size={24} color={labelColor} />
-            <Text variant="title" color={labelColor} align="center" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="title"
+              color={labelColor}
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.control}
+            >
               {t(`kiosk.action.${action}`)}
             </Text>
           </Touchable>
@@ -67,13 +75,13 @@ export function PersonCard({ person, state, onClock }) {
               weight="semibold"
               color="primaryText"
               align="center"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScales.control}
             >
               {t(`kiosk.instead.${otherAction}`)}
             </Text>
           </Touchable>
         </Column>
-      </Row>
+      </Container>
     </Card>
   );
 }

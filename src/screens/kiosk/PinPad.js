@@ -43,9 +43,7 @@ export function PinPad({ prompt, error, isDisabled, onComplete }) {
         isDisabled && styles.disabled,
       ]}
     >
-      <Text variant="headline" maxFontSizeMultiplier={1.5}>
-        {digit}
-      </Text>
+      <Text variant="headline">{digit}</Text>
     </Touchable>
   );
 

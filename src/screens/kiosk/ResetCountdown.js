@@ -13,7 +13,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const RING = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
 /** Counts down from `seconds` after mounting, and then calls `onEnd`. */
-export function ResetCountdown({ seconds, onEnd }) {
+export function ResetCountdown({ seconds, hasDial, onEnd }) {
   const colors = useColors();
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const remainingSeconds = Math.max(0, seconds - elapsedSeconds);
@@ -30,20 +30,22 @@ export function ResetCountdown({ seconds, onEnd }) {
 
   return (
     <Column align="center">
-      <View aria-hidden style={styles.dial}>
-        <Svg width={SIZE} height={SIZE} style={styles.ring}>
-          <Circle {...RING} stroke={colors.outlineVariant} />
-          <Circle
-            {...RING}
-            stroke={colors.primary}
-            strokeLinecap="round"
-            strokeDasharray={[(CIRCUMFERENCE * remainingSeconds) / seconds, CIRCUMFERENCE]}
-          />
-        </Svg>
-        <Text variant="headline" tabular allowFontScaling={false}>
-          {remainingSeconds}
-        </Text>
-      </View>
+      {hasDial && (
+        <View aria-hidden style={styles.dial}>
+          <Svg width={SIZE} height={SIZE} style={styles.ring}>
+            <Circle {...RING} stroke={colors.outlineVariant} />
+            <Circle
+              {...RING}
+              stroke={colors.primary}
+              strokeLinecap="round"
+              strokeDasharray={[(CIRCUMFERENCE * remainingSeconds) / seconds, CIRCUMFERENCE]}
+            />
+          </Svg>
+          <Text variant="headline" tabular allowFontScaling={false}>
+            {remainingSeconds}
+          </Text>
+        </View>
+      )}
       <Text color="onSurfaceVariant" align="center" tabular>
         {t('kiosk.resetsIn', { count: remainingSeconds })}
       </Text>

@@ -3,6 +3,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { maxFontScales } from '../../constants/theme';
 import { useNow } from '../../hooks/useNow';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
@@ -54,7 +55,12 @@ function DirectionsCard({ icon, title, detail }) {
           <Text variant="headline" style={styles.title}>
             {title}
           </Text>
-          <Text variant="input" color="onSurfaceVariant" tabular>
+          <Text
+            variant="input"
+            color="onSurfaceVariant"
+            tabular
+            maxFontSizeMultiplier={maxFontScales.headline}
+          >
             {detail}
           </Text>
         </Column>
