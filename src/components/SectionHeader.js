@@ -12,7 +12,7 @@ export function SectionHeader({ title, detail, style, children }) {
         {title}
       </Text>
       {detail ? (
-        <Text variant="small" color="onSurfaceVariant" tabular>
+        <Text variant="small" color="onSurfaceVariant" tabular style={styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -23,4 +23,5 @@ export function SectionHeader({ title, detail, style, children }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: 2, paddingTop: spacing.xs, rowGap: 0 },
+  detail: { flexShrink: 0, maxWidth: '100%' },
 });

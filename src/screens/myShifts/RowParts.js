@@ -4,12 +4,15 @@ import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDay } from '../../utils/projectTime';
 
 const DATE_WIDTH = 36;
 
 /** A date beside a row's `title` and `subtitle`, with `children` at the end. */
 export function RowSummary({ day, title, subtitle, children }) {
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   return (
     <Row gap="md" align="flex-start" style={styles.summary}>
       <Column gap="none" align="center" style={styles.date}>
@@ -26,17 +29,17 @@ export function RowSummary({ day, title, subtitle, children }) {
           {formatDay(day, 'dayOfMonth')}
         </Text>
       </Column>
-      <Row grow justify="space-between">
-        <Column gap="none" grow>
+      <Container grow align={isLargeText ? 'stretch' : 'flex-start'}>
+        <Column gap="none" grow={!isLargeText}>
           {title}
           <Text variant="small" color="onSurfaceVariant">
             {subtitle}
           </Text>
         </Column>
-        <Column gap="none" align="flex-end">
+        <Column gap="none" align={isLargeText ? 'flex-start' : 'flex-end'}>
           {children}
         </Column>
-      </Row>
+      </Container>
     </Row>
   );
 }

@@ -59,7 +59,7 @@ function Picker({ label, caption = label, value, options, onChange, style }) {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
   const selected = options.find((option) => option.value === value);
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+  const textProps = { maxFontSizeMultiplier: 1.3 };
   return (
     <>
       <Touchable
@@ -72,10 +72,10 @@ function Picker({ label, caption = label, value, options, onChange, style }) {
         ]}
       >
         <Column gap="none" style={styles.text}>
-          <Text {...textProps} variant="caption" color="onSurfaceVariant">
+          <Text {...textProps} variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {caption}
           </Text>
-          <Text {...textProps} weight="semibold">
+          <Text {...textProps} weight="semibold" numberOfLines={2}>
             {selected.shortLabel ?? selected.label}
           </Text>
         </Column>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
     paddingLeft: 10,
     paddingRight: 2,
     borderWidth: 1,

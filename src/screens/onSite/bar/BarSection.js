@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PrintButton } from '../../../components/PrintButton';
 import { QueryState } from '../../../components/QueryState';
@@ -13,20 +14,23 @@ import { createCheckInDocument } from './checkInDocument';
 import { CrewGroups } from './CrewGroups';
 import { useBarActions } from './useBarActions';
 import { useBarView } from './useBarView';
+import { WalkInSheet } from './WalkInSheet';
 
 export function BarSection({ postId, openSection }) {
   const project = useProject();
   const isWide = useIsWide();
   const bar = useBarView(postId);
   const actions = useBarActions(bar.post);
+  const [isAddingWalkIn, setIsAddingWalkIn] = useState(false);
 
   function selectPost(nextPostId) {
     bar.selectPost(nextPostId);
     openSection('bars', nextPostId);
   }
 
-  const pickers = <BarPickers bar={bar} onSelectPost={selectPost} />;
-  const summary = <BarSummary bar={bar} actions={actions} />;
+  const summary = (
+    <BarSummary bar={bar} actions={actions} onAddWalkIn={() => setIsAddingWalkIn(true)} />
+  );
   const printButton = (
     <PrintButton
       isIconOnly
@@ -38,32 +42,32 @@ export function BarSection({ postId, openSection }) {
 
   return (
     <OnSiteFrame section="bars" openSection={openSection} action={printButton}>
-      {isWide ? (
-        <View style={styles.wideContent}>
-          <View style={styles.sidebar}>
-            {pickers}
-            {bar.query.data && <ScrollContent>{summary}</ScrollContent>}
-          </View>
-          <View style={styles.wideList}>
-            <QueryState query={bar.query}>
-              {() => <CrewGroups bar={bar} actions={actions} />}
-            </QueryState>
-          </View>
+      <View style={[styles.fill, isWide && styles.wideContent]}>
+        <View style={isWide && styles.sidebar}>
+          <BarPickers bar={bar} onSelectPost={selectPost} />
+          {isWide && bar.query.data && <ScrollContent>{summary}</ScrollContent>}
         </View>
-      ) : (
-        <>
-          {pickers}
+        <View style={[styles.fill, isWide && styles.wideList]}>
           <QueryState query={bar.query}>
-            {() => <CrewGroups bar={bar} actions={actions} header={summary} />}
+            {() => <CrewGroups bar={bar} actions={actions} header={!isWide && summary} />}
           </QueryState>
-        </>
+        </View>
+      </View>
+      {bar.canCheckIn && (
+        <WalkInSheet
+          isOpen={isAddingWalkIn}
+          presentCrew={bar.presentCrew}
+          onCheckIn={actions.checkIn}
+          onClose={() => setIsAddingWalkIn(false)}
+        />
       )}
     </OnSiteFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  wideContent: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  wideContent: { flexDirection: 'row' },
   sidebar: { width: 440 },
-  wideList: { flex: 1, maxWidth: sizes.contentWidth + 2 * spacing.screen, paddingTop: spacing.xs },
+  wideList: { maxWidth: sizes.contentWidth + 2 * spacing.screen, paddingTop: spacing.xs },
 });

@@ -6,7 +6,6 @@ import { StatusChip } from '../../../components/StatusChip';
 import { t } from '../../../i18n';
 import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
 import { CountCard } from '../CountCard';
-import { WalkInButton } from './WalkInButton';
 
 function BarCount({ bar: { counts, isToday } }) {
   if (!isToday) {
@@ -37,7 +36,7 @@ function BarCount({ bar: { counts, isToday } }) {
 }
 
 /** The bar's count, and the actions that concern the whole bar. */
-export function BarSummary({ bar, actions }) {
+export function BarSummary({ bar, actions, onAddWalkIn }) {
   const { unnamedCount, shortage } = bar.counts;
   return (
     <Column>
@@ -47,7 +46,14 @@ export function BarSummary({ bar, actions }) {
       {bar.isAnotherLeadsPost && <Notice message={t('onSite.bar.notYourPost')} />}
       {bar.canCheckIn && (
         <Row wrap>
-          <WalkInButton presentCrew={bar.presentCrew} onCheckIn={actions.checkIn} />
+          <Button
+            mode="tonal"
+            size="compact"
+            icon="account-plus-outline"
+            label={t('onSite.bar.addWalkIn')}
+            onPress={onAddWalkIn}
+            grow
+          />
           <Button
             mode="tonal"
             size="compact"

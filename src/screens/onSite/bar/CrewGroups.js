@@ -147,7 +147,7 @@ export function CrewGroups({ bar, actions, header }) {
 function GroupHeader({ groupName, members }) {
   const { timeZone } = useProject();
   return (
-    <Row style={styles.header}>
+    <Row wrap style={styles.header}>
       <Icon {...CREW_STATUS_ICONS[groupName]} size={18} />
       <Text role="heading" aria-level={2} variant="denseTitle" style={styles.title}>
         {t(`onSite.bar.groups.${groupName}`)}
@@ -165,5 +165,5 @@ function GroupHeader({ groupName, members }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingTop: 2, paddingBottom: spacing.xxl * 2 },
   header: { paddingHorizontal: 2, paddingTop: spacing.row, paddingBottom: 6 },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
 });

@@ -8,6 +8,7 @@ import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { sizes, spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -24,8 +25,10 @@ const MIN_WIDTH_WITH_AVATAR = 360;
 /** A person who is expected. `dueAt` is the time that the group's header already gives. */
 export function ComingRow({ member, now, dueAt, isTourTarget, onCheckIn, onOpenMenu }) {
   const project = useProject();
-  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_WITH_AVATAR;
+  const isLargeText = useIsLargeText();
+  const hasAvatar = useWindowDimensions().width >= MIN_WIDTH_WITH_AVATAR && !isLargeText;
   const lateMinutes = countLateMinutes(member, now);
+  const Container = isLargeText ? Column : Row;
   const Person = onOpenMenu ? Touchable : View;
   const details = joinDetails(
     getCompanyName(member.company_id, project),
@@ -43,14 +46,12 @@ export function ComingRow({ member, now, dueAt, isTourTarget, onCheckIn, onOpenM
   );
 
   return (
-    <Row gap="xs" style={styles.comingRow}>
-      <Person onPress={onOpenMenu} style={styles.person}>
+    <Container gap="xs" style={styles.comingRow}>
+      <Person onPress={onOpenMenu} style={[styles.person, !isLargeText && styles.grow]}>
         {hasAvatar && <Avatar name={member.display_name} />}
         <Column gap="none" grow>
-          <Text variant="denseTitle" numberOfLines={2}>
-            {member.display_name}
-          </Text>
-          <Text variant="small" color="onSurfaceVariant">
+          <Text variant="denseTitle">{member.display_name}</Text>
+          <Text variant="small" color="onSurfaceVariant" numberOfLines={2}>
             {details}
           </Text>
           {lateMinutes > 0 && (
@@ -60,7 +61,7 @@ export function ComingRow({ member, now, dueAt, isTourTarget, onCheckIn, onOpenM
         {onOpenMenu && <Icon name="dots-vertical" />}
       </Person>
       {isTourTarget && button ? <Anchor name="checkInButton">{button}</Anchor> : button}
-    </Row>
+    </Container>
   );
 }
 
@@ -79,9 +80,7 @@ export function SettledRow({ member, onOpenMenu }) {
     <Container onPress={onOpenMenu} style={styles.settledRow}>
       <Column gap="none" grow>
         <Row justify="space-between" wrap style={styles.nameLine}>
-          <Text variant="denseTitle" numberOfLines={2}>
-            {member.display_name}
-          </Text>
+          <Text variant="denseTitle">{member.display_name}</Text>
           <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>
             {details}
           </Text>
@@ -106,7 +105,8 @@ export function SettledRow({ member, onOpenMenu }) {
 
 const styles = StyleSheet.create({
   comingRow: { paddingLeft: spacing.row, paddingRight: spacing.sm, paddingVertical: spacing.sm },
-  person: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56 },
+  grow: { flex: 1 },
+  person: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56 },
   settledRow: {
     flexDirection: 'row',
     alignItems: 'center',

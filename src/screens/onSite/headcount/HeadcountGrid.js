@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
@@ -7,7 +6,6 @@ import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { t } from '../../../i18n';
@@ -16,43 +14,15 @@ import { FindPeopleButton } from '../../openShifts/FindPeopleButton';
 import { CountCard } from '../CountCard';
 import { listCells, sumCells } from './headcountCells';
 import { HeaderRow, PostRow, TotalRow } from './HeadcountRows';
+import { useSlotRange } from './useSlotRange';
 
-const NAME_WIDTH = { narrow: 72, wide: 180 };
-// The width that the screen margins, the card's padding and the navigation rail take.
-const FRAME_WIDTH = { narrow: 44, wide: 124 };
-const MIN_CELL_WIDTH = 52;
-const CHARACTER_WIDTH = 8;
+const MIN_HEIGHT_FOR_FIXED_HEADER = 660;
 
-/** Returns the range of slots that fits the window, at first around the current one. */
-function useSlotRange(totals) {
-  const { width, fontScale } = useWindowDimensions();
-  const layout = useIsWide() ? 'wide' : 'narrow';
-  const [chosenStart, setStart] = useState(null);
-
-  const longestCount = Math.max(
-    ...totals.map(({ present, required }) => `${present}/${required}`.length),
-  );
-  const cellWidth =
-    Math.max(MIN_CELL_WIDTH, longestCount * CHARACTER_WIDTH + 8) * Math.max(1, fontScale);
-  const fittingCount = Math.floor((width - FRAME_WIDTH[layout] - NAME_WIDTH[layout]) / cellWidth);
-  const count = Math.min(totals.length, Math.max(1, fittingCount));
-  const currentIndex = totals.findIndex(({ phase }) => phase === 'current');
-  const start = Math.max(
-    0,
-    Math.min(totals.length - count, chosenStart ?? currentIndex - Math.floor(count / 2)),
-  );
-
-  return {
-    nameWidth: NAME_WIDTH[layout],
-    sliceSlots: (items) => items.slice(start, start + count),
-    showEarlier: start > 0 ? () => setStart(start - count) : null,
-    showLater: start + count < totals.length ? () => setStart(start + count) : null,
-  };
-}
-
-/** Posts by hours. The hours page sideways, so the post names and the header stay in view. */
+/** Posts by hours. The hours page sideways, so the post names stay in view. */
 export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPost }) {
   const { postById, timeZone } = useProject();
+  const { height, fontScale } = useWindowDimensions();
+  const isHeaderFixed = height / fontScale >= MIN_HEIGHT_FOR_FIXED_HEADER;
   const posts = rows.map((row) => ({
     id: row.post_id,
     name: postById.get(row.post_id)?.name,
@@ -95,10 +65,16 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
     </Row>
   );
 
-  return (
-    <View style={styles.grid}>
+  const header = (
+    <>
       <HeadcountSummary totals={totals} shortPosts={posts.filter(isShortNow)} pager={pager} />
       <HeaderRow {...rowProps} cells={sliceSlots(totals)} />
+    </>
+  );
+
+  return (
+    <View style={styles.grid}>
+      {isHeaderFixed && header}
       <VirtualList
         data={posts}
         renderItem={({ item }) => (
@@ -111,6 +87,7 @@ export function HeadcountGrid({ headcount: { slots, rows }, onRefresh, onOpenPos
         )}
         keyExtractor={(post) => post.id}
         refreshControl={useRefreshControl(onRefresh)}
+        ListHeaderComponent={isHeaderFixed ? null : header}
         ListFooterComponent={footer}
         contentContainerStyle={styles.list}
       />

@@ -10,6 +10,12 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { formatPresence, formatShortage } from '../presenceText';
 import { formatCell, isEmptyCell } from './headcountCells';
 
+export const MAX_GRID_FONT_SCALE = 1.4;
+
+function GridText(props) {
+  return <Text {...props} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE} />;
+}
+
 function describeRow(name, cells, times) {
   const describeCell = (cell) =>
     cell.phase === 'future'
@@ -46,14 +52,18 @@ export function HeaderRow({ cells, times, nameWidth }) {
   const colors = useColors();
   return (
     <CardSegment isFirst aria-hidden style={[styles.segment, styles.row, styles.headerRow]}>
-      <Text variant="caption" color="onSurfaceVariant" style={[styles.name, { width: nameWidth }]}>
+      <GridText
+        variant="caption"
+        color="onSurfaceVariant"
+        style={[styles.name, { width: nameWidth }]}
+      >
         {t('onSite.headcount.post')}
-      </Text>
+      </GridText>
       <Columns
         cells={cells}
         currentStyle={[styles.currentHeader, { backgroundColor: colors.primary }]}
         renderCell={({ phase }, index) => (
-          <Text
+          <GridText
             variant="caption"
             weight={phase === 'current' ? 'semibold' : 'regular'}
             color={phase === 'current' ? 'onPrimary' : 'onSurfaceVariant'}
@@ -62,7 +72,7 @@ export function HeaderRow({ cells, times, nameWidth }) {
             style={styles.line}
           >
             {times[index]}
-          </Text>
+          </GridText>
         )}
       />
     </CardSegment>
@@ -73,14 +83,14 @@ export function PostRow({ name, cells, times, nameWidth, onPress }) {
   return (
     <CardSegment style={styles.segment}>
       <Touchable aria-label={describeRow(name, cells, times)} onPress={onPress} style={styles.row}>
-        <Text
+        <GridText
           variant="caption"
           weight="semibold"
           numberOfLines={3}
           style={[styles.name, { width: nameWidth }]}
         >
           {name}
-        </Text>
+        </GridText>
         <Columns cells={cells} renderCell={(cell) => <Cell cell={cell} />} />
       </Touchable>
     </CardSegment>
@@ -96,14 +106,14 @@ export function TotalRow({ cells, times, nameWidth }) {
       aria-label={describeRow(name, cells, times)}
       style={[styles.row, styles.totalRow]}
     >
-      <Text variant="caption" weight="semibold" style={[styles.name, { width: nameWidth }]}>
+      <GridText variant="caption" weight="semibold" style={[styles.name, { width: nameWidth }]}>
         {name}
-      </Text>
+      </GridText>
       <Columns
         cells={cells}
         currentStyle={styles.currentTotal}
         renderCell={(cell) => (
-          <Text
+          <GridText
             variant="caption"
             weight="bold"
             align="center"
@@ -112,7 +122,7 @@ export function TotalRow({ cells, times, nameWidth }) {
             style={styles.line}
           >
             {formatCell(cell)}
-          </Text>
+          </GridText>
         )}
       />
     </CardSegment>
@@ -135,7 +145,7 @@ function Cell({ cell }) {
   const { fill, label, icon } = getCellLook(cell, useColors());
   return (
     <View style={[styles.cell, { backgroundColor: fill }]}>
-      <Text
+      <GridText
         variant="small"
         weight={cell.phase === 'future' ? 'regular' : 'semibold'}
         color={label}
@@ -143,12 +153,12 @@ function Cell({ cell }) {
         numberOfLines={1}
       >
         {formatCell(cell)}
-      </Text>
+      </GridText>
       {icon && <Icon name={icon} size={14} color={label} />}
       {cell.shortage > 0 && (
-        <Text variant="grid" weight="semibold" color={label} tabular numberOfLines={1}>
+        <GridText variant="grid" weight="semibold" color={label} tabular numberOfLines={1}>
           {formatShortage(cell.shortage)}
-        </Text>
+        </GridText>
       )}
     </View>
   );

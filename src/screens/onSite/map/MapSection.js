@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { QueryState } from '../../../components/QueryState';
+import { QueryState, StaleDataNotice } from '../../../components/QueryState';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { useQuery } from '../../../hooks/useQuery';
@@ -44,32 +45,34 @@ export function MapSection({ navigation, postId, openSection }) {
 
   return (
     <OnSiteFrame section="map" openSection={openSection} action={canEdit && action}>
-      {query.data === undefined && <View style={styles.gap} />}
-      <QueryState query={query}>
-        {({ items }) => (
-          <MapContent
-            presenceItems={items}
-            isEditing={isEditing}
-            onEdit={canEdit ? () => setIsEditing(true) : undefined}
-            selectedPostId={postId}
-            onSelect={(id) => navigation.setParams({ postId: id })}
-            onOpenBar={(id) => openSection('bars', id)}
-          />
-        )}
-      </QueryState>
+      {query.data ? (
+        <MapContent
+          query={query}
+          isEditing={isEditing}
+          onEdit={canEdit ? () => setIsEditing(true) : undefined}
+          selectedPostId={postId}
+          onSelect={(id) => navigation.setParams({ postId: id })}
+          onOpenBar={(id) => openSection('bars', id)}
+        />
+      ) : (
+        <View style={styles.placeholder}>
+          <QueryState query={query} />
+        </View>
+      )}
     </OnSiteFrame>
   );
 }
 
-function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect, onOpenBar }) {
+function MapContent({ query, isEditing, onEdit, selectedPostId, onSelect, onOpenBar }) {
   const colors = useColors();
   const isWide = useIsWide();
+  const isLargeText = useIsLargeText();
   const { project, posts: projectPosts } = useProject();
   const { posts: movedPosts, savePosition } = usePostPositions(projectPosts);
   const movePost = useUndoableMove(movedPosts, savePosition);
   const [panelHeight, setPanelHeight] = useState(0);
 
-  const presenceByPostId = new Map(presenceItems.map((item) => [item.post_id, item]));
+  const presenceByPostId = new Map(query.data.items.map((item) => [item.post_id, item]));
   const posts = movedPosts.map((post) => ({
     ...post,
     ...(presenceByPostId.get(post.id) ?? NO_PRESENCE),
@@ -77,6 +80,7 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
   const selectedPost = posts.find(({ id }) => id === selectedPostId);
   const clearSelection = () => onSelect(undefined);
 
+  const postPanelStyle = isLargeText ? styles.tallPostPanel : styles.postPanel;
   let panel = isWide ? <PostList posts={posts} onSelect={onSelect} /> : null;
   if (isEditing) {
     panel = (
@@ -116,7 +120,11 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
               : clearSelection
           }
         />
-        <MapToolbar posts={posts} onSelect={onSelect} />
+        {/* Above the map, the notice would resize it, and reset its zoom at every gap in coverage. */}
+        <View pointerEvents="box-none" style={styles.overlay}>
+          <MapToolbar posts={posts} onSelect={onSelect} />
+          <StaleDataNotice query={query} />
+        </View>
       </View>
       {panel && (
         <View
@@ -124,7 +132,7 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
           style={[
             isWide
               ? styles.sidePanel
-              : [styles.bottomPanel, isEditing ? styles.editPanel : styles.postPanel],
+              : [styles.bottomPanel, isEditing ? styles.editPanel : postPanelStyle],
             { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
           ]}
         >
@@ -136,7 +144,8 @@ function MapContent({ presenceItems, isEditing, onEdit, selectedPostId, onSelect
 }
 
 const styles = StyleSheet.create({
-  gap: { height: spacing.sm },
+  placeholder: { flex: 1, paddingTop: spacing.sm },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
   content: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   map: { flex: 1 },
   sidePanel: { width: 360, borderLeftWidth: 1 },
@@ -150,5 +159,6 @@ const styles = StyleSheet.create({
     boxShadow: MAP_SHADOW,
   },
   postPanel: { height: '42%', minHeight: 190 },
+  tallPostPanel: { height: '60%' },
   editPanel: { maxHeight: '60%' },
 });

@@ -81,10 +81,7 @@ function FloatingButton({ icon, label, trailingIcon, ...props }) {
 
 const styles = StyleSheet.create({
   toolbar: {
-    position: 'absolute',
-    top: spacing.md,
-    left: spacing.md,
-    right: spacing.md,
+    margin: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

@@ -21,13 +21,20 @@ function useCountLook(post) {
     : { fill: colors.surfaceVariant, label: colors.onSurfaceVariant, icon: 'account' };
 }
 
-/** Shows "6/8" in the colour of the post's state. */
-export function PostCount({ post, style }) {
+/** Shows "6/8" in the colour of the post's state. `isScalable` follows the device's text size. */
+export function PostCount({ post, isScalable = false, style }) {
   const { fill, label, icon } = useCountLook(post);
   return (
     <View style={[styles.count, { backgroundColor: fill }, style]}>
       <Icon name={icon} size={12} color={label} />
-      <Text {...FIXED_TEXT} variant="grid" weight="bold" color={label} tabular>
+      <Text
+        numberOfLines={1}
+        allowFontScaling={isScalable}
+        variant="grid"
+        weight="bold"
+        color={label}
+        tabular
+      >
         {formatCount(post)}
       </Text>
     </View>

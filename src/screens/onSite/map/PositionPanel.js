@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { ScrollContent } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { t } from '../../../i18n';
 import { clamp } from './mapCamera';
 import { MapImageButton } from './MapImageButton';
@@ -16,6 +17,8 @@ const NUDGE_DIRECTIONS = { left: [-1, 0], up: [0, -1], down: [0, 1], right: [1, 
 
 /** The controls for positioning a post without dragging, and for the map's image. */
 export function PositionPanel({ posts, selectedPost, onSelect, onMove, onNudge }) {
+  const isLargeText = useIsLargeText();
+  const HintContainer = isLargeText ? Column : Row;
   const options = posts.map((post) => ({
     value: post.id,
     label: post.name,
@@ -32,14 +35,14 @@ export function PositionPanel({ posts, selectedPost, onSelect, onMove, onNudge }
         onChange={(postId) => onSelect(postId ?? undefined)}
       />
       {selectedPost && <PositionButtons post={selectedPost} onMove={onMove} onNudge={onNudge} />}
-      <Row>
-        <Text variant="small" color="onSurfaceVariant" style={styles.hint}>
+      <HintContainer>
+        <Text variant="small" color="onSurfaceVariant" style={!isLargeText && styles.hint}>
           {t(selectedPost ? 'onSite.map.editSelectedHint' : 'onSite.map.editHint', {
             name: selectedPost?.name,
           })}
         </Text>
         <MapImageButton />
-      </Row>
+      </HintContainer>
     </ScrollContent>
   );
 }

@@ -29,7 +29,7 @@ export function PostList({ posts, onSelect }) {
         formatNames(post),
         !isPositioned(post) && t('onSite.map.notOnMap'),
       )}
-      trailing={<PostCount post={post} style={styles.count} />}
+      trailing={<PostCount post={post} isScalable style={styles.count} />}
       onPress={() => onSelect(post.id)}
     />
   );

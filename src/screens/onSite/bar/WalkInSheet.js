@@ -19,12 +19,17 @@ import { getCompanyName } from '../presenceText';
 
 const MAX_MATCH_COUNT = 20;
 
-/** Checks in somebody who is not on the list. It loads the roster ahead, for use offline. */
-export function WalkInButton({ presentCrew, onCheckIn }) {
+/** Checks in somebody who is not on the list. While closed it loads the roster, for use offline. */
+export function WalkInSheet({ isOpen, presentCrew, onCheckIn, onClose }) {
   const project = useProject();
   const rosterQuery = useRoster();
-  const [search, setSearch] = useState(null);
-  const closeSheet = () => setSearch(null);
+  const [search, setSearch] = useState('');
+  if (!isOpen) return null;
+
+  function closeSheet() {
+    setSearch('');
+    onClose();
+  }
 
   function checkInPerson(person) {
     closeSheet();
@@ -41,29 +46,17 @@ export function WalkInButton({ presentCrew, onCheckIn }) {
   }
 
   return (
-    <>
-      <Button
-        mode="tonal"
-        size="compact"
-        icon="account-plus-outline"
-        label={t('onSite.bar.addWalkIn')}
-        onPress={() => setSearch('')}
-        grow
-      />
-      {search !== null && (
-        <Sheet title={t('onSite.bar.addWalkIn')} onClose={closeSheet} isTall hasOwnScroll>
-          <View style={styles.search}>
-            <SearchField
-              label={t('onSite.bar.walkInSearch')}
-              value={search}
-              onChange={setSearch}
-              autoFocus
-            />
-          </View>
-          <QueryState query={rosterQuery}>{renderMatches}</QueryState>
-        </Sheet>
-      )}
-    </>
+    <Sheet title={t('onSite.bar.addWalkIn')} onClose={closeSheet} isTall hasOwnScroll>
+      <View style={styles.search}>
+        <SearchField
+          label={t('onSite.bar.walkInSearch')}
+          value={search}
+          onChange={setSearch}
+          autoFocus
+        />
+      </View>
+      <QueryState query={rosterQuery}>{renderMatches}</QueryState>
+    </Sheet>
   );
 }
 
