@@ -87,10 +87,11 @@ test('approving a day', async ({ page, festival }) => {
   await pressButton(page, /^Approve$/);
   await captureWithText(page, 'hours-approved', /Every entry of .* is decided/);
 
-  await pressButton(page, /^Status: /);
-  await captureWithText(page, 'hours-status-filter', 'Taps to resolve');
-  await page.getByRole('radio', { name: 'Rejected' }).click();
+  await chooseOption(page, 'Status', 'Rejected');
   await captureWithText(page, 'hours-no-match', 'Clear filters');
+
+  await pressButton(page, /^Day:/);
+  await captureWithText(page, 'hours-day-filter', 'All');
 });
 
 test('no hours yet', async ({ page, festival }) => {
@@ -103,6 +104,6 @@ test('no hours yet', async ({ page, festival }) => {
   await pressButton(page, 'Save hours');
   await captureWithText(page, 'hours-add', 'Choose a person.');
 
-  await pressButton(page, /^Person: /);
+  await pressButton(page, /^Person:/);
   await captureWithText(page, 'hours-person', LONG_NAME);
 });

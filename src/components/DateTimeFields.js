@@ -29,7 +29,7 @@ export function TimeField(props) {
         tabular
         numberOfLines={1}
       >
-        {props.value || '––:––'}
+        {props.value || '--:--'}
       </Text>
     </PickerField>
   );

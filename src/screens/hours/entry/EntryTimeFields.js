@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { TimeField } from '../../../components/DateTimeFields';
 import { Column, Row } from '../../../components/Layout';
+import { Notice } from '../../../components/Notice';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { Touchable } from '../../../components/Touchable';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { t } from '../../../i18n';
+import { isOverlongEntry } from '../../../utils/ownEntries';
 import { addDays, countDaysBetween, formatDay, listDays } from '../../../utils/projectTime';
 import { changeClockOutTime } from './entryTimes';
 
@@ -18,6 +20,10 @@ const FIELDS = ['clock_in', 'clock_out'];
 export function EntryTimeFields({ entryForm: { form, values, times, setTime } }) {
   const isLargeText = useIsLargeText();
   const { errors } = useFormState({ control: form.control });
+  // The flags of a saved entry already explain its length.
+  const isOverlong =
+    FIELDS.some((field) => values[field]) &&
+    isOverlongEntry({ clock_in: times.clock_in.instant }, Date.parse(times.clock_out.instant));
   const changeValue = (field, changes) => setTime(field, { ...times[field].value, ...changes });
 
   function changeTime(field, time) {
@@ -50,6 +56,7 @@ export function EntryTimeFields({ entryForm: { form, values, times, setTime } })
           </View>
         ))}
       </Row>
+      {isOverlong && <Notice tone="warning" message={t('hours.overlongEdit')} />}
       {FIELDS.filter((field) => times[field].isRepeated).map((field) => (
         <RepeatedTimeChoice
           key={field}

@@ -10,11 +10,12 @@ import { formatWorkplace, getPersonName } from '../formatting';
 export function PersonHeading({ record }) {
   const project = useProject();
   const name = getPersonName(record);
+  const unbrokenDay = record.day && formatDay(record.day).replaceAll(' ', '\u00a0');
   return (
     <Row gap="md">
       <Avatar name={name} size={40} />
       <Column gap="none" grow>
-        <Text variant="denseTitle">{joinDetails(name, record.day && formatDay(record.day))}</Text>
+        <Text variant="denseTitle">{joinDetails(name, unbrokenDay)}</Text>
         <Text variant="small" color="onSurfaceVariant">
           {formatWorkplace(record, project)}
         </Text>

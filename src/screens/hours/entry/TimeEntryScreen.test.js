@@ -75,6 +75,17 @@ test('an entry longer than a day keeps its end day', async () => {
   expect((await saveCorrection(api)).clock_out).toBe(getJulyInstant(9, '16:05'));
 });
 
+test.each([
+  ['06:00', 0],
+  ['06:01', 1],
+])('a clock-out at %s after a clock-in at 14:00 shows %i warnings', async (time, warningCount) => {
+  await renderEntry(createDetail({ clock_in: getJulyInstant(8, '14:00') }));
+
+  await fillField('Clock out', time);
+
+  expect(screen.queryAllByText(/over 16 hours apart/)).toHaveLength(warningCount);
+});
+
 test('a time inside the forward clock change is refused by name', async () => {
   const times = { clock_in: '2027-03-27T21:00:00Z', clock_out: '2027-03-28T04:00:00Z' };
   const { api } = await renderEntry(createDetail({ day: '2027-03-27', ...times }));

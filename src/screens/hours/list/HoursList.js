@@ -24,7 +24,7 @@ const ITEM_TYPES = {
 };
 
 /** Shows `rows` of listRows as cards, or as one table when `isWide`. `selection` may be null. */
-export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps }) {
+export function HoursList({ query, rows, isWide, header, ...rowProps }) {
   function renderRow({ item: row, index }) {
     if (isWide) {
       return (
@@ -43,16 +43,13 @@ export function HoursList({ query, rows, isWide, header, emptyState, ...rowProps
 
   return (
     <>
-      {isWide && rows.length > 0 && (
-        <EntryTableHeader showsDay={rowProps.showsDay} selection={rowProps.selection} />
-      )}
+      {isWide && <EntryTableHeader showsDay={rowProps.showsDay} selection={rowProps.selection} />}
       <PagedList
         query={query}
         data={rows}
         renderItem={renderRow}
         getItemType={(row) => row.type}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
       />
     </>
   );
@@ -111,6 +108,6 @@ function CardHeader({ name, count, selection }) {
 
 const styles = StyleSheet.create({
   cardHeader: { paddingTop: spacing.xs },
-  sectionHeader: { minHeight: 40, paddingTop: 0 },
+  sectionHeader: { minHeight: 40, paddingVertical: spacing.xs },
   toggle: { marginRight: -spacing.sm },
 });

@@ -7,7 +7,7 @@ import { FilterBar } from '../../../components/FilterBar';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { QueryState } from '../../../components/QueryState';
-import { Screen } from '../../../components/Screen';
+import { Screen, ScrollContent } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
 import { spacing } from '../../../constants/theme';
@@ -81,6 +81,28 @@ export function HoursScreen() {
     <HoursFilters filters={filters} pendingDays={pendingDays} onChange={changeFilters} />
   );
 
+  function renderContent() {
+    if (rows.length === 0 && queries.hasPendingList) return <Skeleton />;
+    if (rows.length === 0) {
+      return (
+        <ScrollContent onRefresh={queries.main.refetch}>
+          <HoursEmptyState filters={filters} onClear={clearFilters} />
+        </ScrollContent>
+      );
+    }
+    return (
+      <HoursList
+        query={queries.main}
+        rows={rows}
+        isWide={isWide}
+        showsDay={!filters.day}
+        selection={canApprove ? selection : null}
+        onChangeStatus={changeStatus}
+        header={isWide ? null : overview}
+      />
+    );
+  }
+
   return (
     <Screen
       isFullWidth={isWide}
@@ -108,26 +130,7 @@ export function HoursScreen() {
           <FilterBar>{filterChips}</FilterBar>
         </>
       )}
-      <QueryState query={queries.main}>
-        {() => (
-          <HoursList
-            query={queries.main}
-            rows={rows}
-            isWide={isWide}
-            showsDay={!filters.day}
-            selection={canApprove ? selection : null}
-            onChangeStatus={changeStatus}
-            header={!isWide && rows.length > 0 ? overview : null}
-            emptyState={
-              queries.hasPendingList ? (
-                <Skeleton />
-              ) : (
-                <HoursEmptyState filters={filters} onClear={clearFilters} />
-              )
-            }
-          />
-        )}
-      </QueryState>
+      <QueryState query={queries.main}>{renderContent}</QueryState>
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ import { getEntryBadge, getEventBadge, getUnclockedBadge } from '../flags';
 import { formatEvent, formatWorkedMinutes, getPersonName, getRecordNames } from '../formatting';
 import { EntryCheckbox } from './SelectionCheckbox';
 
+const DETAIL_TEXT = { variant: 'small', color: 'onSurfaceVariant' };
+
 /** A name and a `badge`, above `details` and a `duration`. Long texts wrap below one another. */
 function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
   const isLargeText = useIsLargeText();
@@ -32,15 +34,13 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
       <Container onPress={onPress} style={[styles.row, checkbox && styles.afterCheckbox]}>
         <Column gap="none" grow style={badge && styles.lines}>
           <Row gap="xs" justify="space-between" wrap>
-            <Text variant="denseTitle" numberOfLines={2}>
+            <Text variant="denseTitle" numberOfLines={isLargeText ? 4 : 2}>
               {name}
             </Text>
             {badge && <Badge {...badge} />}
           </Row>
           <Row justify="space-between" wrap={isLargeText} style={styles.details}>
-            <Text variant="small" color="onSurfaceVariant">
-              {details}
-            </Text>
+            {details}
             {!hasDurationColumn && durationText}
           </Row>
         </Column>
@@ -57,14 +57,15 @@ function PostAndTime({ record, start, end, showsDay }) {
   const { post, role } = getRecordNames(record, project);
   const prefix = joinDetails(showsDay && formatDay(record.day, 'short'), post ?? role);
   return (
-    <>
-      {prefix ? `${prefix} · ` : null}
+    // Two texts, so that a line never breaks inside the time range.
+    <Row gap="none" wrap style={styles.postAndTime}>
+      {prefix ? <Text {...DETAIL_TEXT}>{`${prefix} · `}</Text> : null}
       {end ? (
-        <TimeRange {...{ start, end, timeZone }} variant="small" color="onSurfaceVariant" />
+        <TimeRange {...{ start, end, timeZone }} {...DETAIL_TEXT} />
       ) : (
-        t('hours.inAt', { time: formatTime(start, timeZone) })
+        <Text {...DETAIL_TEXT}>{t('hours.inAt', { time: formatTime(start, timeZone) })}</Text>
       )}
-    </>
+    </Row>
   );
 }
 
@@ -99,7 +100,7 @@ export function EventRow({ item: event, onPress }) {
     <ReviewRow
       name={getPersonName(event)}
       badge={getEventBadge(event)}
-      details={formatEvent(event, timeZone)}
+      details={<Text {...DETAIL_TEXT}>{formatEvent(event, timeZone)}</Text>}
       onPress={onPress}
     />
   );
@@ -136,6 +137,7 @@ const styles = StyleSheet.create({
   afterCheckbox: { paddingLeft: 0 },
   lines: { gap: 2 },
   details: { rowGap: 0 },
+  postAndTime: { flexShrink: 1 },
   duration: { flexShrink: 0 },
   chevron: { marginLeft: -spacing.xs, marginRight: -6 },
 });
