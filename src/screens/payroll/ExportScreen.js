@@ -34,30 +34,28 @@ export function ExportScreen({ route }) {
   const { files } = useServices();
   const { askConfirmation, showSnackbar } = useFeedback();
   const [fileFormat, setFileFormat] = usePreference('exportFileFormat', DEFAULT_FILE_FORMAT);
+  const now = useNow();
   const selection = useExportSelection(route.params?.day);
   const { preview, totals, query } = selection;
-  const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], useNow());
+  const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], now);
   const isDisabled = totals.row_count === 0 || preview.isPreviousData;
 
-  const download = useMutation(
-    async (api) =>
-      files.shareFile(await api.download('/export', { query: { ...query, ...fileFormat } })),
-    {
-      onSuccess: () => showSnackbar(t('payroll.exported', { count: totals.row_count })),
-      showsErrorSnackbar: false,
-    },
-  );
+  const confirmWarnings = (currentWarnings) =>
+    askConfirmation({
+      title: t('payroll.confirmTitle'),
+      message: currentWarnings.map(({ title }) => `${title}.`).join(' '),
+      confirmLabel: t('payroll.confirm'),
+    });
 
-  async function exportHours() {
-    const isConfirmed =
-      warnings.length === 0 ||
-      (await askConfirmation({
-        title: t('payroll.confirmTitle'),
-        message: warnings.map(({ title }) => `${title}.`).join(' '),
-        confirmLabel: t('payroll.confirm'),
-      }));
-    if (isConfirmed) await download.mutate();
+  async function exportHours(api) {
+    const current = await selection.loadCurrentPreview(api);
+    const currentWarnings = listExportWarnings(current.totals, current.unsynced_kiosks, now);
+    if (currentWarnings.length > 0 && !(await confirmWarnings(currentWarnings))) return;
+    await files.shareFile(await api.download('/export', { query: { ...query, ...fileFormat } }));
+    showSnackbar(t('payroll.exported', { count: current.totals.row_count }));
   }
+
+  const download = useMutation(exportHours, { showsErrorSnackbar: false });
 
   const footer = (
     <>
@@ -71,7 +69,7 @@ export function ExportScreen({ route }) {
           width / fontScale < FULL_LABEL_MIN_WIDTH ? 'payroll.exportShort' : 'payroll.export',
         )}
         aria-label={t('payroll.export')}
-        onPress={exportHours}
+        onPress={download.mutate}
         isLoading={download.isPending}
         isDisabled={isDisabled}
         grow

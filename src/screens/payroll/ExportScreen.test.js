@@ -137,6 +137,18 @@ describe('export', () => {
     expect(api.listRequests('GET /export')).toHaveLength(1);
   });
 
+  test('an export by a colleague after the screen loaded needs a confirmation', async () => {
+    const company = { ...tapline };
+    const { api } = await renderExport({ preview: { companies: [company] } });
+    company.exported_count = 2;
+    expect(screen.queryByText(/exported before/)).not.toBeOnTheScreen();
+
+    await pressControl('Export and share');
+
+    expect(screen.getByText('2 rows were exported before.')).toBeOnTheScreen();
+    expect(api.listRequests('GET /export')).toHaveLength(0);
+  });
+
   test('an unsynced kiosk is named with its queue', async () => {
     const kiosk = { display_name: 'Gate', last_sync_at: '2027-07-09T13:56:00Z', queue_length: 4 };
 

@@ -37,11 +37,19 @@ export function useExportSelection(initialLastDay) {
   const from = range.from ?? preview.data?.from;
   const to = range.to ?? preview.data?.to;
   const companies = preview.data?.companies ?? [];
-  const selectedCompanies = companies.filter(({ key }) => chosenKeys?.includes(key) ?? true);
+  const isSelected = ({ key }) => chosenKeys?.includes(key) ?? true;
+  const selectedCompanies = companies.filter(isSelected);
   const selectedKeys = selectedCompanies.map(({ key }) => key);
+
+  /** The preview on screen can be cached, or older than a colleague's export. */
+  async function loadCurrentPreview(api) {
+    const current = await api.get('/export/preview', { query: { ...baseQuery, from, to } });
+    return { ...current, totals: sumCounts(current.companies.filter(isSelected)) };
+  }
 
   return {
     preview,
+    loadCurrentPreview,
     from,
     to,
     setFrom: (day) => setRange({ from: day, to: to < day ? day : to }),
