@@ -33,9 +33,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               { backgroundColor, borderColor: colors.outline },
             ]}
           >
-            {isSelected && !isLargeText && (
-              <Icon name="check" size={16} color="onPrimaryContainer" />
-            )}
+            {isSelected && <Icon name="check" size={16} color="onPrimaryContainer" />}
             <Text
               weight="semibold"
               color={isSelected ? 'onPrimaryContainer' : 'onSurface'}

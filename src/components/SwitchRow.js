@@ -4,7 +4,6 @@ import { ListRow } from './ListRow';
 
 export function SwitchRow({ title, value, onChange, isDisabled, ...rowProps }) {
   const colors = useColors();
-  const thumbColor = value ? colors.onPrimary : colors.surface;
   return (
     <ListRow
       {...rowProps}
@@ -15,9 +14,9 @@ export function SwitchRow({ title, value, onChange, isDisabled, ...rowProps }) {
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}
-          trackColor={{ true: colors.primary, false: colors.outline }}
-          thumbColor={thumbColor}
-          activeThumbColor={thumbColor}
+          trackColor={{ true: colors.switchTrack, false: colors.outline }}
+          thumbColor={colors.switchThumb}
+          activeThumbColor={colors.switchThumb}
           hitSlop={12}
         />
       }

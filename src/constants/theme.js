@@ -28,6 +28,8 @@ const COLOR_TOKENS = {
   inverseSurface: ['#252E3A', '#E9EEF5'],
   inverseOnSurface: ['#EAEFF5', '#141B24'],
   inversePrimary: ['#90CAF9', '#125EB0'],
+  switchThumb: ['#FFFFFF', '#EAEFF5'],
+  switchTrack: ['#1976D2', '#3D8FE0'],
   backdrop: ['rgba(14, 19, 25, 0.55)', 'rgba(0, 0, 0, 0.65)'],
 };
 

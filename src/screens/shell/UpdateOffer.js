@@ -27,10 +27,10 @@ export function UpdateOffer() {
       justify="flex-end"
       style={[styles.bar, { backgroundColor: colors.primaryContainer }]}
     >
-      <Icon name="update" color="onPrimaryContainer" />
-      <Text color="onPrimaryContainer" style={styles.message}>
-        {t('shell.updateReady')}
-      </Text>
+      <Row style={styles.message}>
+        <Icon name="update" color="onPrimaryContainer" />
+        <Text color="onPrimaryContainer">{t('shell.updateReady')}</Text>
+      </Row>
       <Button size="compact" mode="text" label={t('shell.later')} onPress={() => setOffer(null)} />
       <Button size="compact" label={t('shell.update')} onPress={offer.installUpdate} />
     </Row>
@@ -39,5 +39,5 @@ export function UpdateOffer() {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
-  message: { flexGrow: 1 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

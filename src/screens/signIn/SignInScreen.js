@@ -11,7 +11,7 @@ import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/theme';
+import { maxFontScales, spacing } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useRuntime } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
@@ -49,7 +49,12 @@ export function SignInScreen({ navigation }) {
             <Text role="heading" aria-level={1} variant="figure" style={styles.name}>
               {t('common.appName')}
             </Text>
-            <Text variant="input" color="onSurfaceVariant" align="center">
+            <Text
+              variant="input"
+              color="onSurfaceVariant"
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.control}
+            >
               {t('signIn.tagline')}
             </Text>
           </Column>
