@@ -16,9 +16,10 @@ export function HoursHeader({ day, isWide, isSearching, onToggleSearch }) {
   const canCorrect = usePermission('hours.correct');
   const canExport = usePermission('hours.export');
   const canViewAudit = usePermission('audit.view');
-  // The practice badge takes the room of the label.
-  const hasExportLabel =
-    isWide || (width / fontScale >= LABELLED_EXPORT_WIDTH && !project.is_practice);
+  const isNarrow = width / fontScale < LABELLED_EXPORT_WIDTH;
+  // The practice badge takes the room of the label, or on a narrow phone of the whole button.
+  const hasExportLabel = isWide || (!isNarrow && !project.is_practice);
+  const hasExportButton = canExport && !(isNarrow && project.is_practice);
   const dayParams = day ? { day } : {};
 
   const renderAction = ({ hasLabel, mode, ...props }) =>
@@ -50,7 +51,7 @@ export function HoursHeader({ day, isWide, isSearching, onToggleSearch }) {
           label: t('hours.addEntry'),
           onPress: () => navigation.navigate('AddTimeEntry', dayParams),
         })}
-      {canExport &&
+      {hasExportButton &&
         renderAction({
           hasLabel: hasExportLabel,
           mode: 'tonal',
