@@ -6,22 +6,28 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
+	"tentpole/internal/model"
 	"tentpole/internal/realtime"
 	"tentpole/internal/timeclock"
 )
 
+// minBacklogLength separates an offline queue from the taps of people who are waiting at a gate.
+const minBacklogLength = 5
+
 func (s *server) SyncTimeEntries(ctx context.Context, request api.SyncTimeEntriesRequestObject) (api.SyncTimeEntriesResponseObject, error) {
 	scope := getScope(ctx)
 	batch := timeclock.NewBatch(*request.Body, scope.now)
-	for _, indexes := range batch.ListChunks() {
-		if err := s.runTransaction(ctx, func(tx *gorm.DB) error { return batch.ApplyChunk(tx, scope.viewer, indexes) }); err != nil {
-			return nil, err
+	err := batch.Apply(func(work func(*gorm.DB, *model.Viewer) error) error {
+		commitWork := func() error {
+			return s.runTransaction(ctx, func(tx *gorm.DB) error { return work(tx, scope.viewer) })
 		}
-	}
-	if projectID := batch.FindDeviceProject(scope.viewer); projectID != nil {
-		if err := s.runTransaction(ctx, func(tx *gorm.DB) error { return batch.SaveDevice(tx, scope.viewer, *projectID) }); err != nil {
-			return nil, err
+		if len(batch.Results) >= minBacklogLength {
+			return runInSlot(ctx, s.slots.backlogs, commitWork)
 		}
+		return commitWork()
+	})
+	if err != nil {
+		return nil, err
 	}
 
 	for projectID := range batch.ProjectIDs {

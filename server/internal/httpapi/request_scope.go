@@ -95,7 +95,7 @@ func (s *server) runOperation(handler api.StrictHandlerFunc, _ string) api.Stric
 		case scope.rules.isPublic():
 			err = runHandler()
 		case scope.rules.HasManualTransactions:
-			if err = s.runTransaction(ctx, func(*gorm.DB) error { return nil }); err == nil {
+			if err = s.authorizeBeforeHandler(ctx); err == nil {
 				err = runHandler()
 			}
 		default:
@@ -114,17 +114,35 @@ func (s *server) runOperation(handler api.StrictHandlerFunc, _ string) api.Stric
 	}
 }
 
+// authorizeBeforeHandler checks a route with x-manual-transactions, in a single statement.
+func (s *server) authorizeBeforeHandler(ctx context.Context) error {
+	scope := getScope(ctx)
+	authorize := func() error { return scope.authorizeViewer(s.Pool.WithContext(ctx)) }
+	if scope.echo.Request().Method == http.MethodGet {
+		return runInSlot(ctx, s.slots.refetches, authorize)
+	}
+	return authorize()
+}
+
 // runTransaction runs work in a transaction that is scoped to the request's user, after checking
 // the route's permission. Handlers with x-manual-transactions call it themselves.
 func (s *server) runTransaction(ctx context.Context, work func(tx *gorm.DB) error) error {
-	scope := getScope(ctx)
-	return s.Pool.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if scope.viewer, err = session.Authenticate(tx, scope.claims); err != nil {
+	return s.Pool.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := getScope(ctx).authorizeViewer(tx); err != nil {
 			return err
-		}
-		if !scope.rules.allowsViewer(scope.viewer) {
-			return apperror.Forbidden()
 		}
 		return work(tx)
 	})
+}
+
+// authorizeViewer loads the viewer and checks the route's permission. When connection is a
+// transaction, the rest of it runs under the viewer's row policies.
+func (scope *requestScope) authorizeViewer(connection *gorm.DB) (err error) {
+	if scope.viewer, err = session.Authenticate(connection, scope.claims); err != nil {
+		return err
+	}
+	if !scope.rules.allowsViewer(scope.viewer) {
+		return apperror.Forbidden()
+	}
+	return nil
 }

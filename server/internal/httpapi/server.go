@@ -33,6 +33,7 @@ type server struct {
 	Dependencies
 	sessions *session.Service
 	routes   map[string]routeRules
+	slots    workSlots
 }
 
 // NewHandler returns the handler of the whole API and the browser app.
@@ -46,6 +47,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		Dependencies: dependencies,
 		sessions:     &session.Service{Pool: dependencies.Pool, Secret: []byte(settings.TokenSecret), Now: dependencies.Now},
 		routes:       routes,
+		slots:        newWorkSlots(settings.DatabasePoolSize),
 	}
 
 	router := echo.New()

@@ -9,9 +9,9 @@ import (
 	"tentpole/internal/model"
 )
 
-// FindDeviceProject returns the project under which the sender's device is listed. It is nil
+// findDeviceProject returns the project under which the sender's device is listed. It is nil
 // unless the sender is a kiosk or lead and the request names one of their projects.
-func (b *Batch) FindDeviceProject(sender *model.Viewer) *uuid.UUID {
+func (b *Batch) findDeviceProject(sender *model.Viewer) *uuid.UUID {
 	projectID := b.input.ProjectID
 	if projectID == nil && len(b.records) > 0 {
 		projectID = &b.records[0].ProjectID
@@ -23,8 +23,12 @@ func (b *Batch) FindDeviceProject(sender *model.Viewer) *uuid.UUID {
 	return projectID
 }
 
-// SaveDevice records the time of this sync, and the queue length that the device reported.
-func (b *Batch) SaveDevice(tx *gorm.DB, sender *model.Viewer, projectID uuid.UUID) error {
+// saveDevice records the time of this sync, and the queue length that the device reported.
+func (b *Batch) saveDevice(tx *gorm.DB, sender *model.Viewer) error {
+	projectID := b.findDeviceProject(sender)
+	if projectID == nil {
+		return nil
+	}
 	return tx.Exec(`
 		INSERT INTO devices (user_id, device_id, project_id, last_sync_at, queue_length) VALUES (?, ?, ?, ?, ?)
 		ON CONFLICT (user_id, device_id) DO UPDATE SET

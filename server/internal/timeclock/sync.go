@@ -16,8 +16,7 @@ import (
 	"tentpole/internal/model"
 )
 
-// recordsPerTransaction bounds the person locks that one transaction holds, and keeps its
-// savepoints within the 64 that PostgreSQL tracks in shared memory.
+// recordsPerTransaction bounds the person locks that one transaction holds.
 const recordsPerTransaction = 50
 
 // Batch is one sync request.
@@ -47,10 +46,30 @@ func NewBatch(input api.ClockSyncInput, now time.Time) *Batch {
 	}
 }
 
-// ListChunks returns the indexes of the records that each transaction applies. They are sorted by
-// person, so that concurrent batches lock people in the same order and cannot deadlock. The
-// records of one person keep their order.
-func (b *Batch) ListChunks() [][]int {
+// TransactionRunner commits work in a transaction under the row policies of the sender.
+type TransactionRunner func(work func(tx *gorm.DB, sender *model.Viewer) error) error
+
+// Apply stores and applies every record. After an error the device sends the batch again, and the
+// records that were committed are answered as replays.
+func (b *Batch) Apply(runTransaction TransactionRunner) error {
+	if len(b.records) == 0 {
+		return runTransaction(b.saveDevice)
+	}
+	for indexes := range slices.Chunk(b.listIndexesByPerson(), recordsPerTransaction) {
+		err := b.applyRecords(runTransaction, indexes, situation.decide)
+		if isCausedByRecord(err) {
+			err = b.applyEachAlone(runTransaction, indexes)
+		}
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// listIndexesByPerson sorts the records by person, so that concurrent batches lock people in the
+// same order and cannot deadlock. The records of one person keep their order.
+func (b *Batch) listIndexesByPerson() []int {
 	indexes := make([]int, len(b.records))
 	for index := range indexes {
 		indexes[index] = index
@@ -58,21 +77,7 @@ func (b *Batch) ListChunks() [][]int {
 	slices.SortStableFunc(indexes, func(first, second int) int {
 		return bytes.Compare(b.records[first].UserID[:], b.records[second].UserID[:])
 	})
-	return slices.Collect(slices.Chunk(indexes, recordsPerTransaction))
-}
-
-// ApplyChunk stores and applies the records at indexes. After an error the device sends the batch
-// again, and the chunks that were committed are answered as replays.
-func (b *Batch) ApplyChunk(tx *gorm.DB, sender *model.Viewer, indexes []int) error {
-	for _, index := range indexes {
-		result, err := b.applyWithRecovery(tx, sender, b.records[index])
-		if err != nil {
-			return err
-		}
-		result.ID = b.records[index].sentID
-		b.Results[index] = result
-	}
-	return nil
+	return indexes
 }
 
 // HasOnlyConflicts reports whether the batch has records and each is a double clock-in.
@@ -82,32 +87,38 @@ func (b *Batch) HasOnlyConflicts() bool {
 	})
 }
 
-// applyWithRecovery keeps a record that the database refuses from blocking those behind it. A
+// applyEachAlone keeps a record that the database refuses from blocking those behind it. A
 // transient error, such as a lost connection or a deadlock, fails the request instead.
-func (b *Batch) applyWithRecovery(tx *gorm.DB, sender *model.Viewer, r record) (api.ClockRecordResult, error) {
-	result, err := b.applyInSavepoint(tx, sender, r, situation.decide)
-	if errors.Is(err, errEntryChanged) || isRefusedByDatabase(err) {
-		// A shift, post or entry changed after the load; the second load sees that.
-		result, err = b.applyInSavepoint(tx, sender, r, situation.decide)
-	}
-	if isRefusedByDatabase(err) {
-		result, err = b.applyInSavepoint(tx, sender, r, situation.refuseInvalid)
-	}
-	return result, err
-}
-
-func (b *Batch) applyInSavepoint(tx *gorm.DB, sender *model.Viewer, r record, decide func(situation) decision) (api.ClockRecordResult, error) {
-	// The transaction's commit releases the savepoints, which saves a round trip for each record.
-	if err := tx.Exec("SAVEPOINT clock_record").Error; err != nil {
-		return api.ClockRecordResult{}, err
-	}
-	result, err := b.applyRecord(tx, sender, r, decide)
-	if err != nil {
-		if rollbackErr := tx.Exec("ROLLBACK TO SAVEPOINT clock_record").Error; rollbackErr != nil {
-			return result, rollbackErr
+func (b *Batch) applyEachAlone(runTransaction TransactionRunner, indexes []int) error {
+	for single := range slices.Chunk(indexes, 1) {
+		err := b.applyRecords(runTransaction, single, situation.decide)
+		if isCausedByRecord(err) {
+			// A shift, post or entry changed after the load; the second load sees that.
+			err = b.applyRecords(runTransaction, single, situation.decide)
+		}
+		if isRefusedByDatabase(err) {
+			err = b.applyRecords(runTransaction, single, situation.refuseInvalid)
+		}
+		if err != nil {
+			return err
 		}
 	}
-	return result, err
+	return nil
+}
+
+// applyRecords applies the records at indexes in one transaction.
+func (b *Batch) applyRecords(runTransaction TransactionRunner, indexes []int, decide func(situation) decision) error {
+	return runTransaction(func(tx *gorm.DB, sender *model.Viewer) error {
+		for _, index := range indexes {
+			result, err := b.applyRecord(tx, sender, b.records[index], decide)
+			if err != nil {
+				return err
+			}
+			result.ID = b.records[index].sentID
+			b.Results[index] = result
+		}
+		return b.saveDevice(tx, sender)
+	})
 }
 
 func (b *Batch) applyRecord(tx *gorm.DB, sender *model.Viewer, r record, decide func(situation) decision) (api.ClockRecordResult, error) {
@@ -136,6 +147,10 @@ func addOpenEntry(result api.ClockRecordResult, state personState) api.ClockReco
 		result.OpenEntryID, result.OpenEntryClockIn = &open.ID, new(open.ClockIn.UTC())
 	}
 	return result
+}
+
+func isCausedByRecord(err error) bool {
+	return errors.Is(err, errEntryChanged) || isRefusedByDatabase(err)
 }
 
 // isRefusedByDatabase reports whether err comes from the record's values, and not from the state
