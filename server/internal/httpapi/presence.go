@@ -2,8 +2,11 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
+	"net/http"
+	"strconv"
 
-	"github.com/google/uuid"
+	"github.com/labstack/echo/v4"
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
@@ -13,18 +16,37 @@ import (
 	"tentpole/internal/realtime"
 )
 
+// encodedPresence is the JSON of an api.Presence, encoded once for all viewers of a scope.
+type encodedPresence []byte
+
+func (body encodedPresence) VisitGetPresenceResponse(writer http.ResponseWriter) error {
+	writer.Header().Set(echo.HeaderContentType, echo.MIMEApplicationJSON)
+	writer.Header().Set(echo.HeaderContentLength, strconv.Itoa(len(body)))
+	_, err := writer.Write(body)
+	return err
+}
+
 func (s *server) GetPresence(ctx context.Context, request api.GetPresenceRequestObject) (api.GetPresenceResponseObject, error) {
 	projectID := request.Params.ProjectID
-	names, err := readPerScope(ctx, s, projectID, func(tx *gorm.DB) (presence.NamesByPost, error) {
-		return presence.GetNames(tx, projectID)
-	})
+	read, err := s.newProjectRead(ctx, projectID)
 	if err != nil {
 		return nil, err
 	}
-	totals, err := readPerProject(ctx, s, projectID, func(tx *gorm.DB) ([]api.PostPresence, error) {
-		return presence.ListTotals(tx, projectID, s.Now())
+	return realtime.ShareRead(&s.Broker.Responses, read.getKey(read.scopeKey), func() (encodedPresence, error) {
+		totals, err := readPerProject(ctx, s, projectID, func(tx *gorm.DB) ([]api.PostPresence, error) {
+			return presence.ListTotals(tx, projectID, s.Now())
+		})
+		if err != nil {
+			return nil, err
+		}
+		names, err := loadInScope(ctx, read, func(tx *gorm.DB) (presence.NamesByPost, error) {
+			return presence.GetNames(tx, projectID)
+		})
+		if err != nil {
+			return nil, err
+		}
+		return json.Marshal(presence.AddNames(totals, names))
 	})
-	return api.GetPresence200JSONResponse(presence.AddNames(totals, names)), err
 }
 
 func (s *server) GetHeadcount(ctx context.Context, request api.GetHeadcountRequestObject) (api.GetHeadcountResponseObject, error) {
@@ -68,35 +90,4 @@ func (s *server) SetNoShow(ctx context.Context, request api.SetNoShowRequestObje
 	projectID, err := presence.SetNoShow(scope.tx, request.ID, request.Body.IsNoShow)
 	scope.notifyChange(projectID, realtime.TopicPresence, realtime.TopicSchedule)
 	return api.SetNoShow204Response{}, err
-}
-
-// readPerScope shares load among the viewers of this URL who see the same names.
-func readPerScope[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (Result, error) {
-	return shareProjectRead(ctx, s, projectID, presence.GetScopeKey(getScope(ctx).viewer, projectID), load)
-}
-
-// readPerProject shares load among all viewers of this URL, so its result must hold only totals.
-func readPerProject[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (Result, error) {
-	return shareProjectRead(ctx, s, projectID, "totals", load)
-}
-
-// shareProjectRead needs a route with x-manual-transactions, so that waiting holds no connection.
-func shareProjectRead[Result any](ctx context.Context, s *server, projectID uuid.UUID, audience string, load func(*gorm.DB) (Result, error)) (result Result, err error) {
-	scope := getScope(ctx)
-	if !scope.viewer.HasProject(projectID) {
-		return result, apperror.NotFound("project")
-	}
-	scopeKey := presence.GetScopeKey(scope.viewer, projectID)
-	key := projectID.String() + audience + scope.echo.Request().URL.RequestURI()
-	return realtime.ShareRead(&s.Broker.Reads, key, func() (loaded Result, err error) {
-		err = s.runTransaction(ctx, func(tx *gorm.DB) (err error) {
-			// The viewer was loaded again. If their scope changed while waiting, the others must not get it.
-			if !scope.viewer.HasProject(projectID) || presence.GetScopeKey(scope.viewer, projectID) != scopeKey {
-				return errUnavailable
-			}
-			loaded, err = load(tx)
-			return err
-		})
-		return loaded, err
-	})
 }

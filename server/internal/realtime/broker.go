@@ -37,6 +37,8 @@ type Change struct {
 type Broker struct {
 	// Reads merges the identical refetches that one change causes.
 	Reads ReadGroup
+	// Responses merges work that builds on a result of Reads, which already paces it.
+	Responses ReadGroup
 
 	sockets *registry
 	relay   *relay
@@ -45,7 +47,7 @@ type Broker struct {
 // NewBroker returns a broker that exchanges changes with other processes while Run is running.
 func NewBroker(redisClient *redis.Client) *Broker {
 	sockets := newRegistry()
-	return &Broker{sockets: sockets, relay: newRelay(redisClient, sockets)}
+	return &Broker{Reads: ReadGroup{pauseFactor: queryPauseFactor}, sockets: sockets, relay: newRelay(redisClient, sockets)}
 }
 
 // Publish announces a committed change. It waits neither for Redis nor for a socket.

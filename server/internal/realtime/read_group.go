@@ -5,17 +5,19 @@ import (
 	"time"
 )
 
-// Under constant demand a key would keep one core busy. Pausing in proportion to the previous
-// read limits it to a quarter.
 const (
-	pauseFactor = 3
-	maxPause    = time.Second
+	// Under constant demand a key would keep one core busy. This factor limits it to a quarter.
+	queryPauseFactor = 3
+	maxPause         = time.Second
 )
 
 // ReadGroup lets concurrent identical reads share a result. A caller never joins a read that is
 // already running, because that read may predate the change that the caller is fetching. It waits
 // for the next one, together with everybody else who arrives meanwhile. The zero value is ready.
 type ReadGroup struct {
+	// pauseFactor is the pause between two reads of a key, in durations of the first.
+	pauseFactor time.Duration
+
 	mutex sync.Mutex
 	// latestByKey holds the newest read of each key, running or waiting.
 	latestByKey map[string]*sharedRead
@@ -45,7 +47,7 @@ func ShareRead[Result any](group *ReadGroup, key string, load func() (Result, er
 	defer group.finishRead(key, read)
 	if previous != nil {
 		<-previous.done
-		time.Sleep(min(pauseFactor*previous.duration, maxPause))
+		time.Sleep(min(group.pauseFactor*previous.duration, maxPause))
 	}
 	group.startRead(read)
 	startedAt := time.Now()

@@ -20,9 +20,9 @@ const (
 	maxInboundBytes   = 128
 
 	staffMessageInterval = 400 * time.Millisecond
-	// staffIntervalPerSocket limits staff refetches to about 330 a second for each process, so that
+	// staffIntervalPerSocket limits staff refetches to about 830 a second for each process, so that
 	// viewers leave room for clocking.
-	staffIntervalPerSocket = 3 * time.Millisecond
+	staffIntervalPerSocket = 1200 * time.Microsecond
 	// A kiosk reloads its whole roster, and already knows its own taps.
 	kioskMessageInterval = 15 * time.Second
 	// crewSpreadPerSocket limits crew refetches to about 100 a second for each process.
@@ -80,7 +80,8 @@ func (s *socket) writeMessages(ctx context.Context) error {
 	heartbeat := time.NewTicker(heartbeatInterval)
 	defer heartbeat.Stop()
 	var lastChangeAt time.Time
-	// sendTimer is nil while no topic waits.
+	// Exactly one of the two is nil: a socket waits for a change, or for the time to announce it.
+	changed := s.unsent.ready
 	var sendTimer <-chan time.Time
 
 	err := s.writeTopics(nil)
@@ -90,12 +91,11 @@ func (s *socket) writeMessages(ctx context.Context) error {
 			err = context.Cause(ctx)
 		case <-heartbeat.C:
 			err = s.writeHeartbeat()
-		case <-s.unsent.ready:
-			if sendTimer == nil {
-				sendTimer = time.After(getSendDelay(s.subscription.AppRole, time.Since(lastChangeAt), s.registry.getPeerCount(s).Load()))
-			}
+		case <-changed:
+			delay := getSendDelay(s.subscription.AppRole, time.Since(lastChangeAt), s.registry.getPeerCount(s).Load())
+			changed, sendTimer = nil, time.After(delay)
 		case <-sendTimer:
-			sendTimer, lastChangeAt = nil, time.Now()
+			changed, sendTimer, lastChangeAt = s.unsent.ready, nil, time.Now()
 			err = s.writeTopics(s.unsent.takeAll())
 		}
 	}
