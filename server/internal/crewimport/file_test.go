@@ -184,6 +184,7 @@ func TestReadFile_FaultyRowNamesItsField(t *testing.T) {
 	fieldByRow := map[string]string{
 		",zoe@example.org,Tapline":         fieldName,
 		"?ukasz,,Tapline":                  fieldName,
+		"-----,,Tapline":                   fieldName,
 		"Total,,,,3":                       fieldName,
 		"Groot, Anouk,,Tapline,crew,00417": fieldName,
 		"Zoë,zoe@example,Tapline":          fieldEmail,

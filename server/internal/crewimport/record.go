@@ -84,6 +84,8 @@ func (h header) parseRecord(source row) record {
 		parsed.fault = &fault{fieldName, "This row has more cells than there are headings. Check for a stray comma or semicolon."}
 	case totalLabelPattern.MatchString(parsed.name) && parsed.email == "":
 		parsed.fault = &fault{fieldName, "This row is a total, not a person."}
+	case parsed.name != "" && keepLetters(parsed.name) == "":
+		parsed.fault = &fault{fieldName, "This name has no letters, like a dividing line."}
 	case roleLabel != "" && parsed.role == "":
 		parsed.fault = &fault{fieldRole, fmt.Sprintf(`"%s" isn't a role in the app. Use one of: %s.`, roleLabel, importableRoles)}
 	default:
