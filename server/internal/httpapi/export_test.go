@@ -228,9 +228,9 @@ func TestExport_LeavesNoTemporaryFile(t *testing.T) {
 
 	downloadExport(t, fixture, fixture.Checker, "&format=xlsx")
 
-	leftovers, err := os.ReadDir(temporaryDirectory)
+	remainingFiles, err := os.ReadDir(temporaryDirectory)
 	require.NoError(t, err)
-	assert.Empty(t, leftovers)
+	assert.Empty(t, remainingFiles)
 }
 
 func TestExport_FailureToRecordAbortsTheDownload(t *testing.T) {

@@ -254,7 +254,9 @@ func TestApplyProposal_SkipsAPersonWhoIsAssignedToAnotherShiftAtTheSameTime(t *t
 	require.NoError(t, manualTx.Commit().Error)
 
 	testutil.RequireStatus(t, <-responses, http.StatusOK)
-	assert.Equal(t, new("overlap"), fetchProposedAssignments(t, fixture.ManagerB, path)[0].Obstacle)
+	skipped := fetchProposedAssignments(t, fixture.ManagerB, path)
+	require.Len(t, skipped, 1)
+	assert.Equal(t, new("overlap"), skipped[0].Obstacle)
 }
 
 // isBlockingAnother returns whether another transaction waits for a lock that tx holds.
