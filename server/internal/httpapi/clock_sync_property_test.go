@@ -101,7 +101,6 @@ func (s *clockSimulation) runSteps(rt *rapid.T) {
 	for _, device := range rapid.Permutation(s.devices).Draw(rt, "final order") {
 		s.deliverOutbox(device)
 	}
-	s.approveEntries()
 }
 
 func (s *clockSimulation) requireEveryTapStored(rt *rapid.T) {
@@ -132,8 +131,18 @@ func (s *clockSimulation) requireNoApprovedOverlap(rt *rapid.T) {
 	}
 }
 
-func TestSync_TapsOfSeveralDevicesInAnyOrderAreStoredAndNeverPaidTwice(t *testing.T) {
-	t.Parallel()
+// requireEqualRows compares the person's rows in a table that triggers keep with its defining view.
+func (s *clockSimulation) requireEqualRows(rt *rapid.T, table, view string) {
+	listRows := func(source string) (rows []string) {
+		err := s.OwnerPool.Table(source+" AS record").Where("user_id = ?", s.person.User.ID).Pluck("record::text", &rows).Error
+		require.NoError(rt, err)
+		return rows
+	}
+	require.ElementsMatch(rt, listRows(view), listRows(table))
+}
+
+// checkSimulations runs random simulations, and calls verify at the end of each.
+func checkSimulations(t *testing.T, verify func(*rapid.T, *clockSimulation)) {
 	f := newSyncFixture(t)
 	clockOffsets := rapid.SampledFrom([]time.Duration{0, 0, 90 * time.Second, -time.Hour, 3 * time.Hour})
 
@@ -144,11 +153,26 @@ func TestSync_TapsOfSeveralDevicesInAnyOrderAreStoredAndNeverPaidTwice(t *testin
 		for _, device := range simulation.devices {
 			device.clockOffset = clockOffsets.Draw(rt, "clock offset")
 		}
-
 		simulation.runSteps(rt)
+		verify(rt, simulation)
+	})
+}
+
+func TestSync_TapsOfSeveralDevicesInAnyOrderAreStoredAndNeverPaidTwice(t *testing.T) {
+	t.Parallel()
+	checkSimulations(t, func(rt *rapid.T, simulation *clockSimulation) {
+		simulation.approveEntries()
 
 		simulation.requireReplayChangesNothing(rt)
 		simulation.requireEveryTapStored(rt)
 		simulation.requireNoApprovedOverlap(rt)
+	})
+}
+
+func TestSync_FlagsAndPresenceFollowTapsInAnyOrder(t *testing.T) {
+	t.Parallel()
+	checkSimulations(t, func(rt *rapid.T, simulation *clockSimulation) {
+		simulation.requireEqualRows(rt, "time_entry_flags", "computed_entry_flags")
+		simulation.requireEqualRows(rt, "present_people", "computed_present_people")
 	})
 }
