@@ -1,7 +1,6 @@
+const { getButton } = require('./support/controls');
 const { createStaffingScenario } = require('./support/staffingScenario');
 const { test, expect, signIn } = require('./support/test');
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function markDayOff(page, account, day) {
   await signIn(page, account);
@@ -26,7 +25,7 @@ test('auto-staffing respects time off, skills and a removed proposal', async ({
   festival,
 }) => {
   const { day, planner, crew, barShift, riggingShift } = await createStaffingScenario(festival);
-  const [noor, tess, yusuf, lukasz] = crew;
+  const [noor, tess, yusuf, maximiliaan] = crew;
   await markDayOff(await openDevice(), noor, day);
   await signIn(page, planner);
   await limitToRole(page, tess.display_name, 'Rigger');
@@ -49,5 +48,5 @@ test('auto-staffing respects time off, skills and a removed proposal', async ({
     }),
   );
   expect(riggingIds).toContain(tess.id);
-  expect([...barIds, ...riggingIds].sort()).toEqual([tess.id, lukasz.id].sort());
+  expect([...barIds, ...riggingIds].sort()).toEqual([tess.id, maximiliaan.id].sort());
 });

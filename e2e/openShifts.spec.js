@@ -1,7 +1,6 @@
+const { openMenuItem, pressButton } = require('./support/controls');
 const { createOpenShiftsScenario } = require('./support/openShiftsScenario');
 const { test, expect, signIn } = require('./support/test');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 
 test('a claimed shift is offered, taken by a colleague and handed over on approval', async ({
   openDevice,
@@ -29,8 +28,7 @@ test('a claimed shift is offered, taken by a colleague and handed over on approv
 
   const managerPage = await openDevice();
   await signIn(managerPage, manager);
-  await managerPage.getByRole('tab', { name: 'More' }).click();
-  await pressButton(managerPage, 'Handovers');
+  await openMenuItem(managerPage, 'Handovers');
   await pressButton(managerPage, /^Approve$/);
   await expect(managerPage.getByText('Ruben Kok now has the shift')).toBeVisible();
 

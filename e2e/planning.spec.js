@@ -1,9 +1,9 @@
+const { getButton } = require('./support/controls');
 const { getDay, getInstant, TIME_ZONE } = require('./support/festival');
 const { test, expect, signIn } = require('./support/test');
 
 const WIDE_VIEWPORT = { width: 1440, height: 900 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getShiftLine = (page) => page.getByRole('button', { name: /Bartender, \d\d:\d\d–/ });
 
 /** Creates the role, and a shift from 18:00 to 23:00 on the festival's first day. */

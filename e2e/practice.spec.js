@@ -1,11 +1,5 @@
-const {
-  getButton,
-  getTourCard,
-  skipStep,
-  startTour,
-  tasks,
-  waitForCard,
-} = require('./support/practiceTour');
+const { getButton, openMenuItem } = require('./support/controls');
+const { getTourCard, skipStep, startTour, tasks, waitForCard } = require('./support/practiceTour');
 const { test, expect } = require('./support/test');
 
 const { addRole, addShift, assignPerson, approveHours } = tasks;
@@ -21,8 +15,7 @@ const TOURS = [
 
 async function openTourScreen(page) {
   await getButton(page, 'Hide this card').click();
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Practice tour' }).click();
+  await openMenuItem(page, 'Practice tour');
 }
 
 test('acceptance check 11: practice tour', async ({ page, festival }) => {
@@ -67,9 +60,7 @@ test('the tour resumes at its step after leaving it', async ({ page, festival })
   await waitForCard(page, 'Add a shift');
   await getButton(page, 'Leave tour').click();
   await page.getByRole('button', { name: 'Test Festival' }).click();
-  await page.getByRole('tab', { name: 'More' }).click();
-
-  await page.getByRole('button', { name: 'Practice tour' }).click();
+  await openMenuItem(page, 'Practice tour');
   await getButton(page, 'Resume the tour').click();
 
   await waitForCard(page, 'Add a shift');

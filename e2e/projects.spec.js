@@ -1,12 +1,6 @@
+const { getButton, openMenuItem } = require('./support/controls');
 const { getDay, getInstant } = require('./support/festival');
 const { test, expect, signIn } = require('./support/test');
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-
-async function openMenuItem(page, name) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name }).click();
-}
 
 async function createFirstDayShift(festival, fields) {
   const day = festival.project.start_date;

@@ -1,15 +1,18 @@
+const { captureWithText } = require('../support/captureWithText');
+const { openMenuItem, pressButton } = require('../support/controls');
+const { LONG_NAMES } = require('../support/longNamesScenario');
 const { createOpenShiftsScenario } = require('../support/openShiftsScenario');
+const {
+  captureOffline,
+  captureReadStates,
+  captureRefusedWrite,
+} = require('../support/screenStates');
 const { captureScreen } = require('../support/screenshots');
-const { test, expect, signIn } = require('../support/test');
+const { test, signIn } = require('../support/test');
 
 async function offerFirstShift(festival, person) {
   const { shifts } = await person.get(`/me/shifts?project_id=${festival.project.id}`);
   await person.put(`/me/assignments/${shifts[0].assignment_id}/offer`);
-}
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, name);
 }
 
 test('open shifts and handovers', async ({ page, openDevice, festival }) => {
@@ -27,20 +30,54 @@ test('open shifts and handovers', async ({ page, openDevice, festival }) => {
   await captureWithText(page, '1 shift you can take', 'my-shifts-offered');
   await page.getByRole('button', { name: 'Bartender' }).click();
   await captureWithText(page, 'Offered to your company', 'shift-offer');
-  await page.goto('/app/open-shifts');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Open shifts');
   await captureWithText(page, 'You can take these', 'open-shifts');
+  await captureOffline(page, 'open-shifts');
+  await pressButton(page, 'Claim shift');
+  await captureScreen(page, 'open-shifts-claim');
+  await pressButton(page, /^Claim$/);
+  await captureWithText(page, 'The shift is yours', 'open-shifts-success');
 
   const managerPage = await openDevice();
   await signIn(managerPage, manager);
-  await managerPage.goto('/app/handovers');
+  await managerPage.getByRole('tab', { name: 'More' }).click();
+  await captureWithText(managerPage, '1 waiting', 'handovers-count');
+  await pressButton(managerPage, 'Handovers');
   await captureWithText(managerPage, 'Gives up the shift', 'handovers');
+  await captureOffline(managerPage, 'handovers');
+  await captureRefusedWrite(managerPage, 'handovers', {
+    path: '/handovers/{id}/approve',
+    submit: () => pressButton(managerPage, /^Approve$/),
+  });
+});
+
+test('no open shifts', async ({ page, festival }) => {
+  const { noor } = await createOpenShiftsScenario(festival);
+  await captureReadStates(page, 'open-shifts', {
+    path: '/open-shifts',
+    async openScreen() {
+      await signIn(page, noor);
+      await openMenuItem(page, 'Open shifts');
+    },
+  });
+  await captureWithText(page, 'No open shifts', 'open-shifts-empty');
+});
+
+test('no handovers', async ({ page, festival }) => {
+  await signIn(page, festival.admin);
+  await captureReadStates(page, 'handovers', {
+    path: '/handovers',
+    openScreen: () => page.goto('/app/handovers'),
+  });
+  await captureWithText(page, 'Nothing to approve', 'handovers-empty');
 });
 
 test('shortage fix', async ({ page, festival }) => {
   const { noor, ruben, manager, ...scenario } = await createOpenShiftsScenario(festival);
   const gate = await festival.createPost('North Gate', { type: 'gate', map_x: 0.7, map_y: 0.2 });
   const sara = await scenario.createMember('Sara de Wit');
-  await scenario.createMember('Alexandra Wilhelmina van der Heijden-Oosterhuis');
+  await scenario.createMember(LONG_NAMES.assignee);
   await scenario.createBarShift({ assignees: [ruben] });
   await scenario.createBarShift({ post_id: gate.id, required: 1, assignees: [noor, sara] });
   for (const person of [noor, sara]) {
@@ -53,8 +90,12 @@ test('shortage fix', async ({ page, festival }) => {
   await captureWithText(page, 'Find people', 'shortage-post');
   await page.getByText('Headcount', { exact: true }).click();
   await captureWithText(page, 'Find people', 'shortage-headcount');
-  await page.getByRole('button', { name: 'Find people' }).click();
+  await captureReadStates(page, 'shortage', {
+    path: '/posts/{id}/shortage',
+    openScreen: () => pressButton(page, 'Find people'),
+  });
   await captureWithText(page, 'On site and spare', 'shortage');
+  await captureOffline(page, 'shortage');
   await page.getByRole('button', { name: 'Move Sara de Wit' }).click();
   await captureWithText(page, 'This post is covered', 'shortage-covered');
 });

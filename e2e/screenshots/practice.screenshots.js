@@ -1,19 +1,29 @@
+const { captureWithText } = require('../support/captureWithText');
+const { getButton, openMenuItem } = require('../support/controls');
 const {
-  getButton,
   openStepScreen,
   signInToOffer,
   skipStep,
   tasks,
   waitForCard,
 } = require('../support/practiceTour');
+const {
+  captureOffline,
+  captureReadStates,
+  captureRefusedWrite,
+} = require('../support/screenStates');
 const { captureScreen } = require('../support/screenshots');
-const { test } = require('../support/test');
+const { test, signIn } = require('../support/test');
 
 test('practice tour', async ({ page, festival }) => {
   await signInToOffer(page, festival.admin);
   await captureScreen(page, 'tour-offer');
   await getButton(page, 'Take the tour').click();
   await captureScreen(page, 'tour-start');
+  await captureRefusedWrite(page, 'tour-start', {
+    path: '/practice',
+    submit: () => getButton(page, 'Start the tour').click(),
+  });
   await getButton(page, 'Start the tour').click();
 
   await tasks.addRole(page);
@@ -38,4 +48,19 @@ test('practice tour', async ({ page, festival }) => {
   await tasks.approveHours(page);
   await waitForCard(page, "That's the tour");
   await captureScreen(page, 'tour-end');
+
+  await getButton(page, 'Keep practising').click();
+  await openMenuItem(page, 'Practice tour');
+  await captureWithText(page, 'Your practice festival', 'tour-progress');
+  await captureOffline(page, 'tour-progress');
+});
+
+test('practice tour that does not load', async ({ page, festival }) => {
+  await captureReadStates(page, 'tour', {
+    path: '/practice',
+    async openScreen() {
+      await signIn(page, festival.admin);
+      await openMenuItem(page, 'Practice tour');
+    },
+  });
 });

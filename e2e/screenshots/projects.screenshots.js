@@ -1,54 +1,68 @@
-const { getDay, TIME_ZONE } = require('../support/festival');
+const { captureWithText } = require('../support/captureWithText');
+const { pressButton } = require('../support/controls');
+const { createOrganization, getDay, TIME_ZONE } = require('../support/festival');
+const {
+  captureOffline,
+  captureReadStates,
+  captureRefusedWrite,
+} = require('../support/screenStates');
 const { captureScreen, signInToDemo } = require('../support/screenshots');
-const { test, expect, signIn } = require('../support/test');
+const { test, submitSignIn } = require('../support/test');
 
-async function openMenuItem(page, name) {
-  await page.goto('/app/more');
-  await page.getByRole('button', { name }).click();
-}
+test('first project of an organization', async ({ page }) => {
+  await submitSignIn(page, await createOrganization());
+  await pressButton(page, 'Not now');
+  await captureWithText(page, 'Set up your first event', 'projects-empty');
 
-test('project picker and new project', async ({ page, festival }) => {
+  await pressButton(page, 'New project');
+  await pressButton(page, 'Create project');
+  await captureScreen(page, 'project-new-invalid');
+  await page.getByLabel('Name', { exact: true }).fill('Harbour Lights');
+  await pressButton(page, /^Time zone/);
+  await captureWithText(page, 'UTC+00:00', 'project-time-zone');
+  await page.getByRole('searchbox').fill('amsterdam');
+  await page.getByRole('radio', { name: 'Europe/Amsterdam' }).click();
+  await captureRefusedWrite(page, 'project-new', {
+    path: '/projects',
+    submit: () => pressButton(page, 'Create project'),
+  });
+
+  await pressButton(page, 'Create project');
+  await captureWithText(page, 'Harbour Lights created', 'project-new-success');
+});
+
+test('project picker and a copied project', async ({ page, festival }) => {
   const otherProjects = [
-    ['Winter Lights on the Old Harbour Quay, Anniversary Edition', 150],
+    ['Winter Lights on the Old Harbour Quay, the Anniversary Year!', 150],
     ['Spring Fair', -120],
   ];
   for (const [name, dayOffset] of otherProjects) {
     const dates = { start_date: getDay(dayOffset), end_date: getDay(dayOffset + 4) };
     await festival.admin.post('/projects', { name, time_zone: TIME_ZONE, ...dates });
   }
-  await signIn(page, festival.admin);
-  await page.getByRole('button', { name: /^Switch project/ }).click();
-  await expect(page.getByText('Spring Fair')).toBeVisible();
-  await captureScreen(page, 'projects');
+  await festival.admin.post('/practice/decline');
+  await captureReadStates(page, 'projects', {
+    path: '/projects',
+    openScreen: () => submitSignIn(page, festival.admin),
+  });
+  await pressButton(page, 'Test Festival');
+  await pressButton(page, /^Switch project/);
+  await captureWithText(page, 'Spring Fair', 'projects');
+  await captureOffline(page, 'projects');
 
-  await page.getByRole('button', { name: 'New project' }).click();
-  await page.getByRole('button', { name: /^Start from/ }).click();
+  await pressButton(page, 'New project');
+  await pressButton(page, /^Start from/);
   await page.getByRole('radio', { name: 'Spring Fair' }).click();
   await captureScreen(page, 'project-new');
 });
 
-test('project set-up', async ({ page }) => {
+test('project settings', async ({ page }) => {
   await signInToDemo(page, 'admin');
-  await openMenuItem(page, 'Project settings');
+  await page.goto('/app/setup/project');
   await page.getByLabel('First day').fill(getDay(-6));
   await captureScreen(page, 'project-settings');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: 'Discard' }).click();
-
-  await openMenuItem(page, /^Days/);
-  await captureScreen(page, 'project-days');
-
-  await openMenuItem(page, 'Roles & posts');
-  await page.getByRole('button', { name: 'Bartender' }).click();
-  await captureScreen(page, 'role-editor');
-  await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('radio', { name: 'Posts' }).click();
-  await captureScreen(page, 'posts');
-  await page.getByRole('button', { name: 'Harbour Bar' }).click();
-  await captureScreen(page, 'post-editor');
-
-  await openMenuItem(page, /^Shows/);
-  await captureScreen(page, 'shows');
-  await page.getByRole('button', { name: 'Neon Tides' }).click();
-  await captureScreen(page, 'show-editor');
+  await captureRefusedWrite(page, 'project-settings', {
+    path: '/projects/{id}',
+    submit: () => pressButton(page, 'Save project'),
+  });
 });

@@ -1,4 +1,11 @@
+const { captureWithText } = require('../support/captureWithText');
+const { pressButton } = require('../support/controls');
 const { getDay, getInstant } = require('../support/festival');
+const {
+  captureOffline,
+  captureReadStates,
+  captureRefusedWrite,
+} = require('../support/screenStates');
 const { captureScreen } = require('../support/screenshots');
 const { createStaffingScenario } = require('../support/staffingScenario');
 const { test, expect, signIn } = require('../support/test');
@@ -14,56 +21,83 @@ function addTimeOff(festival, person, [firstDay, startTime], [lastDay, endTime])
 test('availability', async ({ page, festival }) => {
   const { day, planner, crew, barShift } = await createStaffingScenario(festival);
   await signIn(page, crew[0]);
-  await page.goto('/app/availability');
-  await expect(page.getByText("You're free to work any time")).toBeVisible();
-  await captureScreen(page, 'availability-empty');
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureReadStates(page, 'availability', {
+    path: '/me/unavailable-periods',
+    openScreen: () => pressButton(page, 'Availability'),
+  });
+  await captureWithText(page, "You're free to work any time", 'availability-empty');
 
   await planner.post('/assignments', { shift_id: barShift.id, user_ids: [crew[0].id] });
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
   await addTimeOff(festival, crew[0], [getDay(2), '00:00'], [getDay(4), '00:00']);
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(2);
   await captureScreen(page, 'availability');
+  await captureOffline(page, 'availability');
 
-  await page.getByRole('button', { name: 'Add time off' }).click();
+  await pressButton(page, 'Add time off');
   await page.getByRole('switch', { name: 'Whole days' }).click();
   await captureScreen(page, 'availability-editor');
+  await captureRefusedWrite(page, 'availability-editor', {
+    path: '/me/unavailable-periods',
+    submit: () => pressButton(page, 'Save'),
+  });
 });
 
 test('skills and staffing warnings', async ({ page, festival }) => {
   const { day, planner, crew, barShift } = await createStaffingScenario(festival);
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
   await signIn(page, planner);
-  await page.goto('/app/skills');
-  await page.getByRole('button', { name: 'Tess' }).click();
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureReadStates(page, 'skills', {
+    path: '/skills',
+    openScreen: () => pressButton(page, 'Skills'),
+  });
+  await pressButton(page, 'Tess');
   await page.getByRole('checkbox', { name: 'Rigger' }).click();
   await captureScreen(page, 'skills-editor');
+  await captureRefusedWrite(page, 'skills-editor', {
+    path: '/skills',
+    submit: () => pressButton(page, 'Save'),
+  });
 
-  await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Tapline Crew · Rigger')).toBeVisible();
-  await captureScreen(page, 'skills');
+  await pressButton(page, 'Save');
+  await captureWithText(page, 'Tapline Crew · Rigger', 'skills');
+  await captureOffline(page, 'skills');
+  await page.getByRole('searchbox', { name: 'Search people' }).fill('trapeze');
+  await captureWithText(page, 'Clear filters', 'skills-no-match');
 
   await page.goto(`/app/planning/staffing/${barShift.id}`);
-  await expect(page.getByText(/^Time off/)).toBeVisible();
-  await captureScreen(page, 'staffing-ranked');
+  await captureWithText(page, /^Time off/, 'staffing-ranked');
 });
 
 test('auto-staff', async ({ page, festival }) => {
   const { day, planner, crew } = await createStaffingScenario(festival);
   await signIn(page, planner);
-  await page.goto('/app/planning/auto-staff');
-  await expect(page.getByText('How people are chosen')).toBeVisible();
-  await captureScreen(page, 'auto-staff');
+  await pressButton(page, 'Planning actions');
+  await pressButton(page, 'Auto-staff');
+  await captureWithText(page, 'How people are chosen', 'auto-staff');
+  await pressButton(page, 'Propose staffing');
+  await captureWithText(page, 'Nothing to fill', 'proposal-empty');
+  await pressButton(page, /^Back$/);
 
   await page.getByRole('radio', { name: 'Whole project' }).click();
-  await page.getByRole('button', { name: 'Propose staffing' }).click();
-  await page.getByRole('button', { name: 'Remove Yusuf' }).click();
-  await captureScreen(page, 'proposal');
+  await captureReadStates(page, 'proposal', {
+    path: '/staffing-proposals/{id}',
+    openScreen: () => pressButton(page, 'Propose staffing'),
+  });
+  await pressButton(page, 'Remove Yusuf');
+  await captureWithText(page, /Removed$/, 'proposal');
+  await captureOffline(page, 'proposal');
 
   await page.getByRole('radio', { name: 'Still empty' }).click();
-  await captureScreen(page, 'proposal-vacancies');
+  await captureWithText(page, 'You removed 1', 'proposal-vacancies');
+  await captureRefusedWrite(page, 'proposal', {
+    path: '/staffing-proposals/{id}/apply',
+    submit: () => pressButton(page, 'Apply 3 assignments'),
+  });
 
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
-  await page.getByRole('button', { name: 'Apply 3 assignments' }).click();
-  await expect(page.getByText('Now has time off')).toBeVisible();
-  await captureScreen(page, 'proposal-skipped');
+  await pressButton(page, 'Apply 3 assignments');
+  await captureWithText(page, 'Now has time off', 'proposal-skipped');
 });

@@ -1,6 +1,6 @@
+const { getButton } = require('./controls');
 const { expect } = require('./test');
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getTourCard = (page) => page.getByRole('region', { name: 'Practice tour' });
 
 /** Signs in for the first time, and waits for the offer of the tour. */
@@ -95,7 +95,6 @@ const tasks = {
 };
 
 module.exports = {
-  getButton,
   getTourCard,
   openStepScreen,
   signInToOffer,

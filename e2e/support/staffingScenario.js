@@ -1,4 +1,5 @@
 const { getDay, getInstant } = require('./festival');
+const { LONG_NAMES } = require('./longNamesScenario');
 
 /**
  * Fills `festival` with four crew and two empty shifts tomorrow evening: three bartenders and two
@@ -7,7 +8,7 @@ const { getDay, getInstant } = require('./festival');
 async function createStaffingScenario(festival) {
   const day = getDay(1);
   const company = await festival.createCompany('Tapline Crew');
-  const names = ['Noor Visser', 'Tess de Groot', 'Yusuf Demir', 'Łukasz Kowalczyk-Van den Heuvel'];
+  const names = ['Noor Visser', 'Tess de Groot', 'Yusuf Demir', LONG_NAMES.candidate];
   const [planner, ...crew] = await Promise.all([
     festival.createUser('Pia Planner', 'planner'),
     ...names.map((name) => festival.createUser(name, 'crew', { company_id: company.id })),
