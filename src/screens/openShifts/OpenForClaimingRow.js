@@ -1,5 +1,6 @@
-import { Card } from '../../components/Card';
+import { StyleSheet } from 'react-native';
 import { SwitchRow } from '../../components/SwitchRow';
+import { sizes } from '../../constants/theme';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useMutation } from '../../hooks/useMutation';
 import { useQuery } from '../../hooks/useQuery';
@@ -26,15 +27,17 @@ export function OpenForClaimingRow({ shiftId }) {
   if (!canEdit) return null;
 
   return (
-    <Card>
-      <SwitchRow
-        icon="hand-back-right-outline"
-        title={t('openShifts.claiming.title')}
-        subtitle={t('openShifts.claiming.subtitle')}
-        value={query.data?.is_open ?? false}
-        isDisabled={!query.data || update.isPending}
-        onChange={(isOpen) => update.mutate(isOpen)}
-      />
-    </Card>
+    <SwitchRow
+      title={t('openShifts.claiming.title')}
+      subtitle={t('openShifts.claiming.subtitle')}
+      value={query.data?.is_open ?? false}
+      isDisabled={!query.data || update.isPending}
+      onChange={(isOpen) => update.mutate(isOpen)}
+      style={styles.row}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.touchTarget, paddingHorizontal: 0, paddingVertical: 0 },
+});

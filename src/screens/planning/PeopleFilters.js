@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FilterChip } from '../../components/FilterBar';
-import { Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { SearchField } from '../../components/SearchField';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { createRecordOptions } from './options';
@@ -30,16 +31,18 @@ export function usePeopleFilters() {
 /** `filters` is the result of usePeopleFilters. */
 export function PeopleFilters({ filters: { values, update } }) {
   const companyOptions = createRecordOptions(useProject().companyById);
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   return (
-    <Row>
+    <Container>
       <SearchField
         label={t('planning.staffing.search')}
         value={values.search}
         onChange={(search) => update({ search })}
-        grow
+        grow={!isLargeText}
       />
       {companyOptions.length > 1 && (
-        <View style={styles.companyFilter}>
+        <View style={isLargeText ? styles.stackedFilter : styles.inlineFilter}>
           <FilterChip
             label={t('planning.company')}
             value={values.company}
@@ -48,8 +51,11 @@ export function PeopleFilters({ filters: { values, update } }) {
           />
         </View>
       )}
-    </Row>
+    </Container>
   );
 }
 
-const styles = StyleSheet.create({ companyFilter: { maxWidth: '45%' } });
+const styles = StyleSheet.create({
+  inlineFilter: { maxWidth: '45%' },
+  stackedFilter: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

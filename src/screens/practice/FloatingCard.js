@@ -5,8 +5,8 @@ import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
 import { getCardPosition } from './getCardPosition';
 
-// Clears the tab bar, or the buttons at the bottom of a screen.
-export const BOTTOM_OFFSET = 88;
+// Clears the tab bar, and the snackbar that a step's task shows above it.
+const BOTTOM_OFFSET = 156;
 const ARROW_SIZE = 16;
 
 /** The tour's card, pointing at `target` if there is one. With `isPassive`, touches pass through. */

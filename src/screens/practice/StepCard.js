@@ -7,6 +7,7 @@ import { SegmentedProgress } from '../../components/SegmentedProgress';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useIsKioskMode } from '../../hooks/useIsKioskMode';
+import { useIsShort } from '../../hooks/useIsShort';
 import { t } from '../../i18n';
 import { EmphasizedText } from './EmphasizedText';
 import { getStepKey, usePracticeNavigation, useSkipStep } from './usePracticeTour';
@@ -46,6 +47,7 @@ function TourProgress({ tour, stepIndex, label }) {
 export function StepCard({ tour, stepIndex, isTargetHidden, onOpenScreen, onMinimize }) {
   const isKioskMode = useIsKioskMode();
   const { leaveProject } = usePracticeNavigation();
+  const isShort = useIsShort();
   const skip = useSkipStep();
   const step = tour.steps[stepIndex];
   const getText = (name) => t(`practice.steps.${getStepKey(step, tour.clock_method)}.${name}`);
@@ -60,9 +62,11 @@ export function StepCard({ tour, stepIndex, isTargetHidden, onOpenScreen, onMini
       ) : (
         <>
           <EmphasizedText variant="input" text={getText(onOpenScreen ? 'location' : 'task')} />
-          <Text variant="caption" color="onSurfaceVariant">
-            {t(isTargetHidden ? 'practice.targetHidden' : 'practice.isSafe')}
-          </Text>
+          {(isTargetHidden || !isShort) && (
+            <Text variant="caption" color="onSurfaceVariant">
+              {t(isTargetHidden ? 'practice.targetHidden' : 'practice.isSafe')}
+            </Text>
+          )}
           {onOpenScreen && (
             <Button size="compact" label={t('practice.openScreen')} onPress={onOpenScreen} />
           )}

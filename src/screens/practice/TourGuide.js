@@ -5,12 +5,15 @@ import { Button } from '../../components/Button';
 import { radii, spacing } from '../../constants/theme';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { BOTTOM_OFFSET, FloatingCard } from './FloatingCard';
+import { FloatingCard } from './FloatingCard';
 import { CompletionCard } from './StepCard';
 import { routesThatOutlastTasks } from './stepGuides';
 import { StepPointer } from './StepPointer';
 import { useHasClosedTour, usePracticeTourQuery } from './usePracticeTour';
 import { useAnchorLayout } from './useAnchorLayout';
+
+// Clears the tab bar, or the buttons at the bottom of a screen.
+const RESTORE_BUTTON_OFFSET = 88;
 
 /** The step cards over the screens of the practice project. */
 export function TourGuide() {
@@ -74,7 +77,7 @@ function RestoreButton({ area, onPress }) {
       icon="school"
       label={t('practice.restore')}
       onPress={onPress}
-      style={[styles.restoreButton, { bottom: area.insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.restoreButton, { bottom: area.insets.bottom + RESTORE_BUTTON_OFFSET }]}
     />
   );
 }

@@ -42,7 +42,7 @@ export function ProjectDateFields({ form, keepsLength }) {
 
   return (
     <Column gap="xs">
-      <Row align="flex-start" wrap>
+      <Row gap="md" align="flex-start" wrap>
         <Column style={styles.dateColumn}>
           <FormField
             form={form}

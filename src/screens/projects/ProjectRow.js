@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, spacing, tones } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
-import { joinDetails } from '../../utils/joinDetails';
 import { countDaysBetween, getProjectDay } from '../../utils/projectTime';
 import { formatProjectDates } from './formatProjectDates';
 import { getSectionName } from './projectSections';
@@ -29,20 +29,26 @@ function describeTiming(project, section, now) {
 
 export function ProjectRow({ project, now, isOpen, onPress }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const section = getSectionName(project, now);
   const tone = TONE_BY_SECTION[section];
   const timing = describeTiming(project, section, now);
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <View style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
-        <Icon name={project.is_practice ? 'school' : 'tent'} size={26} color={tones[tone].text} />
-      </View>
+      {!isLargeText && (
+        <View style={[styles.tile, { backgroundColor: colors[tones[tone].fill] }]}>
+          <Icon name={project.is_practice ? 'school' : 'tent'} size={26} color={tones[tone].text} />
+        </View>
+      )}
       <Column gap="none" grow>
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={isLargeText ? 4 : 2}>
           {project.name}
         </Text>
         <Text variant="small" color="onSurfaceVariant" tabular>
-          {joinDetails(formatProjectDates(project), project.time_zone)}
+          {formatProjectDates(project)}
+        </Text>
+        <Text variant="small" color="onSurfaceVariant">
+          {project.time_zone}{' '}
         </Text>
         {(timing || isOpen) && (
           <Row wrap style={styles.badges}>

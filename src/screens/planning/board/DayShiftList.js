@@ -9,6 +9,7 @@ import { PagedList } from '../../../components/PagedList';
 import { QueryState, StaleDataNotice } from '../../../components/QueryState';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
@@ -16,11 +17,11 @@ import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatDay } from '../../../utils/projectTime';
 import { getPhaseName } from '../options';
-import { formatStaffing, isFull } from '../shiftText';
+import { formatStaffing } from '../shiftText';
 import { countShifts, createDayRows, sumCells } from './boardRows';
 import { RoleHeading } from './RoleHeading';
 import { ShiftLine } from './ShiftLine';
-import { TourTarget } from './TourTarget';
+import { findTourShiftId, TourTarget } from './TourTarget';
 import { useBoardShifts } from './useBoard';
 
 /** The selected day's shifts by role, below `matrix`. `action` stands beside the day's heading. */
@@ -31,7 +32,7 @@ export function DayShiftList({ board, matrix, action, selectedShiftId, onOpenShi
   const shifts = query.items;
   const cells = useMemo(() => board.cells.filter((cell) => cell.day === day), [board.cells, day]);
   const rows = useMemo(() => createDayRows({ roles, cells, shifts }), [roles, cells, shifts]);
-  const tourShiftId = shifts.find((shift) => !isFull(shift))?.id;
+  const tourShiftId = findTourShiftId(shifts, day);
 
   function renderRow({ item: row, index }) {
     return (
@@ -83,9 +84,11 @@ export function ShiftsStaleNotice({ board, query }) {
 function DayHeading({ day, total, action }) {
   const phaseName = getPhaseName(day, useProject());
   const count = countShifts(total);
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   return (
-    <Row style={styles.heading}>
-      <Column gap="none" grow>
+    <Container style={styles.heading}>
+      <Column gap="none" grow={!isLargeText}>
         <Text role="heading" aria-level={2} variant="title">
           {formatDay(day, 'long')}
         </Text>
@@ -96,7 +99,7 @@ function DayHeading({ day, total, action }) {
         </Text>
       </Column>
       {action}
-    </Row>
+    </Container>
   );
 }
 
@@ -110,11 +113,14 @@ function EmptyDay({ board }) {
   }
   const plannedDays = board.cells.map((cell) => cell.day);
   const sourceDay = plannedDays.filter((plannedDay) => plannedDay < day).at(-1) ?? plannedDays[0];
+  const editorMessageKey = sourceDay
+    ? 'planning.board.emptyDayMessage'
+    : 'planning.board.firstShiftMessage';
   return (
     <EmptyState
       icon="calendar-blank-outline"
       title={t('planning.board.emptyDayTitle')}
-      message={t(canEdit ? 'planning.board.emptyDayMessage' : 'planning.board.unplannedMessage')}
+      message={t(canEdit ? editorMessageKey : 'planning.board.unplannedMessage')}
     >
       {canEdit && sourceDay && (
         <Button

@@ -8,6 +8,7 @@ import { Screen, ScrollContent } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
 import { radii, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useProject } from '../../../hooks/useProject';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { usePermission } from '../../../hooks/useUser';
@@ -27,11 +28,12 @@ export function EmptyBoard() {
   const { cache } = useRuntime();
   const { project } = useProject();
   const canEdit = usePermission('schedule.edit');
+  const isShort = useIsShort();
 
   return (
     <Screen header={<ScreenHeader title={t('planning.title')} />}>
       <ScrollContent onRefresh={() => cache.invalidateReads(['project'])}>
-        <BoardOutline days={listPlanningDays(project).slice(0, OUTLINE_DAY_COUNT)} />
+        {!isShort && <BoardOutline days={listPlanningDays(project).slice(0, OUTLINE_DAY_COUNT)} />}
         <EmptyState
           icon="account-hard-hat-outline"
           title={t(canEdit ? 'planning.board.startTitle' : 'planning.board.unplannedTitle')}

@@ -168,9 +168,7 @@ function Legend() {
           <StatusChip key={status} status={status} isPlain />
         ))}
       </Row>
-      <Text variant="grid" color="onSurfaceVariant">
-        {t('planning.board.numberLegend')}
-      </Text>
+      <MatrixText color="onSurfaceVariant">{t('planning.board.numberLegend')}</MatrixText>
     </Row>
   );
 }

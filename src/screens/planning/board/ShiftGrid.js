@@ -18,12 +18,12 @@ import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatDay, getProjectDay } from '../../../utils/projectTime';
 import { getPhaseName } from '../options';
-import { formatStaffing, isFull } from '../shiftText';
+import { formatStaffing } from '../shiftText';
 import { createGridRows, sumCells } from './boardRows';
 import { ShiftsStaleNotice } from './DayShiftList';
 import { RoleHeading } from './RoleHeading';
 import { ShiftTile } from './ShiftTile';
-import { TourTarget } from './TourTarget';
+import { findTourShiftId, TourTarget } from './TourTarget';
 import { useBoardShifts } from './useBoard';
 
 const MIN_COLUMN_WIDTH = 100;
@@ -58,7 +58,7 @@ export function ShiftGrid({ board, days, selectedShiftId, onOpenShift }) {
     () => createGridRows({ roles, days, cells, shifts, hasMore }),
     [roles, days, cells, shifts, hasMore],
   );
-  const tourShiftId = shifts.find((shift) => !isFull(shift))?.id;
+  const tourShiftId = findTourShiftId(shifts, board.filters.day);
   const divider = { borderColor: colors.outlineVariant };
 
   function renderRow({ item: row }) {

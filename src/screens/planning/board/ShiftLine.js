@@ -7,6 +7,7 @@ import { TimeRange } from '../../../components/TimeRange';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { describeShift, getPostName, isReadyToFinalize } from '../shiftText';
@@ -14,22 +15,27 @@ import { describeShift, getPostName, isReadyToFinalize } from '../shiftText';
 export function ShiftLine({ shift, isSelected, onPress }) {
   const colors = useColors();
   const projectValue = useProject();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       aria-label={describeShift(shift, projectValue)}
       onPress={onPress}
-      style={[styles.line, isSelected && { backgroundColor: colors.primaryContainer }]}
+      style={[
+        styles.line,
+        isLargeText && styles.stackedLine,
+        isSelected && { backgroundColor: colors.primaryContainer },
+      ]}
     >
-      <Column gap="none" style={styles.description}>
+      <Column gap="none" grow={!isLargeText}>
         <TimeRange start={shift.starts_at} end={shift.ends_at} timeZone={projectValue.timeZone} />
         <Row gap="xs">
-          <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>
+          <Text variant="small" color="onSurfaceVariant" numberOfLines={isLargeText ? 2 : 1}>
             {getPostName(shift, projectValue) || t('common.noPost')}
           </Text>
           {shift.note ? <Icon name="note-text-outline" size={14} /> : null}
         </Row>
       </Column>
-      <View style={styles.staffing}>
+      <View style={!isLargeText && styles.staffing}>
         <Row>
           <Text variant="denseTitle" tabular>
             {shift.assigned_count}
@@ -58,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.row,
     paddingVertical: 6,
   },
-  description: { flex: 1, minWidth: 0 },
+  stackedLine: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   staffing: { alignItems: 'flex-end', gap: 1 },
   chip: { minWidth: 88 },
 });

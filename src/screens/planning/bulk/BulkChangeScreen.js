@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../../navigation/ScreenHeader';
 import { joinDetails } from '../../../utils/joinDetails';
 import { getPostName, getRoleName } from '../shiftText';
 import { WarningLine } from '../WarningLine';
-import { countApplied } from './useBulkChange';
+import { countApplied, isApplied } from './useBulkChange';
 
 /**
  * The fields of a bulk change (`children`) above its preview. `change` is useBulkChange's result,
@@ -25,7 +25,7 @@ import { countApplied } from './useBulkChange';
  */
 export function BulkChangeScreen({ textKey, change, emptyMessage, allowsNoShifts, children }) {
   const { preview } = change;
-  const items = preview?.data?.items ?? [];
+  const items = listAppliedFirst(preview?.data?.items ?? []);
   const count = countApplied(preview?.data);
 
   const footer = (
@@ -45,7 +45,7 @@ export function BulkChangeScreen({ textKey, change, emptyMessage, allowsNoShifts
       footer={footer}
       errorMessage={change.errorMessage}
     >
-      {preview && <StaleDataNotice query={preview} />}
+      {preview?.data && <StaleDataNotice query={preview} />}
       <VirtualList
         data={items}
         keyExtractor={(item) => item.shift_id}
@@ -73,6 +73,10 @@ export function BulkChangeScreen({ textKey, change, emptyMessage, allowsNoShifts
       />
     </Screen>
   );
+}
+
+function listAppliedFirst(items) {
+  return [...items.filter(isApplied), ...items.filter((item) => !isApplied(item))];
 }
 
 function summarizeItems(items) {
@@ -106,7 +110,7 @@ function PreviewRow({ item }) {
           {item.assigned_count}/{item.required}
         </Text>
       </Row>
-      {item.outcome !== 'applied' && (
+      {!isApplied(item) && (
         <WarningLine tone="neutral" message={t(`planning.bulk.outcomes.${item.outcome}`)} />
       )}
       {renderNames('planning.bulk.conflicts', item.conflict_names)}

@@ -4,6 +4,7 @@ import { Chip } from '../../../components/Chip';
 import { TimeField } from '../../../components/DateTimeFields';
 import { EmptyState } from '../../../components/EmptyState';
 import { FieldMessage } from '../../../components/FieldFrame';
+import { FieldRow } from '../../../components/FieldRow';
 import { Row } from '../../../components/Layout';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { Screen } from '../../../components/Screen';
@@ -85,7 +86,7 @@ function MoveShowForm({ show, onSelectShow }) {
           time: formatTime(show.starts_at, timeZone),
         })}
       />
-      <Row gap="md" align="flex-start">
+      <FieldRow>
         <SelectField
           label={t('planning.moveShow.newDay')}
           value={start.day}
@@ -99,7 +100,7 @@ function MoveShowForm({ show, onSelectShow }) {
           onChange={(time) => setStart({ ...start, time })}
           grow
         />
-      </Row>
+      </FieldRow>
       {!instant && <FieldMessage error={t('common.nonexistentTime', { time: start.time })} />}
       {isRepeated && (
         <RepeatedTimeChoice

@@ -4,8 +4,12 @@ import { useCachedRead } from '../../../hooks/useCachedRead';
 import { useMutation } from '../../../hooks/useMutation';
 import { useRuntime } from '../../../hooks/useRuntime';
 
+export function isApplied(item) {
+  return item.outcome === 'applied';
+}
+
 export function countApplied(result) {
-  return result?.items.filter((item) => item.outcome === 'applied').length ?? 0;
+  return result?.items.filter(isApplied).length ?? 0;
 }
 
 /**

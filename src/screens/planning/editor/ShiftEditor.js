@@ -9,6 +9,7 @@ import { Row } from '../../../components/Layout';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { StatusChip } from '../../../components/StatusChip';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
@@ -41,6 +42,7 @@ export function ShiftEditor({ defaultValues, baseShift, latestShift, onRebase })
   const values = useWatch({ control: form.control });
   const writes = useShiftWrites(form, baseShift, latestShift);
   const days = listPlanningDays(project, [defaultValues.day]);
+  const fieldStyle = [styles.pairedField, useIsLargeText() && styles.fullWidth];
   const { isDirty, errors } = form.formState;
 
   const isOutdated = latestShift?.version > baseShift?.version;
@@ -67,7 +69,7 @@ export function ShiftEditor({ defaultValues, baseShift, latestShift, onRebase })
     <Screen background="surface" header={header} footer={footer} errorMessage={errorMessage}>
       <ScrollContent>
         <Row gap="md" align="flex-start" wrap>
-          <View style={styles.pairedField}>
+          <View style={fieldStyle}>
             <FormField
               form={form}
               name="job_role_id"
@@ -76,7 +78,7 @@ export function ShiftEditor({ defaultValues, baseShift, latestShift, onRebase })
               options={createRecordOptions(projectValue.jobRoleById, defaultValues.job_role_id)}
             />
           </View>
-          <View style={styles.pairedField}>
+          <View style={fieldStyle}>
             <FormField
               form={form}
               name="post_id"
@@ -129,13 +131,16 @@ function describeChanges(baseShift, latestShift, timeZone) {
 }
 
 function ShiftActions({ shift, onDelete }) {
+  const isLargeText = useIsLargeText();
   const statusName = t(`common.statuses.${shift.status}`);
   return (
     <>
-      <StatusChip
-        status={shift.status}
-        label={`${statusName} ${shift.assigned_count}/${shift.required}`}
-      />
+      {!isLargeText && (
+        <StatusChip
+          status={shift.status}
+          label={`${statusName} ${shift.assigned_count}/${shift.required}`}
+        />
+      )}
       <IconButton icon="trash-can-outline" label={t('planning.editor.delete')} onPress={onDelete} />
     </>
   );
@@ -172,4 +177,7 @@ function ConflictButtons({ writes, onUseTheirs }) {
   );
 }
 
-const styles = StyleSheet.create({ pairedField: { flexGrow: 1, flexShrink: 1, flexBasis: 155 } });
+const styles = StyleSheet.create({
+  pairedField: { flexGrow: 1, flexShrink: 1, flexBasis: 155 },
+  fullWidth: { flexBasis: '100%' },
+});

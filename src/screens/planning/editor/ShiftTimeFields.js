@@ -7,6 +7,7 @@ import { Column, Row } from '../../../components/Layout';
 import { NextDayToggle } from '../../../components/NextDayToggle';
 import { RepeatedTimeChoice } from '../../../components/RepeatedTimeChoice';
 import { Text } from '../../../components/Text';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { formatDuration } from '../../../utils/duration';
@@ -16,6 +17,7 @@ import { resolveTimes } from './shiftForm';
 
 export function ShiftTimeFields({ form, values }) {
   const { timeZone } = useProject();
+  const isLargeText = useIsLargeText();
   const { errors } = useFormState({ control: form.control });
   const { start, end, minutes } = resolveTimes(values, timeZone);
   const errorMessage = errors.starts_at?.message ?? errors.ends_at?.message;
@@ -34,8 +36,8 @@ export function ShiftTimeFields({ form, values }) {
 
   return (
     <Column>
-      <Row gap="md" align="flex-start">
-        <View style={styles.start}>
+      <Row gap="md" align="flex-start" wrap={isLargeText}>
+        <View style={[styles.start, isLargeText && styles.fullWidth]}>
           <TimeField
             label={t('planning.editor.start')}
             value={values.starts_at}
@@ -91,4 +93,5 @@ export function ShiftTimeFields({ form, values }) {
 const styles = StyleSheet.create({
   start: { flexGrow: 1, flexShrink: 1, flexBasis: 118 },
   end: { flexGrow: 1, flexShrink: 1, flexBasis: 158 },
+  fullWidth: { flexBasis: '100%' },
 });

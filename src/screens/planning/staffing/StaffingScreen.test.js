@@ -95,6 +95,17 @@ test("a refusal shows the server's message and keeps the selection", async () =>
   expect(screen.getByRole('checkbox', { name: /Tess/ })).toBeChecked();
 });
 
+test('a refusal disappears when the selection changes', async () => {
+  const refusal = createRefusal(409, 'quota_exceeded', 'Tapline Crew has a quota of 1.');
+  await renderStaffing({ routes: { [ASSIGN_ROUTE]: refusal } });
+  await pressControl(/Tess/, 'checkbox');
+  await pressControl('Assign 1');
+
+  await pressControl(/Tess/, 'checkbox');
+
+  expect(screen.queryByText('Tapline Crew has a quota of 1.')).toBeNull();
+});
+
 test('staffing above required happens only after a confirmation', async () => {
   const warning = createRefusal(409, 'overstaffing_unconfirmed', 'Too many.');
   const routes = {

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii, sizes, spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNow } from '../../../hooks/useNow';
 import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
@@ -43,6 +44,7 @@ export function StaffingSummary({ staffing, selection, isCompact }) {
 }
 
 function Progress({ shift, selectedCount }) {
+  const isLargeText = useIsLargeText();
   const parts = [
     { count: shift.assigned_count, color: 'onPrimaryContainer' },
     { count: selectedCount, color: 'primary' },
@@ -50,9 +52,9 @@ function Progress({ shift, selectedCount }) {
   return (
     <>
       <SegmentedProgress total={shift.required} parts={parts} />
-      <Row aria-live="polite">
+      <Row aria-live="polite" wrap={isLargeText}>
         <StatusChip status={shift.status} />
-        <Text variant="small" tabular style={styles.grow}>
+        <Text variant="small" tabular style={!isLargeText && styles.grow}>
           {joinDetails(
             formatStaffing(shift),
             isReadyToFinalize(shift) && t('planning.readyToFinalize'),
@@ -107,9 +109,14 @@ function Quotas({ staffing: { shift, reserved_count: reservedCount }, addedPeopl
 
 function QuotaTile({ title, isExceeded, children }) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const backgroundColor = isExceeded ? colors.errorContainer : colors.background;
   return (
-    <Column gap="none" accessible style={[styles.tile, { backgroundColor }]}>
+    <Column
+      gap="none"
+      accessible
+      style={[styles.tile, isLargeText && styles.fullWidth, { backgroundColor }]}
+    >
       <Row gap="xs">
         {isExceeded && <Icon name="alert-circle" size={14} color="onErrorContainer" />}
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
@@ -164,6 +171,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.input,
   },
+  fullWidth: { flexBasis: '100%' },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useFeedback } from '../../../hooks/useFeedback';
 import { useMutation } from '../../../hooks/useMutation';
 import { t } from '../../../i18n';
@@ -5,12 +6,14 @@ import { joinDetails } from '../../../utils/joinDetails';
 
 /**
  * The writes of the staffing sheet. They run one at a time and share `isPending` and
- * `errorMessage`. `onDone` follows an assignment or a finalization.
+ * `errorMessage`, which lasts until the selection changes. `onDone` follows an assignment or a
+ * finalization.
  */
 export function useStaffingActions(shift, selection, onDone) {
   const { showSnackbar, askConfirmation } = useFeedback();
+  const [refusedSelectionKey, setRefusedSelectionKey] = useState(null);
   const { mutate, isPending, errorMessage } = useMutation((api, write) => write(api), {
-    showsErrorSnackbar: false,
+    onError: () => setRefusedSelectionKey(selection.key),
   });
   const undo = useMutation((api, write) => write(api));
   const showUndoable = (message, revert) =>
@@ -90,7 +93,7 @@ export function useStaffingActions(shift, selection, onDone) {
 
   return {
     isPending,
-    errorMessage,
+    errorMessage: selection.key === refusedSelectionKey ? errorMessage : null,
     assignPeople: () => mutate((api) => assignPeople(api, false)),
     assignAndFinalize: () => mutate((api) => assignPeople(api, true)),
     replacePerson: () => mutate(replacePerson),

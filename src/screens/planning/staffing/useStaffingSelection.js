@@ -7,6 +7,7 @@ const INITIAL_STATE = { isChoosing: null, people: [], replaced: null };
 /**
  * The state of the staffing sheet: `isChoosing` lists candidates instead of assignees, `people`
  * are the selected candidates, and `replaced` is the assignment that one of them is to take over.
+ * `key` changes with any of them.
  */
 export function useStaffingSelection(staffing) {
   const canStaff = usePermission('schedule.staff');
@@ -24,8 +25,11 @@ export function useStaffingSelection(staffing) {
     setState({ isChoosing: true, people: nextPeople, replaced });
   }
 
+  const isChoosing = canStaff && (state.isChoosing ?? needsPeople);
+
   return {
-    isChoosing: canStaff && (state.isChoosing ?? needsPeople),
+    key: [isChoosing, replaced?.id, ...people.map((person) => person.user_id)].join(),
+    isChoosing,
     people,
     replaced,
     hasPerson,

@@ -65,13 +65,17 @@ function AssignmentRow({ assignment }) {
             {joinDetails(
               getCompanyName(assignment.company_id, projectValue),
               isRemoved && t('proposals.preview.removed'),
-              !isRemoved && !obstacle && formatHours(assignment),
             )}
           </Text>
           {!isRemoved && !obstacle && (
-            <Text variant="caption" color="onSuccessContainer">
-              {formatReasons(assignment)}
-            </Text>
+            <>
+              <Text variant="caption" color="onSurfaceVariant" tabular>
+                {formatHours(assignment)}
+              </Text>
+              <Text variant="caption" color="onSuccessContainer">
+                {formatReasons(assignment)}
+              </Text>
+            </>
           )}
         </Column>
         {!obstacle && <RemovalToggle key={assignment.id} assignment={assignment} />}

@@ -2,8 +2,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { DateField, TimeField } from '../../../components/DateTimeFields';
+import { FieldRow } from '../../../components/FieldRow';
 import { FormField } from '../../../components/FormField';
-import { Row } from '../../../components/Layout';
 import { Screen, ScrollContent } from '../../../components/Screen';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -82,18 +82,18 @@ export function TimeOffEditorScreen({ navigation }) {
             title={t('proposals.availability.isAllDay')}
           />
         </Card>
-        <Row gap="md" align="flex-start">
+        <FieldRow>
           {renderField('firstDay', DateField, {
             dayStyle: 'compact',
             minimum: today,
             onChange: changeFirstDay,
           })}
           {!isAllDay && renderField('startTime', TimeField)}
-        </Row>
-        <Row gap="md" align="flex-start">
+        </FieldRow>
+        <FieldRow>
           {renderField('lastDay', DateField, { dayStyle: 'compact', minimum: firstDay })}
           {!isAllDay && renderField('endTime', TimeField)}
-        </Row>
+        </FieldRow>
       </ScrollContent>
     </Screen>
   );
