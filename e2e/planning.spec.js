@@ -1,7 +1,8 @@
 const { getButton } = require('./support/controls');
-const { getDay, getInstant, TIME_ZONE } = require('./support/festival');
+const { getInstant, TIME_ZONE } = require('./support/festival');
 const { test, expect, signIn } = require('./support/test');
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const WIDE_VIEWPORT = { width: 1440, height: 900 };
 
 const getShiftLine = (page) => page.getByRole('button', { name: /Bartender, \d\d:\d\d–/ });
@@ -168,6 +169,35 @@ test("a save over someone else's change keeps both edits", async ({ page, festiv
   expect(saved).toMatchObject({ note: 'Black shirt', required: 4 });
 });
 
+test('a manager fills the quota that a planner gave their company', async ({
+  page,
+  openDevice,
+  festival,
+}) => {
+  const inCompany = { company_id: (await festival.createCompany('Tapline Crew')).id };
+  await festival.createUser('Tess', 'crew', inCompany);
+  await festival.createUser('Yusuf', 'crew', inCompany);
+  await createEveningShift(festival, { required: 3 });
+  await openFirstDay(page, await festival.createUser('Pia Planner', 'planner'));
+  await openEditor(page);
+  await getButton(page, 'Add company quota').click();
+  await getButton(page, 'Tapline Crew').click();
+  await page.getByLabel('Quota of Tapline Crew', { exact: true }).fill('1');
+  await getButton(page, 'Save shift').click();
+  await expect(page.getByText('Shift saved')).toBeVisible();
+
+  const managerPage = await openDevice();
+  await openFirstDay(managerPage, await festival.createUser('Mia', 'company_manager', inCompany));
+  await getShiftLine(managerPage).click();
+  for (const name of ['Tess', 'Yusuf']) await managerPage.getByRole('checkbox', { name }).click();
+  await getButton(managerPage, 'Assign 2').click();
+  await expect(managerPage.getByRole('alert')).toContainText('quota');
+  await managerPage.getByRole('checkbox', { name: 'Yusuf' }).click();
+  await getButton(managerPage, 'Assign 1').click();
+
+  await expect(getShiftLine(managerPage)).toContainText('1/3');
+});
+
 test('a deleted shift leaves the board', async ({ page, festival }) => {
   await createEveningShift(festival);
   await openFirstDay(page, festival.admin);
@@ -227,7 +257,9 @@ test('a wide window staffs a shift beside the grid', async ({ openDevice, festiv
 
 test('the grid mounts only the visible shifts of a busy role', async ({ openDevice, festival }) => {
   const { id: roleId } = await festival.createJobRole('Bartender');
-  const repeatDays = [-3, -2, -1, 0, 1, 2, 3].map(getDay);
+  const repeatDays = Array.from({ length: 7 }, (_, index) =>
+    new Date(Date.parse(festival.project.start_date) + index * DAY_MS).toISOString().slice(0, 10),
+  );
   const createDailyShift = (start, end) =>
     festival.createShift({
       job_role_id: roleId,

@@ -1,6 +1,6 @@
-const { getButton, openMenuItem } = require('./support/controls');
-const { getDay, getInstant } = require('./support/festival');
-const { test, expect, signIn } = require('./support/test');
+const { chooseOption, getButton, openMenuItem } = require('./support/controls');
+const { createOrganization, getDay, getInstant } = require('./support/festival');
+const { test, expect, signIn, submitSignIn } = require('./support/test');
 
 async function createFirstDayShift(festival, fields) {
   const day = festival.project.start_date;
@@ -11,6 +11,36 @@ async function createFirstDayShift(festival, fields) {
     ...fields,
   });
 }
+
+/** Adds a record of `kind`, such as 'role', from a screen that has its "Add" button. */
+async function addRecord(page, kind, name) {
+  await getButton(page, `Add ${kind}`).click();
+  await page.getByLabel('Name', { exact: true }).fill(name);
+  await getButton(page, `Save ${kind}`).click();
+  await expect(page.getByText(`${name} added`)).toBeVisible();
+}
+
+test('an admin goes from an empty organization to the first shift', async ({ page }) => {
+  await submitSignIn(page, await createOrganization());
+  await getButton(page, 'Not now').click();
+  await getButton(page, 'New project').click();
+  await page.getByLabel('Name', { exact: true }).fill('Harbour Lights');
+  await getButton(page, 'Create project').click();
+  await addRecord(page, 'role', 'Bartender');
+  await openMenuItem(page, 'Roles & posts');
+  await page.getByRole('radio', { name: 'Posts' }).click();
+  await addRecord(page, 'post', 'Harbour Bar');
+  await getButton(page, 'Back').click();
+
+  await page.getByRole('tab', { name: 'Planning' }).click();
+  await getButton(page, 'Add shift').click();
+  await chooseOption(page, 'Post', 'Harbour Bar');
+  await getButton(page, 'Save shift').click();
+
+  await expect(
+    page.getByRole('button', { name: /^Bartender, Harbour Bar, 10:00–18:00/ }),
+  ).toBeVisible();
+});
 
 test('a project started from an earlier one opens with its shifts at the same times', async ({
   page,

@@ -1,4 +1,3 @@
-const { captureWithText } = require('../support/captureWithText');
 const { openMenuItem, pressButton } = require('../support/controls');
 const { LONG_NAMES } = require('../support/longNamesScenario');
 const { createOpenShiftsScenario } = require('../support/openShiftsScenario');
@@ -7,7 +6,7 @@ const {
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen } = require('../support/screenshots');
+const { captureScreen, captureWithText } = require('../support/screenshots');
 const { test, signIn } = require('../support/test');
 
 async function offerFirstShift(festival, person) {
@@ -27,24 +26,24 @@ test('open shifts and handovers', async ({ page, openDevice, festival }) => {
   await scenario.createOpenShift(3, { required: 4, note: 'Black shirt. Meet at the crew gate.' });
 
   await signIn(page, noor);
-  await captureWithText(page, '1 shift you can take', 'my-shifts-offered');
+  await captureWithText(page, 'my-shifts-offered', '1 shift you can take');
   await page.getByRole('button', { name: 'Bartender' }).click();
-  await captureWithText(page, 'Offered to your company', 'shift-offer');
+  await captureWithText(page, 'shift-offer', 'Offered to your company');
   await pressButton(page, 'Close');
   await pressButton(page, 'Open shifts');
-  await captureWithText(page, 'You can take these', 'open-shifts');
+  await captureWithText(page, 'open-shifts', 'You can take these');
   await captureOffline(page, 'open-shifts');
   await pressButton(page, 'Claim shift');
   await captureScreen(page, 'open-shifts-claim');
   await pressButton(page, /^Claim$/);
-  await captureWithText(page, 'The shift is yours', 'open-shifts-success');
+  await captureWithText(page, 'open-shifts-success', 'The shift is yours');
 
   const managerPage = await openDevice();
   await signIn(managerPage, manager);
   await managerPage.getByRole('tab', { name: 'More' }).click();
-  await captureWithText(managerPage, '1 waiting', 'handovers-count');
+  await captureWithText(managerPage, 'handovers-count', '1 waiting');
   await pressButton(managerPage, 'Handovers');
-  await captureWithText(managerPage, 'Gives up the shift', 'handovers');
+  await captureWithText(managerPage, 'handovers', 'Gives up the shift');
   await captureOffline(managerPage, 'handovers');
   await captureRefusedWrite(managerPage, 'handovers', {
     path: '/handovers/{id}/approve',
@@ -61,7 +60,7 @@ test('no open shifts', async ({ page, festival }) => {
       await openMenuItem(page, 'Open shifts');
     },
   });
-  await captureWithText(page, 'No open shifts', 'open-shifts-empty');
+  await captureWithText(page, 'open-shifts-empty', 'No open shifts');
 });
 
 test('no handovers', async ({ page, festival }) => {
@@ -70,7 +69,7 @@ test('no handovers', async ({ page, festival }) => {
     path: '/handovers',
     openScreen: () => page.goto('/app/handovers'),
   });
-  await captureWithText(page, 'Nothing to approve', 'handovers-empty');
+  await captureWithText(page, 'handovers-empty', 'Nothing to approve');
 });
 
 test('shortage fix', async ({ page, festival }) => {
@@ -87,15 +86,15 @@ test('shortage fix', async ({ page, festival }) => {
   await signIn(page, manager);
   await page.getByRole('tab', { name: 'On site' }).click();
   await page.getByRole('button', { name: 'Harbour Bar' }).click();
-  await captureWithText(page, 'Find people', 'shortage-post');
+  await captureWithText(page, 'shortage-post', 'Find people');
   await page.getByText('Headcount', { exact: true }).click();
-  await captureWithText(page, 'Find people', 'shortage-headcount');
+  await captureWithText(page, 'shortage-headcount', 'Find people');
   await captureReadStates(page, 'shortage', {
     path: '/posts/{id}/shortage',
     openScreen: () => pressButton(page, 'Find people'),
   });
-  await captureWithText(page, 'On site and spare', 'shortage');
+  await captureWithText(page, 'shortage', 'On site and spare');
   await captureOffline(page, 'shortage');
   await page.getByRole('button', { name: 'Move Sara de Wit' }).click();
-  await captureWithText(page, 'This post is covered', 'shortage-covered');
+  await captureWithText(page, 'shortage-covered', 'This post is covered');
 });

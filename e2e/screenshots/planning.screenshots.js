@@ -1,4 +1,3 @@
-const { captureWithText } = require('../support/captureWithText');
 const { pressButton } = require('../support/controls');
 const { createLongNamesScenario, LONG_NAMES } = require('../support/longNamesScenario');
 const {
@@ -6,7 +5,7 @@ const {
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { test, expect, signIn } = require('../support/test');
 
 const UNFINISHED_SHIFT = /Harbour Bar, 18:00.*Partial/;
@@ -31,28 +30,28 @@ test('board', async ({ page }) => {
   await captureScreen(page, 'planning');
   await captureOffline(page, 'planning');
 
-  await pressButton(page, 'Planning actions');
-  await captureScreen(page, 'planning-actions');
-  await pressButton(page, 'Close');
-
   await pressButton(page, 'Search');
   await page.getByRole('searchbox').fill('trapeze');
-  await captureWithText(page, 'Clear filters', 'planning-no-match');
+  await captureWithText(page, 'planning-no-match', 'Clear filters');
+  await pressButton(page, 'Clear filters');
+
+  await pressButton(page, 'Planning actions');
+  await captureScreen(page, 'planning-actions');
 });
 
 test('empty board', async ({ page, festival }) => {
   await signIn(page, festival.admin);
-  await captureWithText(page, 'Start with a role', 'planning-empty');
+  await captureWithText(page, 'planning-empty', 'Start with a role');
 
   await captureReadStates(page, 'planning', {
     path: '/projects/{id}/board',
     openScreen: () => festival.createJobRole('Bartender'),
   });
-  await captureWithText(page, 'No shifts on this day', 'planning-empty-day');
+  await captureWithText(page, 'planning-empty-day', 'No shifts on this day');
 
   await pressButton(page, 'Add shift');
   await pressButton(page, 'Assign crew');
-  await captureWithText(page, 'Add people', 'staffing-empty');
+  await captureWithText(page, 'staffing-empty', 'Add people');
 });
 
 test('staffing', async ({ page }) => {
@@ -77,7 +76,7 @@ test('staffing', async ({ page }) => {
     .first()
     .click();
   await page.getByRole('searchbox', { name: 'Search people' }).fill('trapeze');
-  await captureWithText(page, 'Clear filters', 'staffing-no-match');
+  await captureWithText(page, 'staffing-no-match', 'Clear filters');
 });
 
 test('grid with the staffing panel', async ({ page }) => {
@@ -91,9 +90,9 @@ test('grid with the staffing panel', async ({ page }) => {
 test('shift editor', async ({ page }) => {
   await openUnfinishedDay(page);
   await pressButton(page, 'Add shift');
-  await captureWithText(page, 'New shift', 'shift-new');
+  await captureWithText(page, 'shift-new', 'New shift');
   await pressButton(page, 'Save shift');
-  await captureWithText(page, 'Choose a role.', 'shift-new-invalid');
+  await captureWithText(page, 'shift-new-invalid', 'Choose a role.');
   await pressButton(page, 'Close');
 
   await pressButton(page, UNFINISHED_SHIFT);
@@ -101,7 +100,7 @@ test('shift editor', async ({ page }) => {
     path: '/shifts/{id}',
     openScreen: () => pressButton(page, 'Edit shift'),
   });
-  await captureWithText(page, 'Save shift', 'shift-editor');
+  await captureWithText(page, 'shift-editor', 'Save shift');
   await page.getByLabel('Note for crew').fill('Black shirt, closed shoes.');
   await captureRefusedWrite(page, 'shift-editor', {
     path: '/shifts/{id}',
@@ -112,17 +111,17 @@ test('shift editor', async ({ page }) => {
 test('bulk changes', async ({ page }) => {
   await openUnfinishedDay(page);
   await openBoardAction(page, 'Copy a day');
-  await captureWithText(page, /skipped/, 'copy-day');
+  await captureWithText(page, 'copy-day', /skipped/);
   await captureOffline(page, 'copy-day');
   await pressButton(page, 'Close');
 
   await openBoardAction(page, 'Finalize a day');
-  await captureWithText(page, 'Skipped: not full yet', 'finalize-day');
+  await captureWithText(page, 'finalize-day', 'Skipped: not full yet');
   await pressButton(page, 'Close');
 
   await openBoardAction(page, 'Move a show');
   await pressButton(page, '+30 min');
-  await captureWithText(page, /Move show and/, 'move-show');
+  await captureWithText(page, 'move-show', /Move show and/);
   await captureRefusedWrite(page, 'move-show', {
     path: '/shows/{id}/move',
     submit: () => pressButton(page, /Move show and/),
@@ -132,28 +131,28 @@ test('bulk changes', async ({ page }) => {
 test('bulk changes without shifts or shows', async ({ page, festival }) => {
   await signIn(page, festival.admin);
   await page.goto('/app/planning/copy-day');
-  await captureWithText(page, 'There are no shifts on', 'copy-day-empty');
+  await captureWithText(page, 'copy-day-empty', 'There are no shifts on');
   await page.goto('/app/planning/move-show');
-  await captureWithText(page, 'No shows yet', 'move-show-empty');
+  await captureWithText(page, 'move-show-empty', 'No shows yet');
 });
 
 test('long names', async ({ page, festival }) => {
   const { shift } = await createLongNamesScenario(festival);
   await signIn(page, festival.admin);
   await page.getByRole('radio', { name: /Partial/ }).click();
-  await captureWithText(page, LONG_NAMES.post, 'planning-long-names');
+  await captureWithText(page, 'planning-long-names', LONG_NAMES.post);
 
   await pressButton(page, LONG_NAMES.post);
   await page.getByRole('checkbox', { name: LONG_NAMES.candidate }).click();
   await captureScreen(page, 'staffing-long-names');
   await pressButton(page, 'Assign 1');
-  await captureWithText(page, '1 person assigned', 'staffing-success');
+  await captureWithText(page, 'staffing-success', '1 person assigned');
 
   await pressButton(page, LONG_NAMES.post);
   await pressButton(page, 'Edit shift');
-  await captureWithText(page, 'Save shift', 'shift-editor-long-names');
+  await captureWithText(page, 'shift-editor-long-names', 'Save shift');
   await page.getByLabel('Note for crew').fill('Black shirt');
   await festival.admin.patch(`/shifts/${shift.id}`, { version: shift.version, required: 110 });
   await pressButton(page, 'Save shift');
-  await captureWithText(page, 'Use their version', 'shift-editor-conflict');
+  await captureWithText(page, 'shift-editor-conflict', 'Use their version');
 });

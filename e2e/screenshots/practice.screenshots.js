@@ -1,4 +1,3 @@
-const { captureWithText } = require('../support/captureWithText');
 const { getButton, openMenuItem } = require('../support/controls');
 const {
   openStepScreen,
@@ -12,7 +11,7 @@ const {
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen } = require('../support/screenshots');
+const { captureScreen, captureWithText } = require('../support/screenshots');
 const { test, signIn } = require('../support/test');
 
 test('practice tour', async ({ page, festival }) => {
@@ -51,7 +50,7 @@ test('practice tour', async ({ page, festival }) => {
 
   await getButton(page, 'Keep practising').click();
   await openMenuItem(page, 'Practice tour');
-  await captureWithText(page, 'Your practice festival', 'tour-progress');
+  await captureWithText(page, 'tour-progress', 'Your practice festival');
   await captureOffline(page, 'tour-progress');
 });
 

@@ -1,4 +1,3 @@
-const { captureWithText } = require('../support/captureWithText');
 const { pressButton } = require('../support/controls');
 const { createOrganization, getDay, TIME_ZONE } = require('../support/festival');
 const {
@@ -6,20 +5,20 @@ const {
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { test, submitSignIn } = require('../support/test');
 
 test('first project of an organization', async ({ page }) => {
   await submitSignIn(page, await createOrganization());
   await pressButton(page, 'Not now');
-  await captureWithText(page, 'Set up your first event', 'projects-empty');
+  await captureWithText(page, 'projects-empty', 'Set up your first event');
 
   await pressButton(page, 'New project');
   await pressButton(page, 'Create project');
   await captureScreen(page, 'project-new-invalid');
   await page.getByLabel('Name', { exact: true }).fill('Harbour Lights');
   await pressButton(page, /^Time zone/);
-  await captureWithText(page, 'UTC+00:00', 'project-time-zone');
+  await captureWithText(page, 'project-time-zone', 'UTC+00:00');
   await page.getByRole('searchbox').fill('amsterdam');
   await page.getByRole('radio', { name: 'Europe/Amsterdam' }).click();
   await captureRefusedWrite(page, 'project-new', {
@@ -28,7 +27,7 @@ test('first project of an organization', async ({ page }) => {
   });
 
   await pressButton(page, 'Create project');
-  await captureWithText(page, 'Harbour Lights created', 'project-new-success');
+  await captureWithText(page, 'project-new-success', 'Harbour Lights created');
 });
 
 test('project picker and a copied project', async ({ page, festival }) => {
@@ -47,7 +46,7 @@ test('project picker and a copied project', async ({ page, festival }) => {
   });
   await pressButton(page, 'Test Festival');
   await pressButton(page, /^Switch project/);
-  await captureWithText(page, 'Spring Fair', 'projects');
+  await captureWithText(page, 'projects', 'Spring Fair');
   await captureOffline(page, 'projects');
 
   await pressButton(page, 'New project');

@@ -1,4 +1,3 @@
-const { captureWithText } = require('../support/captureWithText');
 const { pressButton } = require('../support/controls');
 const { getDay, getInstant } = require('../support/festival');
 const {
@@ -6,7 +5,7 @@ const {
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen } = require('../support/screenshots');
+const { captureScreen, captureWithText } = require('../support/screenshots');
 const { createStaffingScenario } = require('../support/staffingScenario');
 const { test, expect, signIn } = require('../support/test');
 
@@ -26,7 +25,7 @@ test('availability', async ({ page, festival }) => {
     path: '/me/unavailable-periods',
     openScreen: () => pressButton(page, 'Availability'),
   });
-  await captureWithText(page, "You're free to work any time", 'availability-empty');
+  await captureWithText(page, 'availability-empty', "You're free to work any time");
 
   await planner.post('/assignments', { shift_id: barShift.id, user_ids: [crew[0].id] });
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
@@ -62,13 +61,13 @@ test('skills and staffing warnings', async ({ page, festival }) => {
   });
 
   await pressButton(page, 'Save');
-  await captureWithText(page, 'Tapline Crew · Rigger', 'skills');
+  await captureWithText(page, 'skills', 'Tapline Crew · Rigger');
   await captureOffline(page, 'skills');
   await page.getByRole('searchbox', { name: 'Search people' }).fill('trapeze');
-  await captureWithText(page, 'Clear filters', 'skills-no-match');
+  await captureWithText(page, 'skills-no-match', 'Clear filters');
 
   await page.goto(`/app/planning/staffing/${barShift.id}`);
-  await captureWithText(page, /^Time off/, 'staffing-ranked');
+  await captureWithText(page, 'staffing-ranked', /^Time off/);
 });
 
 test('auto-staff', async ({ page, festival }) => {
@@ -76,9 +75,9 @@ test('auto-staff', async ({ page, festival }) => {
   await signIn(page, planner);
   await pressButton(page, 'Planning actions');
   await pressButton(page, 'Auto-staff');
-  await captureWithText(page, 'How people are chosen', 'auto-staff');
+  await captureWithText(page, 'auto-staff', 'How people are chosen');
   await pressButton(page, 'Propose staffing');
-  await captureWithText(page, 'Nothing to fill', 'proposal-empty');
+  await captureWithText(page, 'proposal-empty', 'Nothing to fill');
   await pressButton(page, /^Back$/);
 
   await page.getByRole('radio', { name: 'Whole project' }).click();
@@ -87,11 +86,11 @@ test('auto-staff', async ({ page, festival }) => {
     openScreen: () => pressButton(page, 'Propose staffing'),
   });
   await pressButton(page, 'Remove Yusuf');
-  await captureWithText(page, /Removed$/, 'proposal');
+  await captureWithText(page, 'proposal', /Removed$/);
   await captureOffline(page, 'proposal');
 
   await page.getByRole('radio', { name: 'Still empty' }).click();
-  await captureWithText(page, 'You removed 1', 'proposal-vacancies');
+  await captureWithText(page, 'proposal-vacancies', 'You removed 1');
   await captureRefusedWrite(page, 'proposal', {
     path: '/staffing-proposals/{id}/apply',
     submit: () => pressButton(page, 'Apply 3 assignments'),
@@ -99,5 +98,5 @@ test('auto-staff', async ({ page, festival }) => {
 
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
   await pressButton(page, 'Apply 3 assignments');
-  await captureWithText(page, 'Now has time off', 'proposal-skipped');
+  await captureWithText(page, 'proposal-skipped', 'Now has time off');
 });

@@ -1,8 +1,7 @@
-const { captureWithText } = require('../support/captureWithText');
 const { openMenuItem, pressButton } = require('../support/controls');
 const { createLongNamesScenario, LONG_NAMES } = require('../support/longNamesScenario');
 const { captureOffline, captureRefusedWrite } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { test, signIn } = require('../support/test');
 
 const goBack = (page) => pressButton(page, /^Back$/);
@@ -10,7 +9,7 @@ const goBack = (page) => pressButton(page, /^Back$/);
 test('first records of a project', async ({ page, festival }) => {
   await signIn(page, festival.admin);
   await openMenuItem(page, 'Crew companies');
-  await captureWithText(page, 'No companies yet', 'companies-empty');
+  await captureWithText(page, 'companies-empty', 'No companies yet');
   await pressButton(page, 'Add company');
   await page.getByLabel('Name', { exact: true }).fill('Tapline Crew');
   await captureRefusedWrite(page, 'company-editor', {
@@ -18,17 +17,17 @@ test('first records of a project', async ({ page, festival }) => {
     submit: () => pressButton(page, 'Save company'),
   });
   await pressButton(page, 'Save company');
-  await captureWithText(page, 'Tapline Crew added', 'companies-success');
+  await captureWithText(page, 'companies-success', 'Tapline Crew added');
   await goBack(page);
 
   await openMenuItem(page, /^Shows/);
-  await captureWithText(page, 'No shows yet', 'shows-empty');
+  await captureWithText(page, 'shows-empty', 'No shows yet');
   await goBack(page);
 
   await openMenuItem(page, 'Roles & posts');
-  await captureWithText(page, 'No roles yet', 'roles-empty');
+  await captureWithText(page, 'roles-empty', 'No roles yet');
   await page.getByRole('radio', { name: 'Posts' }).click();
-  await captureWithText(page, 'No posts yet', 'posts-empty');
+  await captureWithText(page, 'posts-empty', 'No posts yet');
   await pressButton(page, 'Add post');
   await pressButton(page, 'Save post');
   await captureScreen(page, 'post-editor-invalid');
@@ -39,26 +38,26 @@ test('roles and posts', async ({ page }) => {
   await openMenuItem(page, 'Roles & posts');
   await captureOffline(page, 'roles');
   await pressButton(page, /^Bartender$/);
-  await captureWithText(page, 'Edit role', 'role-editor');
+  await captureWithText(page, 'role-editor', 'Edit role');
   await pressButton(page, 'Close');
 
   await page.getByRole('radio', { name: 'Posts' }).click();
   await captureScreen(page, 'posts');
   await pressButton(page, /^Harbour Bar/);
-  await captureWithText(page, 'Edit post', 'post-editor');
+  await captureWithText(page, 'post-editor', 'Edit post');
 });
 
 test('shows and days', async ({ page }) => {
   await signInToDemo(page, 'admin');
   await openMenuItem(page, /^Shows/);
-  await captureWithText(page, 'Neon Tides', 'shows');
+  await captureWithText(page, 'shows', 'Neon Tides');
   await pressButton(page, 'Neon Tides');
-  await captureWithText(page, 'Edit show', 'show-editor');
+  await captureWithText(page, 'show-editor', 'Edit show');
   await pressButton(page, 'Close');
   await goBack(page);
 
   await openMenuItem(page, /^Days/);
-  await captureWithText(page, 'Save days', 'project-days');
+  await captureWithText(page, 'project-days', 'Save days');
   await captureRefusedWrite(page, 'project-days', {
     path: '/projects/{id}/days',
     submit: () => pressButton(page, 'Save days'),
@@ -75,5 +74,5 @@ test('archiving a role with a long name', async ({ page, festival }) => {
   await captureScreen(page, 'role-delete');
 
   await pressButton(page, /^Delete$/);
-  await captureWithText(page, /^Restore$/, 'roles-archived');
+  await captureWithText(page, 'roles-archived', /^Restore$/);
 });

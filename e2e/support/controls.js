@@ -1,6 +1,8 @@
 /** Earlier screens of the stack stay in the page, so the last match is the visible one. */
 const findButton = (page, name) => page.getByRole('button', { name }).last();
 
+const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+
 const findText = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
 const pressButton = (page, name) => findButton(page, name).click();
@@ -16,4 +18,4 @@ async function openMenuItem(page, name) {
   await pressButton(page, name);
 }
 
-module.exports = { chooseOption, findButton, findText, openMenuItem, pressButton };
+module.exports = { chooseOption, findButton, findText, getButton, openMenuItem, pressButton };
