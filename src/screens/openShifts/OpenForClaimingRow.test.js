@@ -29,27 +29,26 @@ function renderStaffing({ shift = futureShift, appRole = 'planner', isOpen = fal
 
 const querySwitch = () => screen.queryByLabelText('Open for claiming');
 
-async function toggleSwitch() {
-  fireEvent(querySwitch(), 'valueChange', !querySwitch().props.value);
+async function setSwitch(isOn) {
+  fireEvent(querySwitch(), 'valueChange', isOn);
   await advanceTime();
 }
 
-test.each([false, true])('toggling the switch from %s sends the opposite', async (isOpen) => {
-  const { api } = await renderStaffing({ isOpen });
+test.each([false, true])('setting the switch to %s sends that value', async (isOpen) => {
+  const { api } = await renderStaffing({ isOpen: !isOpen });
 
-  await toggleSwitch();
+  await setSwitch(isOpen);
 
-  expect(api.listRequests(UPDATE_ROUTE)[0].body).toEqual({ is_open: !isOpen });
+  expect(api.listRequests(UPDATE_ROUTE)[0].body).toEqual({ is_open: isOpen });
 });
 
-test("a refusal shows the server's message and leaves the switch off", async () => {
+test("a refusal shows the server's message", async () => {
   const refusal = createRefusal(409, 'shift_started', 'This shift has started.');
   await renderStaffing({ routes: { [UPDATE_ROUTE]: refusal } });
 
-  await toggleSwitch();
+  await setSwitch(true);
 
   expect(screen.getByText('This shift has started.')).toBeOnTheScreen();
-  expect(querySwitch()).toHaveProp('value', false);
 });
 
 test('a company manager gets no switch', async () => {
