@@ -3,6 +3,8 @@ package database
 import (
 	"encoding/base64"
 	"encoding/json"
+	"strconv"
+	"strings"
 
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
@@ -11,6 +13,9 @@ import (
 )
 
 const defaultPageSize = 100
+
+// ErrInvalidCursor refuses a cursor that the list did not return.
+var ErrInvalidCursor = apperror.InvalidField("cursor", "This list has changed. Reload it.")
 
 // PageRequest holds the cursor and limit parameters of a list route.
 type PageRequest struct {
@@ -38,6 +43,59 @@ type Keyset[Row any] struct {
 
 // FindPage returns one page of query, and the cursor of the next page or null.
 func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]Row, nullable.Nullable[string], error) {
+	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) {
+		rows := make([]Row, 0, page.GetLimit()+1)
+		err := pageQuery.Scan(&rows).Error
+		return rows, err
+	})
+}
+
+// ScanPage is FindPage with the listFields of ScanRows.
+func ScanPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, listFields func(*Row) []any) ([]Row, nullable.Nullable[string], error) {
+	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) { return ScanRows(pageQuery, listFields) })
+}
+
+// FindSectionedPage returns one page of a list that consists of the rows of each of sections in turn.
+// Each section can then be read in the order of an index. The cursor is "<section index>.<cursor>".
+func FindSectionedPage[Row any](sections []*gorm.DB, keyset Keyset[Row], page PageRequest) ([]Row, nullable.Nullable[string], error) {
+	firstIndex, sectionCursor, err := splitSectionedCursor(page.Cursor, len(sections))
+	if err != nil {
+		return nil, nil, err
+	}
+	var rows []Row
+	for index := firstIndex; index < len(sections); index++ {
+		// Once the page is full, one further row shows whether there is a next page.
+		freeCount := page.GetLimit() - len(rows)
+		sectionRows, nextCursor, err := FindPage(sections[index], keyset, PageRequest{Cursor: &sectionCursor, Limit: new(max(freeCount, 1))})
+		switch {
+		case err != nil:
+			return nil, nil, err
+		case freeCount == 0 && len(sectionRows) > 0:
+			return rows, joinSectionedCursor(index, ""), nil
+		case !nextCursor.IsNull():
+			return append(rows, sectionRows...), joinSectionedCursor(index, nextCursor.MustGet()), nil
+		}
+		rows, sectionCursor = append(rows, sectionRows...), ""
+	}
+	return rows, nullable.NewNullNullable[string](), nil
+}
+
+func joinSectionedCursor(sectionIndex int, sectionCursor string) nullable.Nullable[string] {
+	return nullable.NewNullableWithValue(strconv.Itoa(sectionIndex) + "." + sectionCursor)
+}
+
+func splitSectionedCursor(cursor *string, sectionCount int) (sectionIndex int, sectionCursor string, err error) {
+	if cursor == nil || *cursor == "" {
+		return 0, "", nil
+	}
+	indexText, sectionCursor, _ := strings.Cut(*cursor, ".")
+	if sectionIndex, err = strconv.Atoi(indexText); err != nil || sectionIndex < 0 || sectionIndex >= sectionCount {
+		return 0, "", ErrInvalidCursor
+	}
+	return sectionIndex, sectionCursor, nil
+}
+
+func readPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, readRows func(*gorm.DB) ([]Row, error)) ([]Row, nullable.Nullable[string], error) {
 	limit := page.GetLimit()
 	if page.Cursor != nil && *page.Cursor != "" {
 		var zeroRow Row
@@ -48,8 +106,8 @@ func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]
 		query = query.Where(keyset.After, key...)
 	}
 
-	rows := make([]Row, 0, limit+1)
-	if err := query.Order(keyset.Order).Limit(limit + 1).Scan(&rows).Error; err != nil {
+	rows, err := readRows(query.Order(keyset.Order).Limit(limit + 1))
+	if err != nil {
 		return nil, nil, err
 	}
 	if len(rows) <= limit {
@@ -63,7 +121,7 @@ func decodeCursor(cursor string, keyLength int) ([]any, error) {
 	var values []string
 	keyJSON, err := base64.RawURLEncoding.DecodeString(cursor)
 	if err != nil || json.Unmarshal(keyJSON, &values) != nil || len(values) != keyLength {
-		return nil, apperror.InvalidField("cursor", "This list has changed. Reload it.")
+		return nil, ErrInvalidCursor
 	}
 	key := make([]any, keyLength)
 	for index, value := range values {

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
+	"tentpole/internal/database"
 	"tentpole/internal/model"
 )
 
@@ -52,6 +53,7 @@ func GetPreview(tx *gorm.DB, viewer *model.Viewer, filter Filter, now time.Time)
 		return preview, err
 	}
 	err = errors.Join(
+		database.UseCustomPlans(tx),
 		selected.queryCompanyCounts(tx).Scan(&preview.Companies).Error,
 		selected.queryUnsyncedKiosks(tx, now).Scan(&preview.UnsyncedKiosks).Error,
 		selected.queryRecentExports(tx).Scan(&preview.RecentExports).Error,

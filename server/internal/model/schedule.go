@@ -8,6 +8,9 @@ import (
 	"tentpole/internal/localtime"
 )
 
+// MaxShiftLength repeats the check constraint of shifts.
+const MaxShiftLength = 24 * time.Hour
+
 // Shift is one line of the schedule. The database maintains AssignedCount and Status.
 type Shift struct {
 	ID            uuid.UUID

@@ -1,19 +1,15 @@
 package project
 
 import (
-	"errors"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
 	"tentpole/internal/apperror"
 	"tentpole/internal/database"
 )
-
-const foreignKeyViolation = "23503"
 
 // recordTable is a table of set-up records, such as job roles. Row is its API type.
 type recordTable[Row any] struct {
@@ -70,7 +66,7 @@ func (table recordTable[Row]) deleteOrArchiveRow(tx *gorm.DB, id uuid.UUID) (api
 	err = tx.Transaction(func(savepoint *gorm.DB) error {
 		return table.selectByID(savepoint, id).Delete(new(Row)).Error
 	})
-	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError && postgresError.Code == foreignKeyViolation {
+	if database.ViolatesForeignKey(err) {
 		removal.IsArchived = true
 		err = table.selectByID(tx, id).Update("is_archived", true).Error
 	}

@@ -8,9 +8,8 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/localtime"
+	"tentpole/internal/model"
 )
-
-const maxShiftLength = 24 * time.Hour
 
 // movedRows is the SQL source of the rows that scheduleMove.encodeMovedTimes returns.
 const movedRows = `jsonb_to_recordset(@moved) AS moved (id uuid, day date, starts_at timestamptz, ends_at timestamptz)`
@@ -50,7 +49,7 @@ func (move scheduleMove) moveTimes(times scheduledTimes) scheduledTimes {
 	}
 	length := move.moveInstant(*times.EndsAt).Sub(moved.StartsAt)
 	// A clock change can leave the wall times empty or over the limit; the length is kept then.
-	if length <= 0 || length > maxShiftLength {
+	if length <= 0 || length > model.MaxShiftLength {
 		length = times.EndsAt.Sub(times.StartsAt)
 	}
 	moved.EndsAt = new(moved.StartsAt.Add(length))

@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
-	"tentpole/internal/apperror"
 	"tentpole/internal/database"
 	"tentpole/internal/project"
 )
@@ -79,7 +78,7 @@ func parseCursor(cursor *string) (uuid.UUID, error) {
 	}
 	afterID, err := uuid.Parse(*cursor)
 	if err != nil {
-		return uuid.Nil, apperror.InvalidField("cursor", "This list has changed. Reload it.")
+		return uuid.Nil, database.ErrInvalidCursor
 	}
 	return afterID, nil
 }
