@@ -9,13 +9,16 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
-	"tentpole/internal/apperror"
 	"tentpole/internal/database"
 	"tentpole/internal/model"
 	"tentpole/internal/project"
 )
 
-const latestFirst = "at DESC, id DESC"
+const (
+	latestFirst = "at DESC, id DESC"
+	// matchesSearch reads the common table expression of addSearchMatches.
+	matchesSearch = "(actor_id IN (TABLE search_matches) OR subject_ids[1] IN (TABLE search_matches) OR subject_ids[2] IN (TABLE search_matches))"
+)
 
 type entryRow struct {
 	api.AuditEntry
@@ -40,6 +43,9 @@ func List(tx *gorm.DB, viewer *model.Viewer, params api.ListAuditEntriesParams) 
 	entries := matches.Where("project_id = ?", auditedProject.ID)
 	if !auditedProject.IsPractice && viewer.HasPermission("users.manage") {
 		entries = tx.Raw("(?) UNION ALL (?)", entries, matches.Where("project_id IS NULL AND org_id = ?", viewer.OrgID))
+	}
+	if database.HasSearch(params.Search) {
+		entries = addSearchMatches(tx, entries, auditedProject.ID, *params.Search)
 	}
 	var rows []entryRow
 	err = tx.Table("(?) AS entries", entries).
@@ -75,12 +81,15 @@ func applyFilters(query *gorm.DB, auditedProject model.Project, params api.ListA
 	if params.Action != nil {
 		query = query.Where("action = ?", string(*params.Action))
 	}
-	if params.Search != nil && strings.TrimSpace(*params.Search) != "" {
-		matchingIDs := gorm.Expr("SELECT search_audit_ids(?, ?)", auditedProject.ID, strings.TrimSpace(*params.Search))
-		query = query.Where("(actor_id IN (?) OR subject_ids[1] IN (?) OR subject_ids[2] IN (?))",
-			matchingIDs, matchingIDs, matchingIDs)
+	if database.HasSearch(params.Search) {
+		query = query.Where(matchesSearch)
 	}
 	return query
+}
+
+// addSearchMatches runs the search once for all the conditions in entries.
+func addSearchMatches(tx, entries *gorm.DB, projectID uuid.UUID, search string) *gorm.DB {
+	return tx.Raw("WITH search_matches AS MATERIALIZED (SELECT * FROM search_audit_ids(?, ?)) ?", projectID, strings.TrimSpace(search), entries)
 }
 
 func applyCursor(query *gorm.DB, cursor *string) (*gorm.DB, error) {
@@ -89,7 +98,7 @@ func applyCursor(query *gorm.DB, cursor *string) (*gorm.DB, error) {
 	}
 	lastID, err := uuid.Parse(*cursor)
 	if err != nil {
-		return nil, apperror.InvalidField("cursor", "This list has changed. Reload it.")
+		return nil, database.ErrInvalidCursor
 	}
 	return query.Where("(at, id) < ((SELECT at FROM audit_entries WHERE id = ?), ?)", lastID, lastID), nil
 }
