@@ -114,6 +114,25 @@ func TestListTimeEntries_PagesAcrossSectionsWithoutGapsOrEmptyPages(t *testing.T
 	}
 }
 
+func TestListTimeEntries_SearchPagesInTheOrderOfTheSections(t *testing.T) {
+	t.Parallel()
+	fixture := newHoursFixture(t)
+	fixture.createEntryInEachSection(t)
+
+	firstPage := fixture.listEntries(t, fixture.Checker, "&search=r&limit=2")
+	remainingNames := fixture.listNames(t, fixture.Checker, "&search=r&cursor="+firstPage.NextCursor.MustGet())
+
+	assert.Equal(t, []string{"Cas Working", "Bram Approved", "Amira Rejected"}, remainingNames)
+}
+
+func TestListTimeEntries_SearchStaysWithinItsSection(t *testing.T) {
+	t.Parallel()
+	fixture := newHoursFixture(t)
+	fixture.createEntryInEachSection(t)
+
+	assert.Equal(t, []string{"Bram Approved"}, fixture.listNames(t, fixture.Checker, "&search=r&section=approved"))
+}
+
 func TestListTimeEntries_AppliesEachFilter(t *testing.T) {
 	fixture := newHoursFixture(t)
 	fixture.createEntryInEachSection(t)

@@ -95,7 +95,7 @@ func DismissEvent(request Request, eventID uuid.UUID, reason string) (uuid.UUID,
 		return uuid.Nil, err
 	}
 	if submission.UserID != nil {
-		if err := lockPerson(request, *submission.UserID); err != nil {
+		if err := lockPerson(request.Tx, *submission.UserID); err != nil {
 			return uuid.Nil, err
 		}
 	}

@@ -3,7 +3,6 @@
 package timesheet
 
 import (
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -46,13 +45,7 @@ func filterPeople(query *gorm.DB, viewer *model.Viewer, filter Filter, tableAlia
 	if filter.CompanyID != nil {
 		query = query.Where(tableAlias+".company_id = ?", *filter.CompanyID)
 	}
-	if filter.Search != nil {
-		for word := range strings.FieldsSeq(*filter.Search) {
-			// The subquery normalizes word once; a prepared statement would do so for each row.
-			query = query.Where("strpos("+tableAlias+".search_name, (SELECT normalize_search(?))) > 0", word)
-		}
-	}
-	return query
+	return database.MatchWords(query, tableAlias+".search_name", filter.Search)
 }
 
 func filterEntries(request Request, filter Filter) *gorm.DB {

@@ -18,7 +18,7 @@ func AddEntry(request Request, input api.ManualEntryInput) (api.HoursEntry, erro
 	if err != nil {
 		return api.HoursEntry{}, err
 	}
-	if err := lockPerson(request, input.UserID); err != nil {
+	if err := lockPerson(request.Tx, input.UserID); err != nil {
 		return api.HoursEntry{}, err
 	}
 	if entry.ID, err = chooseEntryID(request, input.ClockEventID); err != nil {
@@ -36,10 +36,6 @@ func AddEntry(request Request, input api.ManualEntryInput) (api.HoursEntry, erro
 		return api.HoursEntry{}, err
 	}
 	return getEntry(request, entry.ID)
-}
-
-func lockPerson(request Request, userID uuid.UUID) error {
-	return request.Tx.Exec("SELECT lock_person(?)", userID).Error
 }
 
 func createManualEntry(request Request, input api.ManualEntryInput) (model.TimeEntry, error) {

@@ -106,13 +106,6 @@ func lockReviewedEntries(request Request, requested []api.EntryVersion) (map[uui
 	return entryByID, err
 }
 
-// lockPeopleOfEntries locks in user id order, so that concurrent requests cannot deadlock.
-func lockPeopleOfEntries(tx *gorm.DB, entryIDs database.UUIDArray) error {
-	return tx.Exec(`
-		SELECT lock_person(user_id)
-		FROM (SELECT DISTINCT user_id FROM time_entries WHERE id = ANY(?) ORDER BY user_id) AS people`, entryIDs).Error
-}
-
 func isLocked(status string) bool {
 	return status == model.EntryApproved || status == model.EntryRejected
 }

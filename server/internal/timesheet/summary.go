@@ -16,17 +16,21 @@ func GetSummary(request Request, filter Filter) (api.HoursSummary, error) {
 	if err := request.Tx.Raw("SELECT pg_current_snapshot()::text").Scan(&summary.Snapshot).Error; err != nil {
 		return summary, err
 	}
-	for _, section := range sections {
-		var total api.HoursTotal
-		err := filterSection(request, filter, section).
-			Select("count(*) AS entry_count, coalesce(sum(entry.worked_minutes), 0) AS worked_minutes").
-			Scan(&total).Error
-		if err != nil {
-			return summary, err
-		}
-		summary.Sections[string(section)] = total
+	var totals []struct {
+		api.HoursTotal
+		SectionIndex int
 	}
-	return summary, nil
+	err := classifyEntries(request, filter).
+		Select("section_index, count(*) AS entry_count, coalesce(sum(worked_minutes), 0) AS worked_minutes").
+		Group("section_index").Scan(&totals).Error
+
+	for _, section := range sections {
+		summary.Sections[string(section)] = api.HoursTotal{}
+	}
+	for _, total := range totals {
+		summary.Sections[string(sections[total.SectionIndex])] = total.HoursTotal
+	}
+	return summary, err
 }
 
 // ListPendingDays returns the days that have undecided entries or unresolved clock events.
@@ -37,9 +41,9 @@ func ListPendingDays(request Request, projectID uuid.UUID) (api.PendingDays, err
 	}
 	filter := Filter{ProjectID: projectID}
 	err := request.Tx.Raw(
-		"SELECT day, count(*) AS pending_count FROM (? UNION ALL ?) AS pending GROUP BY day ORDER BY day",
-		filterEntries(request, filter).Where(isUndecided).Select("entry.day"),
-		filterEvents(request, filter).Where("event.day IS NOT NULL").Select("event.day"),
+		"SELECT day, sum(count)::bigint AS pending_count FROM (? UNION ALL ?) AS pending GROUP BY day ORDER BY day",
+		filterEntries(request, filter).Where(isUndecided).Select("entry.day, count(*)").Group("entry.day"),
+		filterEvents(request, filter).Where("event.day IS NOT NULL").Select("event.day, count(*)").Group("event.day"),
 	).Scan(&result.Days).Error
 	return result, err
 }

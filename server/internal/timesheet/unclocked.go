@@ -14,12 +14,13 @@ const unclockedColumns = "assignment.*, shift.job_role_id, shift.post_id, shift.
 const isClocked = "NOT (entry.status = 'rejected' AND entry.source = 'lead')"
 
 // isUnclocked accepts an entry of any shift that covers part of this one: a person who works two
-// shifts in a row clocks once.
+// shifts in a row clocks once. OFFSET 0 keeps it a lookup by person; as a join it reads every entry.
 const isUnclocked = `NOT EXISTS (
 	SELECT FROM time_entries entry
 	WHERE entry.user_id = unclocked.user_id AND entry.project_id = unclocked.project_id AND ` + isClocked + `
 		AND (entry.shift_id = unclocked.shift_id
-			OR (entry.clock_in < unclocked.ends_at AND coalesce(entry.clock_out, entry.clock_in) > unclocked.starts_at)))`
+			OR (entry.clock_in < unclocked.ends_at AND coalesce(entry.clock_out, entry.clock_in) > unclocked.starts_at))
+	OFFSET 0)`
 
 type unclockedRow struct {
 	api.UnclockedAssignment
@@ -44,17 +45,18 @@ func ListUnclockedAssignments(request Request, filter Filter, page database.Page
 	if err := requireProject(request, filter.ProjectID); err != nil {
 		return api.UnclockedAssignmentPage{}, err
 	}
-	// One set difference removes nearly all assignments, so isUnclocked runs for few rows. OFFSET 0
-	// keeps the planner from reordering the two.
-	clockedShifts := filterEntries(request, Filter{ProjectID: filter.ProjectID, Day: filter.Day}).
-		Where("entry.shift_id = assignment.shift_id AND entry.user_id = assignment.user_id AND " + isClocked).Select("1")
-	candidates := filterPeople(queryEndedAssignments(request), request.Viewer, filter, "assignment").
-		Where("shift.project_id = ? AND NOT EXISTS (?)", filter.ProjectID, clockedShifts)
+	// A set difference removes nearly all assignments in one pass, so that the rest of the query
+	// runs for few rows. OFFSET 0 keeps the planner from joining all assignments again.
+	assigned := filterPeople(queryEndedAssignments(request), request.Viewer, filter, "assignment").
+		Select("shift_id, user_id").Where("shift.project_id = ?", filter.ProjectID)
 	if filter.Day != nil {
-		candidates = candidates.Where("shift.day = ?", *filter.Day)
+		assigned = assigned.Where("shift.day = ?", *filter.Day)
 	}
+	clocked := filterEntries(request, filter).Select("shift_id, user_id").Where(isClocked)
+	assignment := queryEndedAssignments(request).Where("shift_id = candidate.shift_id AND user_id = candidate.user_id")
 
-	query := request.Tx.Table("(? OFFSET 0) AS unclocked", candidates).Select("*, count(*) OVER () AS total_count").Where(isUnclocked)
+	query := request.Tx.Table("(? EXCEPT ?) AS candidate, LATERAL (? OFFSET 0) AS unclocked", assigned, clocked, assignment).
+		Select("unclocked.*, count(*) OVER () AS total_count").Where(isUnclocked)
 	rows, nextCursor, err := database.FindPage(query, unclockedByDayAndName, page)
 	result := api.UnclockedAssignmentPage{Items: make([]api.UnclockedAssignment, len(rows)), NextCursor: nextCursor}
 	for index, row := range rows {
