@@ -26,11 +26,11 @@ func (e Editor) InviteMembers(input api.CreateInvitationsJSONRequestBody) (int, 
 	if err != nil {
 		return 0, err
 	}
-	states := []api.SignInState{api.SignInStateNotInvited, api.SignInStateInvitationFailed}
+	recipients := e.Tx.Where(hasSignInState, api.SignInStateNotInvited).Or(hasSignInState, api.SignInStateInvitationFailed)
 	if isTrue(input.IsReminder) {
-		states = []api.SignInState{api.SignInStateInvited}
+		recipients = e.Tx.Where(hasSignInState, api.SignInStateInvited)
 	}
-	result := e.queueMails(members.Select("id").Where("get_sign_in_state(id) IN ?", states))
+	result := e.queueMails(members.Select("id").Where(recipients))
 	return int(result.RowsAffected), result.Error
 }
 

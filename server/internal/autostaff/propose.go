@@ -68,7 +68,7 @@ func loadProblem(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, shiftQu
 	if err != nil {
 		return Problem{}, err
 	}
-	problem := Problem{MinimumRest: time.Duration(shiftProject.MinimumRestMinutes) * time.Minute}
+	problem := Problem{MinimumRest: schedule.GetMinimumRest(shiftProject)}
 	if problem.Shifts, err = schedule.FindVacantShifts(shiftQuery); err != nil {
 		return problem, err
 	}

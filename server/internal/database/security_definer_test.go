@@ -30,12 +30,12 @@ var (
 		"list_roster_open_entries(@project, @nil_id, @row_limit)",
 		"count_presence_by_post(@project)",
 		"list_first_arrivals(@project)",
-		"list_roll_call_groups(@project)",
+		"list_roll_call(@project)",
 		"list_post_crew(@project, @post, ARRAY[@current_shift ]::uuid[], @now, true)",
-		"list_people_on_site(@project, @now)",
+		"list_clocked_in_user_ids(@project)",
+		"list_spare_people(@project, @nil_id, @after_shifts)",
 		"list_employee_numbers(@project)",
 		"list_audit_record_names(@project)",
-		"list_audit_shifts(@project)",
 	}
 	// crewReads return the shifts that a crew member can claim.
 	crewReads = []string{"list_claimable_shifts(@project, @now)"}
@@ -51,6 +51,8 @@ var (
 		"get_audit_names(@project, ARRAY[@crew, @company ]::uuid[])",
 		"search_audit_ids(@project, 'Crew B')",
 		"get_sign_in_state(@crew)",
+		"list_users_by_sign_in_state('has_password') = @crew",
+		"count_sign_in_states(@project, @company)",
 		"export_personal_data(@crew)",
 	}
 	// companyWrites change rows of company B when an admin calls them.
@@ -102,6 +104,7 @@ func newFunctionFixture(t *testing.T) functionFixture {
 		"company": f.B.Company.ID, "crew": crew.ID, "crew_email": *crew.Email, "reserve": f.B.Reserve.User.ID,
 		"open_entry": f.B.OpenEntry.ID, "closed_entry": f.B.ClosedEntry.ID, "missed_assignment": f.B.MissedAssignment.ID,
 		"crew_session": uuid.New(), "crew_link": uuid.NewString(), "nil_id": uuid.Nil, "now": f.Now(), "row_limit": 100,
+		"after_shifts": f.Now().AddDate(1, 0, 0),
 	}
 	f.Exec(t, "UPDATE refresh_tokens SET session_id = @crew_session WHERE user_id = @crew", parameters)
 	f.Exec(t, "UPDATE password_links SET token_hash = @crew_link WHERE user_id = @crew", parameters)

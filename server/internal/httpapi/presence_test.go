@@ -163,7 +163,7 @@ func TestPresenceFunctions_ReturnNothingToViewersWithoutAccess(t *testing.T) {
 	calls := []string{
 		"count_presence_by_post(@project)",
 		"list_first_arrivals(@project)",
-		"list_roll_call_groups(@project)",
+		"list_roll_call(@project)",
 		"list_post_crew(@project, @post, '{}', now(), true)",
 		"count_headcount(@project, '2027-07-09', ARRAY[now()], 0, NULL, NULL)",
 	}

@@ -48,10 +48,7 @@ func GetClaiming(tx *gorm.DB, shiftID uuid.UUID) (api.ShiftClaiming, error) {
 
 // SetClaiming opens or closes a shift for claiming, and returns the id of its project.
 func SetClaiming(tx *gorm.DB, shiftID uuid.UUID, isOpen bool, now time.Time) (uuid.UUID, error) {
-	if err := tx.Exec("SELECT lock_shifts(?)", database.UUIDArray{shiftID}).Error; err != nil {
-		return uuid.Nil, err
-	}
-	shift, err := schedule.GetShift(tx, shiftID)
+	shift, err := schedule.LockShift(tx, shiftID)
 	switch {
 	case err != nil:
 		return uuid.Nil, err

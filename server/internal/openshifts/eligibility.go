@@ -5,8 +5,6 @@
 package openshifts
 
 import (
-	"time"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
@@ -27,7 +25,7 @@ var obstacleMessages = map[api.ShiftObstacle]string{
 
 // listObstacles returns what keeps the person from working in a role during planned, if anything.
 func listObstacles(person schedule.Commitments, shiftProject model.Project, jobRoleID uuid.UUID, planned schedule.Period) []api.ShiftObstacle {
-	obstacle := person.FindObstacle(jobRoleID, planned, time.Duration(shiftProject.MinimumRestMinutes)*time.Minute)
+	obstacle := person.FindObstacle(jobRoleID, planned, schedule.GetMinimumRest(shiftProject))
 	if obstacle == schedule.NoObstacle {
 		return []api.ShiftObstacle{}
 	}

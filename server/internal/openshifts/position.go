@@ -34,10 +34,7 @@ func listAbsentees(state postState, staffing api.Staffing) []api.PostCrewMember 
 // findPosition reports whether a person of the company fits on the shift, and whom they replace
 // when there is no vacancy for that company.
 func findPosition(staffing api.Staffing, absentees []api.PostCrewMember, companyID *uuid.UUID) (*api.AbsentAssignee, bool) {
-	shift := staffing.Shift
-	capacity := schedule.Capacity{
-		Required: shift.Required, AssignedCount: shift.AssignedCount, ReservedCount: staffing.ReservedCount, Quotas: shift.Quotas,
-	}
+	capacity := schedule.NewCapacity(staffing.Shift, staffing.ReservedCount)
 	if outcome, _ := schedule.CheckCapacity(capacity, []*uuid.UUID{companyID}); outcome == schedule.Fits {
 		return nil, true
 	}

@@ -2,6 +2,7 @@ package openshifts
 
 import (
 	"cmp"
+	"maps"
 	"slices"
 	"time"
 
@@ -26,29 +27,20 @@ type proposal struct {
 	score int
 }
 
-type memberRow struct {
-	UserID      uuid.UUID
-	DisplayName string
-	CompanyID   *uuid.UUID
+// sparePerson is a row of list_spare_people.
+type sparePerson struct {
+	userID                 uuid.UUID
+	postID                 *uuid.UUID
+	clockIn                time.Time
+	stayingCount, required int
 }
 
-// onSiteRow is a row of list_people_on_site.
-type onSiteRow struct {
-	UserID                 uuid.UUID
-	PostID                 *uuid.UUID
-	ClockIn                time.Time
-	IsDueElsewhere         bool
-	StayingCount, Required int
+func selectCrewMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
+	return schedule.SelectMembers(tx, viewer, projectID).Where("app_role IN ?", []string{model.RoleCrew, model.RoleLead}).Session(&gorm.Session{})
 }
 
-func selectMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
-	query := tx.Table("project_members").Select("user_id, display_name, company_id").
-		Where("project_id = ? AND active AND app_role IN ?", projectID, []string{model.RoleCrew, model.RoleLead})
-	return database.LimitToViewerCompany(query, viewer, projectID, "company_id")
-}
-
-// listProposals returns those of memberQuery who can work the rest of the shift, spare people first.
-func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, memberQuery *gorm.DB) ([]proposal, error) {
+// listProposals returns those of members who can work the rest of the shift, spare people first.
+func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, members *gorm.DB) ([]proposal, error) {
 	shiftProject, err := project.Get(tx, state.post.ProjectID)
 	if err != nil {
 		return nil, err
@@ -57,54 +49,44 @@ func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, memberQuery 
 	if err != nil {
 		return nil, err
 	}
-	onSiteByUser, err := loadPeopleOnSite(tx, shiftProject.ID, state.now)
+	spareByUser, err := loadSparePeople(tx, state)
 	if err != nil {
 		return nil, err
 	}
-	var members []memberRow
-	if err := memberQuery.Order("search_name, user_id").Scan(&members).Error; err != nil {
-		return nil, err
-	}
-	var spare, free []memberRow
-	for _, member := range members {
-		if onSite, isOnSite := onSiteByUser[member.UserID]; !isOnSite {
-			free = append(free, member)
-		} else if onSite.isSpareFor(state.post.ID) {
-			spare = append(spare, member)
-		}
-	}
-
 	search := proposalSearch{
 		project: shiftProject, staffing: staffing, absentees: listAbsentees(state, staffing),
-		onSiteByUser: onSiteByUser, now: state.now,
+		spareByUser: spareByUser, now: state.now,
 	}
-	spareProposals, err := search.rankMembers(tx, spare)
+
+	spareIDs := database.UUIDArray(slices.Collect(maps.Keys(spareByUser)))
+	spare, err := search.rankMembers(tx, members.Where("user_id IN (SELECT unnest(?::uuid[]))", spareIDs))
 	if err != nil {
 		return nil, err
 	}
-	freeProposals, err := search.rankMembers(tx, free)
-	return append(spareProposals, freeProposals...), err
+	free, err := search.rankMembers(tx, members.Where("user_id NOT IN (SELECT * FROM list_clocked_in_user_ids(?))", shiftProject.ID))
+	return append(spare, free...), err
 }
 
 // proposalSearch holds what decides whether a person can fill a shortage on one shift.
 type proposalSearch struct {
-	project      model.Project
-	staffing     api.Staffing
-	absentees    []api.PostCrewMember
-	onSiteByUser map[uuid.UUID]onSiteRow
-	now          time.Time
+	project     model.Project
+	staffing    api.Staffing
+	absentees   []api.PostCrewMember
+	spareByUser map[uuid.UUID]sparePerson
+	now         time.Time
 }
 
 // rankMembers returns proposals by descending score. It stops after the batch in which it has
 // enough, because loading every person's shifts takes seconds at a large festival.
-func (search proposalSearch) rankMembers(tx *gorm.DB, members []memberRow) ([]proposal, error) {
+func (search proposalSearch) rankMembers(tx, members *gorm.DB) ([]proposal, error) {
 	var proposals []proposal
-	for batch := range slices.Chunk(members, memberBatchSize) {
-		userIDs := make(database.UUIDArray, len(batch))
-		for index, member := range batch {
-			userIDs[index] = member.UserID
+	page := database.PageRequest{Limit: new(memberBatchSize)}
+	for len(proposals) < maxCandidatesPerKind {
+		batch, nextCursor, err := database.FindPage(members.Session(&gorm.Session{}), schedule.MembersByName, page)
+		if err != nil {
+			return nil, err
 		}
-		commitmentsByUser, err := schedule.LoadCommitments(tx, search.project.ID, userIDs)
+		commitmentsByUser, err := schedule.LoadCommitments(tx, search.project.ID, schedule.ListUserIDs(batch))
 		if err != nil {
 			return nil, err
 		}
@@ -113,19 +95,20 @@ func (search proposalSearch) rankMembers(tx *gorm.DB, members []memberRow) ([]pr
 				proposals = append(proposals, proposed)
 			}
 		}
-		if len(proposals) >= maxCandidatesPerKind {
+		if nextCursor.IsNull() {
 			break
 		}
+		page.Cursor = new(nextCursor.MustGet())
 	}
 	slices.SortStableFunc(proposals, func(a, b proposal) int { return cmp.Compare(b.score, a.score) })
 	return proposals, nil
 }
 
-func (search proposalSearch) proposeMember(member memberRow, person schedule.Commitments) (proposed proposal, canWork bool) {
+func (search proposalSearch) proposeMember(member schedule.MemberRow, person schedule.Commitments) (proposed proposal, canWork bool) {
 	proposed = proposeFreePerson(member, person, search.now)
-	if onSite, isOnSite := search.onSiteByUser[member.UserID]; isOnSite {
-		proposed = proposeSparePerson(member, onSite)
-		person.Booked = replaceRunningPeriods(person.Booked, schedule.Period{Start: onSite.ClockIn, End: search.now})
+	if spare, isSpare := search.spareByUser[member.UserID]; isSpare {
+		proposed = proposeSparePerson(member, spare)
+		person.Booked = replaceRunningPeriods(person.Booked, schedule.Period{Start: spare.clockIn, End: search.now})
 	}
 	shift := search.staffing.Shift
 	if len(listObstacles(person, search.project, shift.JobRoleID, schedule.Period{Start: search.now, End: shift.EndsAt})) > 0 {
@@ -135,21 +118,20 @@ func (search proposalSearch) proposeMember(member memberRow, person schedule.Com
 	return proposed, canWork
 }
 
-func loadPeopleOnSite(tx *gorm.DB, projectID uuid.UUID, now time.Time) (map[uuid.UUID]onSiteRow, error) {
-	var rows []onSiteRow
-	err := tx.Raw("SELECT * FROM list_people_on_site(?, ?)", projectID, now).Scan(&rows).Error
-	byUser := make(map[uuid.UUID]onSiteRow, len(rows))
-	for _, row := range rows {
-		byUser[row.UserID] = row
+func loadSparePeople(tx *gorm.DB, state postState) (map[uuid.UUID]sparePerson, error) {
+	query := tx.Raw("SELECT user_id, post_id, clock_in, staying_count, required FROM list_spare_people(?, ?, ?)",
+		state.post.ProjectID, state.post.ID, state.now)
+	people, err := database.ScanRows(query, func(spare *sparePerson) []any {
+		return []any{&spare.userID, &spare.postID, &spare.clockIn, &spare.stayingCount, &spare.required}
+	})
+	spareByUser := make(map[uuid.UUID]sparePerson, len(people))
+	for _, spare := range people {
+		spareByUser[spare.userID] = spare
 	}
-	return byUser, err
+	return spareByUser, err
 }
 
-func (row onSiteRow) isSpareFor(postID uuid.UUID) bool {
-	return !row.IsDueElsewhere && (row.PostID == nil || (*row.PostID != postID && row.StayingCount > row.Required))
-}
-
-func proposeFreePerson(member memberRow, person schedule.Commitments, now time.Time) proposal {
+func proposeFreePerson(member schedule.MemberRow, person schedule.Commitments, now time.Time) proposal {
 	proposed := createProposal(member, api.ShortageCandidateKindFree)
 	proposed.score = int(fullRest.Minutes())
 	for _, booked := range person.Booked {
@@ -160,11 +142,11 @@ func proposeFreePerson(member memberRow, person schedule.Commitments, now time.T
 	return proposed
 }
 
-func proposeSparePerson(member memberRow, onSite onSiteRow) proposal {
+func proposeSparePerson(member schedule.MemberRow, spare sparePerson) proposal {
 	proposed := createProposal(member, api.ShortageCandidateKindSpare)
-	proposed.score = onSite.StayingCount - onSite.Required
-	if onSite.PostID != nil {
-		proposed.CurrentPost = &api.SurplusPost{PostID: *onSite.PostID, PresentCount: onSite.StayingCount, Required: onSite.Required}
+	proposed.score = spare.stayingCount - spare.required
+	if spare.postID != nil {
+		proposed.CurrentPost = &api.SurplusPost{PostID: *spare.postID, PresentCount: spare.stayingCount, Required: spare.required}
 	}
 	return proposed
 }
@@ -177,7 +159,7 @@ func replaceRunningPeriods(booked []schedule.Period, worked schedule.Period) []s
 	return append(slices.DeleteFunc(booked, isRunning), worked)
 }
 
-func createProposal(member memberRow, kind api.ShortageCandidateKind) proposal {
+func createProposal(member schedule.MemberRow, kind api.ShortageCandidateKind) proposal {
 	return proposal{ShortageCandidate: api.ShortageCandidate{
 		UserID: member.UserID, DisplayName: member.DisplayName, CompanyID: member.CompanyID, Kind: kind,
 	}}

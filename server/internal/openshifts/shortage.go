@@ -43,7 +43,7 @@ func GetShortage(tx *gorm.DB, viewer *model.Viewer, postID uuid.UUID, shiftID *u
 	if shiftID != nil && includesShift(shortage.Shifts, *shiftID) {
 		shortage.ShiftID = shiftID
 	}
-	proposals, err := listProposals(tx, state, *shortage.ShiftID, selectMembers(tx, viewer, state.post.ProjectID))
+	proposals, err := listProposals(tx, state, *shortage.ShiftID, selectCrewMembers(tx, viewer, state.post.ProjectID))
 
 	countByKind := map[api.ShortageCandidateKind]int{}
 	for _, proposed := range proposals {
@@ -60,8 +60,8 @@ func FixShortage(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID, fix api.S
 	if err != nil {
 		return uuid.Nil, err
 	}
-	member := selectMembers(tx, viewer, shift.ProjectID).Where("user_id = ?", fix.UserID).Session(&gorm.Session{})
-	if _, err := database.TakeOne[memberRow](member, "person"); err != nil {
+	member := selectCrewMembers(tx, viewer, shift.ProjectID).Where("user_id = ?", fix.UserID).Session(&gorm.Session{})
+	if _, err := database.TakeOne[schedule.MemberRow](member, "person"); err != nil {
 		return uuid.Nil, err
 	}
 	if shift.PostID == nil {

@@ -14,9 +14,7 @@ import (
 	"tentpole/internal/model"
 )
 
-// A shift lasts at most 24 hours, which gives the index on starts_at a lower bound.
-const maxShiftDuration = 24 * time.Hour
-
+// @earliest gives the index on starts_at a lower bound.
 const totalsSQL = `
 SELECT posts.id AS post_id, coalesce(running.required, 0) AS required, running.starts_at, running.ends_at,
   coalesce(present.present_count, 0) AS present_count
@@ -42,7 +40,7 @@ func GetScopeKey(viewer *model.Viewer, projectID uuid.UUID) string {
 // ListTotals returns every unarchived post without names, which is the same for every viewer.
 func ListTotals(tx *gorm.DB, projectID uuid.UUID, now time.Time) ([]api.PostPresence, error) {
 	var totals []api.PostPresence
-	parameters := map[string]any{"project": projectID, "now": now, "earliest": now.Add(-maxShiftDuration)}
+	parameters := map[string]any{"project": projectID, "now": now, "earliest": now.Add(-model.MaxShiftLength)}
 	err := tx.Raw(totalsSQL, parameters).Scan(&totals).Error
 	return totals, err
 }
@@ -72,23 +70,6 @@ func AddNames(totals []api.PostPresence, names NamesByPost) api.Presence {
 		items[index] = item
 	}
 	return api.Presence{Items: items}
-}
-
-// GetRollCall returns everybody who is clocked in.
-func GetRollCall(tx *gorm.DB, projectID uuid.UUID) (api.RollCall, error) {
-	var rows []struct {
-		api.RollCallGroup
-		PresentCount int
-	}
-	err := tx.Raw("SELECT * FROM list_roll_call_groups(?)", projectID).Scan(&rows).Error
-	rollCall := api.RollCall{Groups: []api.RollCallGroup{}}
-	for _, row := range rows {
-		rollCall.TotalCount += row.PresentCount
-		if len(row.Users) > 0 {
-			rollCall.Groups = append(rollCall.Groups, row.RollCallGroup)
-		}
-	}
-	return rollCall, err
 }
 
 // getDayStart returns the instant at which a festival day begins: the previous one's day end.

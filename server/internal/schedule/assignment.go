@@ -13,9 +13,6 @@ import (
 	"tentpole/internal/model"
 )
 
-// isAssignableSQL is a condition on project_members.
-const isAssignableSQL = "(active AND app_role <> 'kiosk')"
-
 var (
 	errShiftFull               = apperror.Conflict("shift_full", "This shift doesn't have that many places left. Ask a planner to add more.")
 	errOverstaffingUnconfirmed = apperror.Conflict("overstaffing_unconfirmed", "This puts more people on the shift than it requires.")
@@ -28,7 +25,7 @@ func Assign(tx *gorm.DB, viewer *model.Viewer, input api.AssignmentInput) ([]api
 	if shouldFinalize && !viewer.HasPermission("schedule.finalize") {
 		return nil, uuid.Nil, apperror.Forbidden()
 	}
-	shift, err := lockShift(tx, input.ShiftID)
+	shift, err := LockShift(tx, input.ShiftID)
 	if err != nil {
 		return nil, uuid.Nil, err
 	}
@@ -45,7 +42,7 @@ func RemoveAssignment(tx *gorm.DB, assignmentID uuid.UUID) (model.Assignment, er
 	if err != nil {
 		return assignment, err
 	}
-	if _, err := lockShift(tx, assignment.ShiftID); err != nil {
+	if _, err := LockShift(tx, assignment.ShiftID); err != nil {
 		return assignment, err
 	}
 	return assignment, database.RequireAffectedRow(tx.Delete(&assignment), "assignment")

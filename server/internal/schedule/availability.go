@@ -50,7 +50,7 @@ func CreateUnavailablePeriod(tx *gorm.DB, viewer *model.Viewer, input api.Unavai
 		INSERT INTO unavailable_periods (id, project_id, user_id, starts_at, ends_at)
 		SELECT @id, @project, @user, least(min(starts_at), @start), greatest(max(ends_at), @end) FROM merged`,
 		map[string]any{"id": periodID, "project": input.ProjectID, "user": viewer.ID, "start": input.StartsAt, "end": input.EndsAt}).Error
-	if isForeignKeyViolation(err) {
+	if database.ViolatesForeignKey(err) {
 		return api.UnavailablePeriod{}, apperror.Invalid("not_a_member", "You aren't on this project's crew list, so nobody can plan you for it.")
 	}
 	if err != nil {

@@ -28,7 +28,7 @@ const (
 		job_role_id IN (SELECT id FROM job_roles WHERE project_id = @project AND strpos(normalize_search(name), normalize_search(@search)) > 0)
 		OR post_id IN (SELECT id FROM posts WHERE project_id = @project AND strpos(normalize_search(name), normalize_search(@search)) > 0)
 		OR show_id IN (SELECT id FROM shows WHERE project_id = @project AND strpos(normalize_search(name), normalize_search(@search)) > 0)
-		OR (note <> '' AND strpos(normalize_search(note), (SELECT normalize_search(@search))) > 0)
+		OR strpos(search_note, (SELECT normalize_search(@search))) > 0
 		OR shifts.id IN (
 			SELECT shift_id FROM assignments WHERE project_id = @project AND user_id = ANY (ARRAY(
 				SELECT user_id FROM project_members
@@ -85,15 +85,28 @@ func ListShifts(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, params a
 	}
 	filters := api.GetBoardParams{Company: params.Company, Role: params.Role, Status: params.Status, Search: params.Search}
 	query, keyset := filterDays(filterShifts(tx, projectID, filters), params), timeOrder
-	if getOrDefault(params.Sort, api.ListShiftsParamsSortTime) == api.ListShiftsParamsSortGrid {
-		query, keyset = addGridColumns(tx, projectID, query), gridOrder
-	}
+	isGrid := getOrDefault(params.Sort, api.ListShiftsParamsSortTime) == api.ListShiftsParamsSortGrid
+	withPeople := getOrDefault(params.WithPeople, false)
 	columns := shiftColumns
-	if getOrDefault(params.WithPeople, false) {
+	if isGrid {
+		query, keyset, columns = addGridColumns(tx, projectID, query), gridOrder, columns+", role_name, line_number"
+	}
+	if withPeople {
 		columns += ", " + peopleColumn
 	}
+	listFields := func(row *shiftRow) []any {
+		fields := listShiftFields(&row.Shift)
+		if isGrid {
+			fields = append(fields, &row.RoleName, &row.LineNumber)
+		}
+		if withPeople {
+			fields = append(fields, database.DecodeJSON(&row.People))
+		}
+		return fields
+	}
 
-	rows, nextCursor, err := database.FindPage(query.Select(columns), keyset, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	page := database.PageRequest{Cursor: params.Cursor, Limit: params.Limit}
+	rows, nextCursor, err := database.ScanPage(query.Select(columns), keyset, page, listFields)
 	shifts := make([]api.Shift, len(rows))
 	for index, row := range rows {
 		shifts[index] = row.Shift

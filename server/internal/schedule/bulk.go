@@ -37,11 +37,13 @@ func createBulkItem(shift api.Shift, outcome api.BulkOutcome) api.BulkItem {
 }
 
 func loadAssignees(tx *gorm.DB, shifts []api.Shift) (map[uuid.UUID][]assignee, error) {
-	var assignees []assignee
-	err := tx.Raw(`
+	query := tx.Raw(`
 		SELECT shift_id, user_id, member.display_name, member.company_id, `+isAssignableSQL+` AS is_assignable
 		FROM assignments JOIN project_members member USING (user_id, project_id)
-		WHERE shift_id = ANY(?) ORDER BY member.search_name, user_id`, listShiftIDs(shifts)).Scan(&assignees).Error
+		WHERE shift_id = ANY(?) ORDER BY member.search_name, user_id`, listShiftIDs(shifts))
+	assignees, err := database.ScanRows(query, func(person *assignee) []any {
+		return []any{&person.ShiftID, &person.UserID, &person.DisplayName, &person.CompanyID, &person.IsAssignable}
+	})
 	assigneesByShift := map[uuid.UUID][]assignee{}
 	for _, person := range assignees {
 		assigneesByShift[person.ShiftID] = append(assigneesByShift[person.ShiftID], person)
@@ -90,7 +92,9 @@ func loadNearbyBookings(tx *gorm.DB, projectID uuid.UUID, placements []placement
 		}
 	}
 	earliest, latest := slices.MinFunc(times, time.Time.Compare), slices.MaxFunc(times, time.Time.Compare)
-	return loadBookings(tx.Where("ends_at > ? AND starts_at < ?", earliest.Add(-restWindow), latest.Add(restWindow)), projectID, userIDs)
+	nearbyShifts := tx.Joins("JOIN shifts ON shifts.id = shift_id AND shifts.project_id = assignments.project_id").
+		Where("ends_at > ? AND starts_at < ?", earliest.Add(-restWindow), latest.Add(restWindow))
+	return loadBookings(nearbyShifts, projectID, userIDs)
 }
 
 func listShiftIDs(shifts []api.Shift) database.UUIDArray {

@@ -16,6 +16,11 @@ type Capacity struct {
 	Quotas []api.ShiftQuota
 }
 
+// NewCapacity returns the capacity of shift, given the result of count_reserved_positions.
+func NewCapacity(shift api.Shift, reservedCount int) Capacity {
+	return Capacity{Required: shift.Required, AssignedCount: shift.AssignedCount, ReservedCount: reservedCount, Quotas: shift.Quotas}
+}
+
 // CapacityOutcome is the result of CheckCapacity.
 type CapacityOutcome int
 

@@ -59,28 +59,31 @@ func (c *Commitments) FindObstacle(jobRoleID uuid.UUID, planned Period, minimumR
 	return NoObstacle
 }
 
+type bookedPeriod struct {
+	Period
+	userID      uuid.UUID
+	isInProject bool
+}
+
 // LoadCommitments returns the commitments of those of userIDs who are in the viewer's scope.
 func LoadCommitments(tx *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID]Commitments, error) {
-	var bookings []struct {
-		UserID           uuid.UUID
-		StartsAt, EndsAt time.Time
-		IsInProject      bool
-	}
 	skillsByUser, skillsErr := loadSkills(tx, projectID, userIDs)
 	unavailableByUser, unavailableErr := loadUnavailablePeriods(tx, projectID, userIDs)
-	bookingsErr := tx.Raw("SELECT * FROM list_booked_periods(?, ?)", projectID, userIDs).Scan(&bookings).Error
+	bookings, bookingsErr := database.ScanRows(
+		tx.Raw("SELECT user_id, starts_at, ends_at, is_in_project FROM list_booked_periods(?, ?)", projectID, userIDs),
+		func(row *bookedPeriod) []any { return []any{&row.userID, &row.Start, &row.End, &row.isInProject} })
 
 	commitmentsByUser := make(map[uuid.UUID]Commitments, len(userIDs))
 	for _, userID := range userIDs {
 		commitmentsByUser[userID] = Commitments{JobRoleIDs: skillsByUser[userID], Unavailable: unavailableByUser[userID]}
 	}
 	for _, booked := range bookings {
-		commitments := commitmentsByUser[booked.UserID]
-		commitments.Booked = append(commitments.Booked, Period{booked.StartsAt, booked.EndsAt})
-		if booked.IsInProject {
-			commitments.PlannedTime += booked.EndsAt.Sub(booked.StartsAt)
+		commitments := commitmentsByUser[booked.userID]
+		commitments.Booked = append(commitments.Booked, booked.Period)
+		if booked.isInProject {
+			commitments.PlannedTime += booked.End.Sub(booked.Start)
 		}
-		commitmentsByUser[booked.UserID] = commitments
+		commitmentsByUser[booked.userID] = commitments
 	}
 	return commitmentsByUser, errors.Join(skillsErr, unavailableErr, bookingsErr)
 }

@@ -33,7 +33,7 @@ func planCopy(sourceID uuid.UUID, source Period, day localtime.Date, zone *time.
 	if len(starts) == 0 || len(ends) == 0 {
 		return shiftCopy{}, api.BulkOutcomeNonexistentTime
 	}
-	if length := ends[0].Sub(starts[0]); length <= 0 || length > maxShiftLength {
+	if length := ends[0].Sub(starts[0]); length <= 0 || length > model.MaxShiftLength {
 		return shiftCopy{}, api.BulkOutcomeInvalidLength
 	}
 	return shiftCopy{ID: uuid.New(), SourceID: sourceID, Day: day, StartsAt: starts[0], EndsAt: ends[0]}, api.BulkOutcomeApplied

@@ -76,12 +76,14 @@ func loadDayCopier(tx *gorm.DB, projectID uuid.UUID, input api.CopyDayInput) (*d
 		return nil, nil, err
 	}
 	// With the source locked, a concurrent copy of it waits and then finds this one's shifts.
-	sources, err := lockMatchingShifts(tx, "project_id = ? AND day = ?", projectID, input.SourceDay)
+	sources, err := loadBulkShifts(tx, input.DryRun, "project_id = ? AND day = ?", projectID, input.SourceDay)
 	if err != nil {
 		return nil, nil, err
 	}
 	var existing []model.Shift
-	if err := tx.Where("project_id = ? AND day = ? AND NOT is_archived", projectID, input.TargetDay).Find(&existing).Error; err != nil {
+	err = tx.Select("job_role_id", "post_id", "starts_at", "ends_at").
+		Where("project_id = ? AND day = ? AND NOT is_archived", projectID, input.TargetDay).Find(&existing).Error
+	if err != nil {
 		return nil, nil, err
 	}
 	copier := &dayCopier{project: shiftProject, targetDay: input.TargetDay, existingCounts: map[lineKey]int{}, items: []api.BulkItem{}}

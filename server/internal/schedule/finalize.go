@@ -14,7 +14,7 @@ import (
 
 // FinalizeShift finalizes a full shift in the viewer's name.
 func FinalizeShift(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID) (api.Shift, error) {
-	shift, err := lockShift(tx, shiftID)
+	shift, err := LockShift(tx, shiftID)
 	if err != nil {
 		return shift, err
 	}
@@ -42,7 +42,7 @@ func FinalizeDay(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, input a
 	if !viewer.HasProject(projectID) {
 		return result, apperror.NotFound("project")
 	}
-	shifts, err := lockMatchingShifts(tx, "project_id = ? AND day = ? AND finalized_by IS NULL", projectID, input.Day)
+	shifts, err := loadBulkShifts(tx, input.DryRun, "project_id = ? AND day = ? AND finalized_by IS NULL", projectID, input.Day)
 	if err != nil {
 		return result, err
 	}

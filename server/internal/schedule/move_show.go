@@ -25,7 +25,7 @@ func MoveShow(tx *gorm.DB, showID uuid.UUID, input api.MoveShowInput) (api.BulkR
 	if err != nil {
 		return api.BulkResult{}, uuid.Nil, err
 	}
-	shifts, err := lockMatchingShifts(tx, "show_id = ?", showID)
+	shifts, err := loadBulkShifts(tx, input.DryRun, "show_id = ?", showID)
 	if err != nil {
 		return api.BulkResult{}, uuid.Nil, err
 	}

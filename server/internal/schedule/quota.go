@@ -67,9 +67,9 @@ func createEmptyCapacity(required int, quotas []api.ShiftQuotaInput) Capacity {
 }
 
 func loadCapacity(tx *gorm.DB, shift api.Shift) (Capacity, error) {
-	capacity := Capacity{Required: shift.Required, AssignedCount: shift.AssignedCount, Quotas: shift.Quotas}
-	err := tx.Raw("SELECT count_reserved_positions(?)", shift.ID).Scan(&capacity.ReservedCount).Error
-	return capacity, err
+	var reservedCount int
+	err := tx.Raw("SELECT count_reserved_positions(?)", shift.ID).Scan(&reservedCount).Error
+	return NewCapacity(shift, reservedCount), err
 }
 
 // replaceQuotas keeps the rows of unchanged quotas, so that the audit log shows only real changes.

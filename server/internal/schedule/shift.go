@@ -1,15 +1,13 @@
 // Package schedule manages shifts, their quotas and assignments, and the planning board.
 //
 // Every write first locks its shifts with lock_shifts, so counts and quotas are checked against
-// rows that cannot change until the commit.
+// rows that cannot change until the commit. That also keeps each person in their company until then.
 package schedule
 
 import (
-	"errors"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
 
@@ -21,23 +19,8 @@ import (
 	"tentpole/internal/project"
 )
 
-const shiftColumns = `shifts.*, (
-	SELECT coalesce(json_agg(json_build_object(
-		'company_id', company_id, 'quota', quota, 'assigned_count', (
-			SELECT count(*) FROM assignments
-			WHERE shift_id = shifts.id AND company_id = shift_quotas.company_id
-		)
-	) ORDER BY quota DESC, company_id), '[]')
-	FROM shift_quotas WHERE shift_id = shifts.id
-) AS quotas`
-
 var errVersionConflict = apperror.Conflict("version_conflict",
 	"Someone else changed this shift while you were editing it.")
-
-// GetShift returns an unarchived shift with the quotas in the viewer's scope.
-func GetShift(tx *gorm.DB, shiftID uuid.UUID) (api.Shift, error) {
-	return database.TakeOne[api.Shift](selectShifts(tx).Where("id = ?", shiftID), "shift")
-}
 
 // CreateShift adds a shift, and a copy of it on each of input.RepeatDays.
 func CreateShift(tx *gorm.DB, input api.ShiftInput) (api.Shift, error) {
@@ -74,7 +57,7 @@ func CreateShift(tx *gorm.DB, input api.ShiftInput) (api.Shift, error) {
 
 // UpdateShift applies changes, unless the shift has changed since changes.Version.
 func UpdateShift(tx *gorm.DB, shiftID uuid.UUID, changes api.ShiftChanges) (api.Shift, error) {
-	stored, err := lockShift(tx, shiftID)
+	stored, err := LockShift(tx, shiftID)
 	if err != nil {
 		return stored, err
 	}
@@ -106,46 +89,20 @@ func UpdateShift(tx *gorm.DB, shiftID uuid.UUID, changes api.ShiftChanges) (api.
 // DeleteShift removes a shift and its assignments. A shift that has hours is archived instead.
 // It returns the shift as it was.
 func DeleteShift(tx *gorm.DB, shiftID uuid.UUID) (shift api.Shift, isArchived bool, err error) {
-	if shift, err = lockShift(tx, shiftID); err != nil {
+	if shift, err = LockShift(tx, shiftID); err != nil {
 		return shift, false, err
 	}
 	// The foreign keys decide, because the viewer may be unable to read the time entries.
 	err = tx.Transaction(func(savepoint *gorm.DB) error {
 		return savepoint.Exec("DELETE FROM shifts WHERE id = ?", shiftID).Error
 	})
-	if !isForeignKeyViolation(err) {
+	if !database.ViolatesForeignKey(err) {
 		return shift, false, err
 	}
 	if err := tx.Exec("DELETE FROM assignments WHERE shift_id = ?", shiftID).Error; err != nil {
 		return shift, false, err
 	}
 	return shift, true, tx.Exec("UPDATE shifts SET is_archived = true, version = version + 1 WHERE id = ?", shiftID).Error
-}
-
-func selectShifts(tx *gorm.DB) *gorm.DB {
-	return tx.Table("shifts").Select(shiftColumns).Where("NOT is_archived")
-}
-
-// lockShift returns the shift as it is once the lock is held.
-func lockShift(tx *gorm.DB, shiftID uuid.UUID) (api.Shift, error) {
-	if err := tx.Exec("SELECT lock_shifts(?)", database.UUIDArray{shiftID}).Error; err != nil {
-		return api.Shift{}, err
-	}
-	return GetShift(tx, shiftID)
-}
-
-// lockMatchingShifts locks the shifts that meet condition, and returns them in order of time.
-func lockMatchingShifts(tx *gorm.DB, condition string, values ...any) ([]api.Shift, error) {
-	var lockedIDs []uuid.UUID
-	matchingIDs := tx.Table("shifts").Select("id").Where(condition, values...)
-	if err := tx.Raw("SELECT lock_shifts(ARRAY(?))", matchingIDs).Scan(&lockedIDs).Error; err != nil {
-		return nil, err
-	}
-	// A shift may have stopped matching while its lock was awaited.
-	var shifts []api.Shift
-	err := selectShifts(tx).Where(condition, values...).
-		Where("id = ANY(?)", database.UUIDArray(lockedIDs)).Order("starts_at, id").Find(&shifts).Error
-	return shifts, err
 }
 
 func mergeChanges(stored api.Shift, changes api.ShiftChanges, shiftProject model.Project) model.Shift {
@@ -183,9 +140,4 @@ func getOrDefault[Value any](pointer *Value, defaultValue Value) Value {
 		return defaultValue
 	}
 	return *pointer
-}
-
-func isForeignKeyViolation(err error) bool {
-	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
-	return isPostgresError && postgresError.Code == "23503"
 }

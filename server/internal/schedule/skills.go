@@ -17,12 +17,12 @@ func ListMemberSkills(tx *gorm.DB, viewer *model.Viewer, params api.ListMemberSk
 	if !viewer.HasProject(params.ProjectID) {
 		return api.MemberSkillsPage{}, apperror.NotFound("project")
 	}
-	query := selectAssignableMembers(tx, viewer, params.ProjectID, params.Company, params.Search)
-	rows, nextCursor, err := database.FindPage(query, membersByName, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
+	query := filterMembers(tx, viewer, params.ProjectID, params.Company, params.Search)
+	rows, nextCursor, err := database.FindPage(query, MembersByName, database.PageRequest{Cursor: params.Cursor, Limit: params.Limit})
 	if err != nil {
 		return api.MemberSkillsPage{}, err
 	}
-	skillsByUser, err := loadSkills(tx, params.ProjectID, listUserIDs(rows))
+	skillsByUser, err := loadSkills(tx, params.ProjectID, ListUserIDs(rows))
 	items := make([]api.MemberSkills, len(rows))
 	for index, row := range rows {
 		items[index] = api.MemberSkills{
@@ -46,7 +46,7 @@ func ReplaceMemberSkills(tx *gorm.DB, input api.MemberSkillsInput) error {
 	err = tx.Exec(`
 		INSERT INTO member_skills (project_id, user_id, job_role_id)
 		SELECT @project, @user, unnest(CAST(@roles AS uuid[])) ON CONFLICT DO NOTHING`, values).Error
-	if isForeignKeyViolation(err) {
+	if database.ViolatesForeignKey(err) {
 		return apperror.InvalidField("job_role_ids", "One of these roles no longer exists.")
 	}
 	return err

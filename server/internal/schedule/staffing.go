@@ -46,7 +46,9 @@ func loadWorkloads(tx *gorm.DB, shift api.Shift, userIDs database.UUIDArray) ([]
 	if err != nil {
 		return nil, err
 	}
-	bookingsByUser, err := loadBookings(tx, shift.ProjectID, userIDs)
+	// OFFSET 0 keeps it a lookup by id; the policy's cost makes the planner prefer reading every shift.
+	eachShift := tx.Joins("CROSS JOIN LATERAL (SELECT * FROM shifts WHERE id = shift_id OFFSET 0) AS shifts")
+	bookingsByUser, err := loadBookings(eachShift, shift.ProjectID, userIDs)
 	if err != nil {
 		return nil, err
 	}

@@ -28,7 +28,7 @@ func FindVacantShifts(query *gorm.DB) ([]VacantShift, error) {
 	for index, row := range rows {
 		shifts[index] = VacantShift{
 			ID: row.ID, JobRoleID: row.JobRoleID, Version: row.Version, Period: getPeriod(row.Shift),
-			Capacity: Capacity{Required: row.Required, AssignedCount: row.AssignedCount, ReservedCount: row.ReservedCount, Quotas: row.Quotas},
+			Capacity: NewCapacity(row.Shift, row.ReservedCount),
 		}
 	}
 	return shifts, err

@@ -15,8 +15,6 @@ import (
 	"tentpole/internal/model"
 )
 
-const maxShiftLength = 24 * time.Hour
-
 // validateShift checks a new or edited shift. stored is the shift before the edit, or the zero
 // value: a shift may keep a role, post or company that was archived later.
 func validateShift(tx *gorm.DB, shiftProject model.Project, shift model.Shift, quotas []api.ShiftQuotaInput, stored api.Shift) error {
@@ -48,7 +46,7 @@ func validateTimes(shift model.Shift, zone *time.Location) error {
 	switch {
 	case length <= 0:
 		return apperror.InvalidField("ends_at", "The end must be after the start.")
-	case length > maxShiftLength:
+	case length > model.MaxShiftLength:
 		return apperror.InvalidField("ends_at", fmt.Sprintf("A shift lasts at most 24 hours. This one would last %s.", formatLength(length)))
 	case shift.Day != localtime.GetDate(shift.StartsAt, zone):
 		return apperror.InvalidField("day", "The day must be the date on which the shift starts.")

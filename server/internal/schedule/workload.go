@@ -8,7 +8,6 @@ import (
 
 	"tentpole/internal/api"
 	"tentpole/internal/database"
-	"tentpole/internal/localtime"
 	"tentpole/internal/model"
 )
 
@@ -22,13 +21,14 @@ type booking struct {
 	EndsAt    time.Time
 }
 
-// loadBookings returns each person's shifts in the project that match query, in order of time.
+// loadBookings returns each person's shifts in the project, in order of time. query joins shifts.
 func loadBookings(query *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
-	var bookings []booking
-	err := query.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
-		Joins("JOIN shifts ON shifts.id = shift_id AND shifts.project_id = assignments.project_id").
+	query = query.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
 		Where("assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived", projectID, userIDs).
-		Order("starts_at").Scan(&bookings).Error
+		Order("starts_at")
+	bookings, err := database.ScanRows(query, func(booked *booking) []any {
+		return []any{&booked.UserID, &booked.ShiftID, &booked.JobRoleID, &booked.PostID, &booked.StartsAt, &booked.EndsAt}
+	})
 	bookingsByUser := map[uuid.UUID][]booking{}
 	for _, booked := range bookings {
 		bookingsByUser[booked.UserID] = append(bookingsByUser[booked.UserID], booked)
@@ -48,8 +48,7 @@ func describeWorkload(shiftProject model.Project, shiftID uuid.UUID, planned Per
 			noteSameDayWork(&workload, planned, booked, shiftProject.Zone)
 		}
 	}
-	minimumRest := time.Duration(shiftProject.MinimumRestMinutes) * time.Minute
-	if rest, isShort := FindShortRest(planned, otherPeriods, minimumRest); isShort {
+	if rest, isShort := FindShortRest(planned, otherPeriods, GetMinimumRest(shiftProject)); isShort {
 		workload.ShortRestMinutes = new(countMinutes(rest))
 	}
 	return workload
@@ -68,14 +67,20 @@ func noteOverlap(workload *api.Workload, planned Period, other booking) {
 // noteSameDayWork keeps the nearest shift on each side, given bookings in order of time.
 func noteSameDayWork(workload *api.Workload, planned Period, other booking, zone *time.Location) {
 	isSameDay := func(first, second time.Time) bool {
-		return localtime.GetDate(first, zone) == localtime.GetDate(second, zone)
+		first, second = first.In(zone), second.In(zone)
+		return first.YearDay() == second.YearDay() && first.Year() == second.Year()
 	}
 	if !other.EndsAt.After(planned.Start) && isSameDay(other.EndsAt, planned.Start) {
-		workload.WorksUntil = &other.EndsAt
+		workload.WorksUntil = new(other.EndsAt)
 	}
 	if workload.WorksFrom == nil && !other.StartsAt.Before(planned.End) && isSameDay(other.StartsAt, planned.Start) {
-		workload.WorksFrom = &other.StartsAt
+		workload.WorksFrom = new(other.StartsAt)
 	}
+}
+
+// GetMinimumRest returns the rest that the project expects within 24 hours.
+func GetMinimumRest(shiftProject model.Project) time.Duration {
+	return time.Duration(shiftProject.MinimumRestMinutes) * time.Minute
 }
 
 func getPeriod(shift api.Shift) Period {

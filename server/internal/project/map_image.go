@@ -1,4 +1,4 @@
-package presence
+package project
 
 import (
 	"github.com/google/uuid"
