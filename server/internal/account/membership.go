@@ -111,14 +111,21 @@ func (e Editor) prepareCompanyMove(member model.ProjectMember) error {
 	return e.RemoveUpcomingAssignments([]uuid.UUID{member.UserID}, []uuid.UUID{member.ProjectID})
 }
 
-// RemoveUpcomingAssignments takes users off the projects' shifts that have not started.
+// RemoveUpcomingAssignments takes users off the projects' shifts that have not started. It holds
+// the lock that lock_shifts shares until the commit, so earlier staffing has ended and later staffing
+// sees the caller's change of these users. Someone who is not a member yet needs no lock.
 func (e Editor) RemoveUpcomingAssignments(userIDs, projectIDs []uuid.UUID) error {
+	values := map[string]any{"users": database.UUIDArray(userIDs), "projects": database.UUIDArray(projectIDs), "now": e.Now}
+	err := e.Tx.Exec(`
+		SELECT pg_advisory_xact_lock(get_schedule_lock_key())
+		WHERE EXISTS (SELECT FROM project_members WHERE user_id = ANY(@users) AND project_id = ANY(@projects))`, values).Error
+	if err != nil {
+		return err
+	}
 	return e.Tx.Exec(`
-		DELETE FROM assignments WHERE user_id = ANY(@users) AND shift_id = ANY(ARRAY(SELECT lock_shifts(ARRAY(
-			SELECT shift_id FROM assignments JOIN shifts ON shifts.id = shift_id
-			WHERE user_id = ANY(@users) AND assignments.project_id = ANY(@projects) AND starts_at > @now
-		))))`,
-		map[string]any{"users": database.UUIDArray(userIDs), "projects": database.UUIDArray(projectIDs), "now": e.Now}).Error
+		DELETE FROM assignments USING shifts
+		WHERE shifts.id = shift_id AND user_id = ANY(@users) AND assignments.project_id = ANY(@projects) AND starts_at > @now`,
+		values).Error
 }
 
 func (e Editor) replacePosts(member model.ProjectMember, postIDs []uuid.UUID) error {
