@@ -90,9 +90,10 @@ func (e Editor) UpdateUser(userID uuid.UUID, changes api.UserChanges, passwordHa
 	return session.ReplacePassword(e.Tx, userID, passwordHash, e.SessionID)
 }
 
-// EndSessions signs a user out on every device.
+// EndSessions signs a user out on every device. Setting signed_out_at writes the audit entry.
 func (e Editor) EndSessions(userID uuid.UUID) error {
-	if _, err := findUser(e.Tx, userID); err != nil {
+	result := e.Tx.Table("users").Where(isRealUser, userID).Update("signed_out_at", gorm.Expr("now()"))
+	if err := database.RequireAffectedRow(result, userRecordName); err != nil {
 		return err
 	}
 	return session.EndAll(e.Tx, userID)

@@ -13,7 +13,7 @@ export const NO_FILTERS = { day: null, person: null, entity: null, action: null,
 
 const ENTITIES = Object.keys(t('audit.entities', { returnObjects: true }));
 const HOURS_ENTITIES = ['time_entry', 'export'];
-const ORGANIZATION_ENTITIES = ['user', 'permission'];
+const ORGANIZATION_ENTITIES = ['user', 'permission', 'organization'];
 
 const ACTION_OPTIONS = Object.entries(ACTION_LOOKS).map(([value, { icon }]) => ({
   value,

@@ -51,6 +51,20 @@ test('an update shows each field before and after, in words and project time', a
   expect(screen.getByLabelText('Reason: Forgot to clock out')).toBeVisible();
 });
 
+test('a change of the photo retention shows both periods in days', async () => {
+  const diff = { photo_retention_days: { from: 90, to: 1 } };
+  await renderAuditLog([{ ...correction, entity: 'organization', subject: { names: [] }, diff }]);
+
+  expect(screen.getByLabelText('Clock photos kept for: from 90 days to 1 day')).toBeVisible();
+});
+
+test('signing someone out everywhere shows only when it happened', async () => {
+  const diff = { signed_out_at: { from: null, to: '2027-07-09T07:18:00+00:00' } };
+  await renderAuditLog([{ ...correction, entity: 'user', subject: { names: ['Ivo'] }, diff }]);
+
+  expect(screen.getByLabelText('Signed out everywhere: Fri 9 09:18')).toBeVisible();
+});
+
 test("entries stand under their day in the project's zone", async () => {
   await renderAuditLog();
 

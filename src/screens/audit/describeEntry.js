@@ -7,6 +7,9 @@ import { formatDay, getWallTime } from '../../utils/projectTime';
 // The labels' order is the order of the lines.
 const FIELD_ORDER = Object.keys(t('audit.fields', { returnObjects: true }));
 
+// These describe one change; their previous value belongs to an earlier one.
+const EVENT_FIELDS = ['corrected_reason', 'password_changed_at', 'signed_out_at'];
+
 /** Falls back to the name's own words, because a newer server may audit more tables and columns. */
 function translateName(prefix, name) {
   const words = name.replaceAll('_', ' ');
@@ -39,6 +42,7 @@ const FORMATTER_BY_FIELD = {
   clock_in: formatInstant,
   clock_out: formatInstant,
   password_changed_at: formatInstant,
+  signed_out_at: formatInstant,
   day: formatDate,
   start_date: formatDate,
   end_date: formatDate,
@@ -47,6 +51,7 @@ const FORMATTER_BY_FIELD = {
   worked_minutes: formatDuration,
   minimum_rest_minutes: formatDuration,
   total_minutes: formatDuration,
+  photo_retention_days: (count) => t('audit.dayCount', { count }),
   map_x: formatFraction,
   map_y: formatFraction,
   photo_key: formatImage,
@@ -72,8 +77,7 @@ function describeChange(field, entry, timeZone) {
   const from = formatValue(field, change.from, change.from_name, entry, timeZone);
   const to = formatValue(field, change.to, change.to_name, entry, timeZone);
   const line = { field, label: translateName('audit.fields', field) };
-  // A reason explains this change; the previous reason belongs to an earlier one.
-  if (entry.action !== 'update' || field === 'corrected_reason') {
+  if (entry.action !== 'update' || EVENT_FIELDS.includes(field)) {
     return { ...line, value: to ?? from };
   }
   const isReplacedImage = FORMATTER_BY_FIELD[field] === formatImage && from && to;
