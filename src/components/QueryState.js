@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../api/ApiError';
 import { spacing } from '../constants/theme';
+import { useFetchTime } from '../hooks/useFetchTime';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useNow } from '../hooks/useNow';
 import { t } from '../i18n';
@@ -47,7 +48,9 @@ function FailedRead({ query: { error, refetch } }) {
 }
 
 /** Gives the age of cached data while the device is offline or the last refetch failed. */
-export function StaleDataNotice({ query: { error, fetchedAt, refetch } }) {
+export function StaleDataNotice({ query }) {
+  const { error, refetch } = query;
+  const fetchedAt = useFetchTime(query);
   const isOnline = useIsOnline();
   const now = useNow();
   if (!fetchedAt || (isOnline && !error)) return null;

@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useFocusedStore } from './useFocusedStore';
 import { useRuntime } from './useRuntime';
 import { useUser } from './useUser';
 
 /** Returns the signed-in user's recently answered records, refused ones included, oldest first. */
 export function useAnsweredRecords() {
   const userId = useUser().id;
-  const records = useStore(useRuntime().outbox.store, (state) => state.answeredRecords);
+  const records = useFocusedStore(useRuntime().outbox.store, (state) => state.answeredRecords);
   return useMemo(() => records.filter((record) => record.ownerId === userId), [records, userId]);
 }
 

@@ -14,7 +14,8 @@ export function useCachedRead(requestKey, load, options = {}) {
   const { cache } = useRuntime();
   const navigation = use(NavigationContext);
   const key = `${useUser().id}:${requestKey}`;
-  const entry = useStore(cache.store, (entries) => (isEnabled ? entries[key] : undefined));
+  const data = useStore(cache.store, (entries) => (isEnabled ? entries[key]?.data : undefined));
+  const error = useStore(cache.store, (entries) => (isEnabled && entries[key]?.error) || null);
   const refetch = useCallback(() => cache.fetchEntry(key, load), [cache, key, load]);
   const topicList = topics.join();
 
@@ -34,17 +35,14 @@ export function useCachedRead(requestKey, load, options = {}) {
   }, [cache, key, refetch, navigation, isEnabled, topicList]);
 
   const [previousData, setPreviousData] = useState(undefined);
-  if (keepsPreviousData && entry?.data !== undefined && entry.data !== previousData) {
-    setPreviousData(entry.data);
-  }
-  const isPending = entry?.data === undefined && !entry?.error;
+  if (keepsPreviousData && data !== undefined && data !== previousData) setPreviousData(data);
+  const isPending = data === undefined && !error;
 
   return {
     key,
-    data: isPending ? previousData : entry.data,
+    data: isPending ? previousData : data,
     isPreviousData: isPending && previousData !== undefined,
-    error: entry?.error ?? null,
-    fetchedAt: entry?.fetchedAt,
+    error,
     refetch,
   };
 }

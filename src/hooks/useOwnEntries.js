@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { applyClockRecords, isOpenEntry } from '../utils/ownEntries';
 import { useAnsweredRecords } from './useAnsweredRecords';
+import { useFetchTime } from './useFetchTime';
 import { useMyShifts } from './useMyShifts';
 import { useProject } from './useProject';
 import { useUnsettledRecords } from './useUnsettledRecords';
@@ -23,9 +24,10 @@ export function useOwnEntries() {
   const { projectId, project, timeZone } = useProject();
   const userId = useUser().id;
   const query = useMyShifts();
-  const { data, fetchedAt = 0 } = query;
-  const unsettledRecords = useUnsettledRecords(fetchedAt);
+  const { data } = query;
   const answeredRecords = useAnsweredRecords();
+  const fetchedAt = useFetchTime(query, { isEnabled: answeredRecords.length > 0 }) ?? 0;
+  const unsettledRecords = useUnsettledRecords(fetchedAt);
 
   const state = useMemo(() => {
     const isOwnRecord = ({ payload, details }) =>

@@ -3,8 +3,8 @@ import { useCachedRead } from './useCachedRead';
 import { useRuntime } from './useRuntime';
 
 /**
- * Reads a GET route through the cache, and returns
- * `{data, error, fetchedAt, isPreviousData, refetch}`.
+ * Reads a GET route through the cache, and returns `{data, error, isPreviousData, refetch}`.
+ * useFetchTime gives the age of the data.
  *
  * @param params `{path, query}`.
  * @param options `topics`: the live topics that change this data. `isEnabled`. `keepsPreviousData`:

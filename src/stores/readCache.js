@@ -7,12 +7,15 @@ const ACCESS_DENIED_STATUSES = [403, 404];
 // The server has every cached read, so a failed cache read or write loses nothing.
 const ignoreStorageError = () => null;
 
+const isEqualJson = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
 /** Server reads by key. `store` maps each key to `{data, fetchedAt, error}`. */
 export function createReadCache(storage) {
   const store = createStore(() => ({}));
   const cacheStorage = createReadCacheStorage(storage);
   const runningRequests = new Map();
   const readerCounts = new Map();
+  const keysToRestore = new Set();
   const invalidationListeners = new Set();
   // Increases when the cache is cleared, so that an earlier request cannot refill it.
   let generation = 0;
@@ -26,8 +29,11 @@ export function createReadCache(storage) {
     // The start of the request: the data holds every change made before it, but none for certain after.
     const fetchedAt = Date.now();
     try {
-      const data = await load(store.getState()[key]?.data);
+      const loadedData = await load(store.getState()[key]?.data);
       if (requestGeneration !== generation) return;
+      // Equal data keeps its identity, so that its readers do not render again.
+      const cachedData = store.getState()[key]?.data;
+      const data = isEqualJson(cachedData, loadedData) ? cachedData : loadedData;
       const entry = { data, fetchedAt, error: null };
       updateEntry(key, entry);
       cacheStorage.saveEntry(key, entry).catch(ignoreStorageError);
@@ -54,12 +60,21 @@ export function createReadCache(storage) {
     return promise;
   }
 
-  async function restoreEntry(key) {
-    const stored = await cacheStorage.loadEntry(key).catch(ignoreStorageError);
-    const current = store.getState()[key];
-    if (stored && current?.data === undefined && !current?.isDenied) {
-      updateEntry(key, { data: stored.data, fetchedAt: stored.fetchedAt });
-    }
+  async function restoreRequestedEntries() {
+    const keys = [...keysToRestore];
+    keysToRestore.clear();
+    const storedPairs = (await cacheStorage.loadEntries(keys).catch(ignoreStorageError)) ?? [];
+    const entries = store.getState();
+    const restoredPairs = storedPairs
+      .filter(([key]) => entries[key]?.data === undefined && !entries[key]?.isDenied)
+      .map(([key, { data, fetchedAt }]) => [key, { ...entries[key], data, fetchedAt }]);
+    if (restoredPairs.length > 0) store.setState(Object.fromEntries(restoredPairs));
+  }
+
+  /** The reads that a screen mounts together share one storage read, and so one render. */
+  function requestRestore(key) {
+    if (keysToRestore.size === 0) queueMicrotask(restoreRequestedEntries);
+    keysToRestore.add(key);
   }
 
   function evictUnusedEntries() {
@@ -81,7 +96,7 @@ export function createReadCache(storage) {
     /** Keeps `key` in memory until the returned function is called. */
     retainEntry(key) {
       readerCounts.set(key, (readerCounts.get(key) ?? 0) + 1);
-      if (store.getState()[key]?.data === undefined) restoreEntry(key);
+      if (store.getState()[key]?.data === undefined) requestRestore(key);
       return () => {
         readerCounts.set(key, readerCounts.get(key) - 1);
         evictUnusedEntries();

@@ -10,7 +10,7 @@ export function createReadCacheStorage(storage) {
 
   async function removeEntries(keys) {
     keys.forEach((key) => lengthByKey.delete(key));
-    await storage.multiRemove(keys.map((key) => KEY_PREFIX + key));
+    if (keys.length > 0) await storage.multiRemove(keys.map((key) => KEY_PREFIX + key));
     await storage.setItem(INDEX_KEY, JSON.stringify([...lengthByKey]));
   }
 
@@ -27,8 +27,14 @@ export function createReadCacheStorage(storage) {
       lengthByKey = new Map(JSON.parse(await storage.getItem(INDEX_KEY)));
     },
 
-    async loadEntry(key) {
-      return lengthByKey.has(key) ? JSON.parse(await storage.getItem(KEY_PREFIX + key)) : null;
+    /** Resolves to `[key, entry]` for each of `keys` that is stored. */
+    async loadEntries(keys) {
+      const storedKeys = keys.filter((key) => lengthByKey.has(key));
+      if (storedKeys.length === 0) return [];
+      const pairs = await storage.multiGet(storedKeys.map((key) => KEY_PREFIX + key));
+      return pairs
+        .filter(([, entryJson]) => entryJson !== null)
+        .map(([key, entryJson]) => [key.slice(KEY_PREFIX.length), JSON.parse(entryJson)]);
     },
 
     async saveEntry(key, entry) {

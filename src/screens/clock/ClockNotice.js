@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Notice } from '../../components/Notice';
 import { useAnsweredRecords } from '../../hooks/useAnsweredRecords';
+import { useFetchTime } from '../../hooks/useFetchTime';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePendingRecords } from '../../hooks/usePendingRecords';
 import { useProject } from '../../hooks/useProject';
@@ -24,7 +25,8 @@ export function ClockNotice({ clock }) {
     .filter((record) => clock.now - record.answeredAt < REFUSAL_NOTICE_MS)
     .filter(isOwnTap)
     .filter(isRefusedRecord).length;
-  const { fetchedAt, error } = clock.query;
+  const fetchedAt = useFetchTime(clock.query);
+  const { error } = clock.query;
 
   if (pendingRecord) {
     const { action, time } = describeRecord(pendingRecord);

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useNow } from '../../hooks/useNow';
+import { useFetchTime } from '../../hooks/useFetchTime';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useProject } from '../../hooks/useProject';
 import { useRepeatedCall } from '../../hooks/useRepeatedCall';
@@ -28,6 +29,7 @@ export function DevicesScreen() {
   const { projectId } = useProject();
   const query = usePagedQuery('/devices', { query: { project_id: projectId } });
   const { items, refetch } = query;
+  const fetchedAt = useFetchTime(query);
 
   // A heartbeat sends no live message.
   useRepeatedCall(refetch, POLL_INTERVAL_MS);
@@ -41,10 +43,10 @@ export function DevicesScreen() {
             keyExtractor={(device) => `${device.user_id}:${device.device_id}`}
             renderItem={({ item, index }) => (
               <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-                <DeviceRow device={item} fetchedAt={query.fetchedAt} />
+                <DeviceRow device={item} fetchedAt={fetchedAt} />
               </CardSegment>
             )}
-            extraData={query.fetchedAt}
+            extraData={fetchedAt}
             ListHeaderComponent={
               items.length > 0 ? (
                 <Text color="onSurfaceVariant" style={styles.introduction}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useFetchTime } from '../../../hooks/useFetchTime';
 import { useProject } from '../../../hooks/useProject';
 import { useQuery } from '../../../hooks/useQuery';
 
@@ -24,11 +25,12 @@ export function useHoursFilters() {
     { topics: ['hours'] },
   );
   const pendingDays = daysQuery.data?.days ?? NO_DAYS;
+  const daysFetchedAt = useFetchTime(daysQuery, { isEnabled: chosen.day === undefined });
   const changeFilters = (changes) => setChosen((current) => ({ ...current, ...changes }));
 
   const day = chosen.day === undefined ? (pendingDays[0]?.day ?? null) : chosen.day;
   // The first fresh answer fixes the day, so that approving it does not switch to the next.
-  if (chosen.day === undefined && daysQuery.fetchedAt >= mountedAt) changeFilters({ day });
+  if (daysFetchedAt >= mountedAt) changeFilters({ day });
 
   return {
     filters: { ...chosen, day },

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFetchTime } from '../../../hooks/useFetchTime';
 import { useNow } from '../../../hooks/useNow';
 import { usePreference } from '../../../hooks/usePreference';
 import { useProject } from '../../../hooks/useProject';
@@ -43,7 +44,7 @@ export function useBarView(linkedPostId) {
     { topics: ['presence', 'schedule'] },
   );
   const list = query.data ?? EMPTY_LIST;
-  const records = useUnsettledRecords(query.fetchedAt).filter(
+  const records = useUnsettledRecords(useFetchTime(query)).filter(
     ({ payload }) => payload.project_id === project.id,
   );
   const crew = isToday ? applyClockRecords(list.crew, records, post.id) : list.crew;

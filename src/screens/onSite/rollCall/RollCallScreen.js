@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { PrintButton } from '../../../components/PrintButton';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
+import { useFetchTime } from '../../../hooks/useFetchTime';
 import { useNow } from '../../../hooks/useNow';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
@@ -25,7 +26,7 @@ export function RollCallScreen() {
     () => groupPeople(people, grouping, projectValue),
     [people, grouping, projectValue],
   );
-  const { fetchedAt } = query;
+  const fetchedAt = useFetchTime(query);
 
   const loadDocument = () =>
     createRollCallDocument(

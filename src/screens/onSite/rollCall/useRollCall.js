@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useCachedRead } from '../../../hooks/useCachedRead';
+import { useFetchTime } from '../../../hooks/useFetchTime';
 import { useProject } from '../../../hooks/useProject';
 import { useRepeatedCall } from '../../../hooks/useRepeatedCall';
 import { useRuntime } from '../../../hooks/useRuntime';
@@ -43,7 +44,7 @@ export function useRollCall() {
   const { projectId } = useProject();
   const { requestKey, load } = useRollCallLoader();
   const query = useCachedRead(requestKey, load);
-  const records = useUnsettledRecords(query.fetchedAt);
+  const records = useUnsettledRecords(useFetchTime(query));
   const { data } = query;
   useRepeatedCall(query.refetch, REFETCH_INTERVAL_MS, useIsFocused());
 
