@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsWide } from '../hooks/useIsWide';
 import { useUser } from '../hooks/useUser';
 import { listTabs } from './routes';
-import { renderSceneLayout } from './SceneLayout';
+import { renderTabLayout } from './SceneLayout';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator();
@@ -12,15 +12,15 @@ export function HomeTabs() {
   const tabBarPosition = useIsWide() ? 'left' : 'bottom';
   return (
     <Tab.Navigator
-      screenLayout={renderSceneLayout}
+      screenLayout={renderTabLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition }}
     >
-      {listTabs(user).map(({ name, component, tab }) => (
+      {listTabs(user).map(({ name, getComponent, tab }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{ title: tab.title, iconName: tab.icon }}
         />
       ))}

@@ -75,11 +75,11 @@ function SignedInNavigator() {
 }
 
 function listSignedInScreens(user, hasProject, isKioskMode) {
-  const picker = { name: 'Home', component: ProjectPickerScreen };
+  const picker = { name: 'Home', getComponent: () => ProjectPickerScreen };
   if (isKioskMode) return hasProject ? listFeatureEntries('kioskScreens') : [picker];
   const stackScreens = listStackScreens(user);
   return hasProject
-    ? [{ name: 'Home', component: HomeTabs }, ...stackScreens]
+    ? [{ name: 'Home', getComponent: () => HomeTabs }, ...stackScreens]
     : [picker, ...stackScreens.filter((screen) => screen.worksWithoutProject)];
 }
 

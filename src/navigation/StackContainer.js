@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 import { useServices } from '../hooks/useRuntime';
 import { t } from '../i18n';
-import { renderSceneLayout } from './SceneLayout';
+import { renderStackLayout } from './SceneLayout';
 
 const Stack = createStackNavigator();
 
@@ -42,12 +42,12 @@ export function StackContainer({ screens, linking, ignoresAddress, children }) {
       documentTitle={DOCUMENT_TITLE}
     >
       <Portal.Host>
-        <Stack.Navigator screenLayout={renderSceneLayout} screenOptions={SCREEN_OPTIONS}>
-          {screens.map(({ name, component, isSheet }) => (
+        <Stack.Navigator screenLayout={renderStackLayout} screenOptions={SCREEN_OPTIONS}>
+          {screens.map(({ name, getComponent, isSheet }) => (
             <Stack.Screen
               key={name}
               name={name}
-              component={component}
+              getComponent={getComponent}
               options={isSheet ? SHEET_OPTIONS : undefined}
             />
           ))}

@@ -19,7 +19,8 @@ import { hasPermission } from '../utils/permissions';
 /**
  * What each directory of src/screens/ adds to the app, in display order. Every key is optional.
  *
- * - `screens`: stack screens `{name, path, component, permissions, isSheet, worksWithoutProject}`.
+ * - `screens`: stack screens `{name, path, getComponent, permissions, isSheet, worksWithoutProject}`.
+ *   `getComponent` requires the screen's module, so start-up evaluates only the first screen.
  *   With `tab: {title, icon, audience}`, it is a tab for that audience ('crew' or 'staff') and a
  *   stack screen for the other.
  * - `signedOutScreens`, `kioskScreens`: the stacks of those two modes; the first screen opens.

@@ -5,7 +5,7 @@ import { MoreScreen } from './MoreScreen';
 const MORE_TAB = {
   name: 'More',
   path: 'more',
-  component: MoreScreen,
+  getComponent: () => MoreScreen,
   tab: { title: t('common.more'), icon: 'dots-horizontal-circle' },
 };
 

@@ -1,10 +1,16 @@
 import { t } from '../../i18n';
-import { AuditLogScreen } from './AuditLogScreen';
 
 const permissions = ['audit.view'];
 
 export const auditFeature = {
-  screens: [{ name: 'AuditLog', path: 'audit', component: AuditLogScreen, permissions }],
+  screens: [
+    {
+      name: 'AuditLog',
+      path: 'audit',
+      getComponent: () => require('./AuditLogScreen').AuditLogScreen,
+      permissions,
+    },
+  ],
   menuItems: [
     {
       section: 'project',

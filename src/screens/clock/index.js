@@ -1,18 +1,21 @@
 import { t } from '../../i18n';
-import { ClockScreen } from './ClockScreen';
 import { SyncFailureBanner } from './SyncFailureBanner';
-import { SyncStatusScreen } from './SyncStatusScreen';
 
 export const clockFeature = {
   screens: [
     {
       name: 'Clock',
       path: 'clock',
-      component: ClockScreen,
+      getComponent: () => require('./ClockScreen').ClockScreen,
       permissions: ['clock.self'],
       tab: { title: t('clock.title'), icon: 'clock', audience: 'crew' },
     },
-    { name: 'SyncStatus', path: 'sync', component: SyncStatusScreen, worksWithoutProject: true },
+    {
+      name: 'SyncStatus',
+      path: 'sync',
+      getComponent: () => require('./SyncStatusScreen').SyncStatusScreen,
+      worksWithoutProject: true,
+    },
   ],
   menuItems: [
     {

@@ -1,36 +1,32 @@
 import { t } from '../../i18n';
-import { AddEntryScreen } from './entry/AddEntryScreen';
-import { ClockEventScreen } from './entry/ClockEventScreen';
-import { TimeEntryScreen } from './entry/TimeEntryScreen';
-import { HoursScreen } from './list/HoursScreen';
 
 export const hoursFeature = {
   screens: [
     {
       name: 'Hours',
       path: 'hours',
-      component: HoursScreen,
+      getComponent: () => require('./list/HoursScreen').HoursScreen,
       permissions: ['hours.view'],
       tab: { title: t('hours.title'), icon: 'clipboard-clock', audience: 'staff' },
     },
     {
       name: 'TimeEntry',
       path: 'hours/entries/:entryId',
-      component: TimeEntryScreen,
+      getComponent: () => require('./entry/TimeEntryScreen').TimeEntryScreen,
       permissions: ['hours.view'],
       isSheet: true,
     },
     {
       name: 'ClockEvent',
       path: 'hours/taps/:eventId',
-      component: ClockEventScreen,
+      getComponent: () => require('./entry/ClockEventScreen').ClockEventScreen,
       permissions: ['hours.view'],
       isSheet: true,
     },
     {
       name: 'AddTimeEntry',
       path: 'hours/add',
-      component: AddEntryScreen,
+      getComponent: () => require('./entry/AddEntryScreen').AddEntryScreen,
       permissions: ['hours.correct'],
       isSheet: true,
     },

@@ -1,8 +1,5 @@
 import { t } from '../../i18n';
-import { DevicesScreen } from './DevicesScreen';
 import { KioskProjectSelector } from './KioskProjectSelector';
-import { KioskScreen } from './KioskScreen';
-import { StartKioskScreen } from './StartKioskScreen';
 
 const KIOSK_PERMISSIONS = ['clock.others'];
 const DEVICES_PERMISSIONS = ['hours.approve', 'hours.correct'];
@@ -12,17 +9,19 @@ export const kioskFeature = {
     {
       name: 'StartKiosk',
       path: 'start-kiosk',
-      component: StartKioskScreen,
+      getComponent: () => require('./StartKioskScreen').StartKioskScreen,
       permissions: KIOSK_PERMISSIONS,
     },
     {
       name: 'Devices',
       path: 'devices',
-      component: DevicesScreen,
+      getComponent: () => require('./DevicesScreen').DevicesScreen,
       permissions: DEVICES_PERMISSIONS,
     },
   ],
-  kioskScreens: [{ name: 'Kiosk', path: 'kiosk', component: KioskScreen }],
+  kioskScreens: [
+    { name: 'Kiosk', path: 'kiosk', getComponent: () => require('./KioskScreen').KioskScreen },
+  ],
   menuItems: [
     {
       section: 'work',

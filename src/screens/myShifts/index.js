@@ -1,7 +1,4 @@
 import { t } from '../../i18n';
-import { BadgeScreen } from './BadgeScreen';
-import { CalendarFeedScreen } from './CalendarFeedScreen';
-import { MyShiftsScreen } from './MyShiftsScreen';
 import { ReminderScheduler } from './ReminderScheduler';
 
 const permissions = ['clock.self'];
@@ -11,12 +8,22 @@ export const myShiftsFeature = {
     {
       name: 'MyShifts',
       path: 'my-shifts',
-      component: MyShiftsScreen,
+      getComponent: () => require('./MyShiftsScreen').MyShiftsScreen,
       permissions,
       tab: { title: t('myShifts.title'), icon: 'calendar-account', audience: 'crew' },
     },
-    { name: 'MyBadge', path: 'my-badge', component: BadgeScreen, permissions },
-    { name: 'CalendarFeed', path: 'calendar', component: CalendarFeedScreen, permissions },
+    {
+      name: 'MyBadge',
+      path: 'my-badge',
+      getComponent: () => require('./BadgeScreen').BadgeScreen,
+      permissions,
+    },
+    {
+      name: 'CalendarFeed',
+      path: 'calendar',
+      getComponent: () => require('./CalendarFeedScreen').CalendarFeedScreen,
+      permissions,
+    },
   ],
   menuItems: [
     {

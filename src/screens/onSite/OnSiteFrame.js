@@ -6,8 +6,8 @@ import { sizes } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useIsWide } from '../../hooks/useIsWide';
 import { t } from '../../i18n';
-import { LiveBadge } from '../../navigation/LiveBadge';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { LiveBadge } from './LiveBadge';
 
 const SECTIONS = ['map', 'bars', 'headcount'];
 

@@ -1,7 +1,5 @@
 import { t } from '../../i18n';
 import { OnSiteOverlay } from './OnSiteOverlay';
-import { OnSiteScreen } from './OnSiteScreen';
-import { RollCallScreen } from './rollCall/RollCallScreen';
 
 const permissions = ['presence.view'];
 
@@ -10,11 +8,16 @@ export const onSiteFeature = {
     {
       name: 'OnSite',
       path: 'on-site',
-      component: OnSiteScreen,
+      getComponent: () => require('./OnSiteScreen').OnSiteScreen,
       permissions,
       tab: { title: t('onSite.title'), icon: 'map-marker-radius', audience: 'staff' },
     },
-    { name: 'RollCall', path: 'roll-call', component: RollCallScreen, permissions },
+    {
+      name: 'RollCall',
+      path: 'roll-call',
+      getComponent: () => require('./rollCall/RollCallScreen').RollCallScreen,
+      permissions,
+    },
   ],
   menuItems: [
     {

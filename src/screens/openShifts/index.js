@@ -1,20 +1,27 @@
 import { t } from '../../i18n';
-import { HandoversScreen } from './HandoversScreen';
-import { OpenShiftsScreen } from './OpenShiftsScreen';
 import { PendingHandoverCount } from './PendingHandoverCount';
-import { ShortageScreen } from './ShortageScreen';
 
 const claiming = ['shifts.claim'];
 const staffing = ['schedule.staff'];
 
 export const openShiftsFeature = {
   screens: [
-    { name: 'OpenShifts', path: 'open-shifts', component: OpenShiftsScreen, permissions: claiming },
-    { name: 'Handovers', path: 'handovers', component: HandoversScreen, permissions: staffing },
+    {
+      name: 'OpenShifts',
+      path: 'open-shifts',
+      getComponent: () => require('./OpenShiftsScreen').OpenShiftsScreen,
+      permissions: claiming,
+    },
+    {
+      name: 'Handovers',
+      path: 'handovers',
+      getComponent: () => require('./HandoversScreen').HandoversScreen,
+      permissions: staffing,
+    },
     {
       name: 'Shortage',
       path: 'shortage/:postId',
-      component: ShortageScreen,
+      getComponent: () => require('./ShortageScreen').ShortageScreen,
       permissions: staffing,
     },
   ],

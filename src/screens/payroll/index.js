@@ -1,10 +1,16 @@
 import { t } from '../../i18n';
-import { ExportScreen } from './ExportScreen';
 
 const permissions = ['hours.export'];
 
 export const payrollFeature = {
-  screens: [{ name: 'Export', path: 'export', component: ExportScreen, permissions }],
+  screens: [
+    {
+      name: 'Export',
+      path: 'export',
+      getComponent: () => require('./ExportScreen').ExportScreen,
+      permissions,
+    },
+  ],
   menuItems: [
     {
       section: 'project',

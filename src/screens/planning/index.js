@@ -1,49 +1,43 @@
 import { t } from '../../i18n';
-import { PlanningScreen } from './board/PlanningScreen';
-import { CopyDayScreen } from './bulk/CopyDayScreen';
-import { FinalizeDayScreen } from './bulk/FinalizeDayScreen';
-import { MoveShowScreen } from './bulk/MoveShowScreen';
-import { ShiftEditorScreen } from './editor/ShiftEditorScreen';
-import { StaffingScreen } from './staffing/StaffingScreen';
 
 export const planningFeature = {
   screens: [
     {
       name: 'Planning',
       path: 'planning',
-      component: PlanningScreen,
+      getComponent: () => require('./board/PlanningScreen').PlanningScreen,
       permissions: ['schedule.view'],
       tab: { title: t('planning.title'), icon: 'calendar-month', audience: 'staff' },
     },
     {
       name: 'ShiftEditor',
       path: 'planning/shift',
-      component: ShiftEditorScreen,
+      getComponent: () => require('./editor/ShiftEditorScreen').ShiftEditorScreen,
       permissions: ['schedule.edit'],
     },
     {
       name: 'Staffing',
       path: 'planning/staffing/:shiftId',
-      component: StaffingScreen,
+      getComponent: () => require('./staffing/StaffingScreen').StaffingScreen,
       permissions: ['schedule.view'],
       isSheet: true,
     },
     {
       name: 'CopyDay',
       path: 'planning/copy-day',
-      component: CopyDayScreen,
+      getComponent: () => require('./bulk/CopyDayScreen').CopyDayScreen,
       permissions: ['schedule.edit'],
     },
     {
       name: 'FinalizeDay',
       path: 'planning/finalize-day',
-      component: FinalizeDayScreen,
+      getComponent: () => require('./bulk/FinalizeDayScreen').FinalizeDayScreen,
       permissions: ['schedule.finalize'],
     },
     {
       name: 'MoveShow',
       path: 'planning/move-show',
-      component: MoveShowScreen,
+      getComponent: () => require('./bulk/MoveShowScreen').MoveShowScreen,
       permissions: ['schedule.edit'],
     },
   ],

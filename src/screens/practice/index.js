@@ -1,6 +1,5 @@
 import { t } from '../../i18n';
 import { PracticeOverlay } from './PracticeOverlay';
-import { PracticeTourScreen } from './PracticeTourScreen';
 
 // Every role except kiosk has it.
 const permissions = ['clock.self'];
@@ -10,7 +9,7 @@ export const practiceFeature = {
     {
       name: 'PracticeTour',
       path: 'practice',
-      component: PracticeTourScreen,
+      getComponent: () => require('./PracticeTourScreen').PracticeTourScreen,
       permissions,
       worksWithoutProject: true,
     },

@@ -1,21 +1,27 @@
 import { t } from '../../i18n';
-import { NewProjectScreen } from './NewProjectScreen';
-import { ProjectEditorScreen } from './ProjectEditorScreen';
-import { ProjectPickerScreen } from './ProjectPickerScreen';
 
 const permissions = ['projects.manage'];
 
 export const projectsFeature = {
   screens: [
-    { name: 'SwitchProject', path: 'projects', component: ProjectPickerScreen },
+    {
+      name: 'SwitchProject',
+      path: 'projects',
+      getComponent: () => require('./ProjectPickerScreen').ProjectPickerScreen,
+    },
     {
       name: 'NewProject',
       path: 'projects/new',
-      component: NewProjectScreen,
+      getComponent: () => require('./NewProjectScreen').NewProjectScreen,
       permissions,
       worksWithoutProject: true,
     },
-    { name: 'ProjectEditor', path: 'setup/project', component: ProjectEditorScreen, permissions },
+    {
+      name: 'ProjectEditor',
+      path: 'setup/project',
+      getComponent: () => require('./ProjectEditorScreen').ProjectEditorScreen,
+      permissions,
+    },
   ],
   menuItems: [
     {

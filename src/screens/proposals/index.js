@@ -1,23 +1,38 @@
 import { t } from '../../i18n';
-import { AutoStaffScreen } from './autoStaff/AutoStaffScreen';
-import { ProposalScreen } from './autoStaff/ProposalScreen';
-import { AvailabilityScreen } from './availability/AvailabilityScreen';
-import { TimeOffEditorScreen } from './availability/TimeOffEditorScreen';
-import { SkillsScreen } from './skills/SkillsScreen';
 
 const forCrew = { permissions: ['clock.self'] };
 const forStaffers = { permissions: ['schedule.staff'] };
 
 export const proposalsFeature = {
   screens: [
-    { name: 'Availability', path: 'availability', component: AvailabilityScreen, ...forCrew },
-    { name: 'TimeOffEditor', path: 'availability/new', component: TimeOffEditorScreen, ...forCrew },
-    { name: 'Skills', path: 'skills', component: SkillsScreen, ...forStaffers },
-    { name: 'AutoStaff', path: 'planning/auto-staff', component: AutoStaffScreen, ...forStaffers },
+    {
+      name: 'Availability',
+      path: 'availability',
+      getComponent: () => require('./availability/AvailabilityScreen').AvailabilityScreen,
+      ...forCrew,
+    },
+    {
+      name: 'TimeOffEditor',
+      path: 'availability/new',
+      getComponent: () => require('./availability/TimeOffEditorScreen').TimeOffEditorScreen,
+      ...forCrew,
+    },
+    {
+      name: 'Skills',
+      path: 'skills',
+      getComponent: () => require('./skills/SkillsScreen').SkillsScreen,
+      ...forStaffers,
+    },
+    {
+      name: 'AutoStaff',
+      path: 'planning/auto-staff',
+      getComponent: () => require('./autoStaff/AutoStaffScreen').AutoStaffScreen,
+      ...forStaffers,
+    },
     {
       name: 'StaffingProposal',
       path: 'planning/proposals/:proposalId',
-      component: ProposalScreen,
+      getComponent: () => require('./autoStaff/ProposalScreen').ProposalScreen,
       ...forStaffers,
     },
   ],

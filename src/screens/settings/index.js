@@ -1,13 +1,22 @@
 import { t } from '../../i18n';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { PrivacyScreen } from './PrivacyScreen';
-import { SettingsScreen } from './SettingsScreen';
 
 export const settingsFeature = {
   screens: [
-    { name: 'Settings', path: 'settings', component: SettingsScreen },
-    { name: 'ChangePassword', path: 'settings/password', component: ChangePasswordScreen },
-    { name: 'Privacy', path: 'settings/privacy', component: PrivacyScreen },
+    {
+      name: 'Settings',
+      path: 'settings',
+      getComponent: () => require('./SettingsScreen').SettingsScreen,
+    },
+    {
+      name: 'ChangePassword',
+      path: 'settings/password',
+      getComponent: () => require('./ChangePasswordScreen').ChangePasswordScreen,
+    },
+    {
+      name: 'Privacy',
+      path: 'settings/privacy',
+      getComponent: () => require('./PrivacyScreen').PrivacyScreen,
+    },
   ].map((screen) => ({ ...screen, worksWithoutProject: true })),
   menuItems: [
     {

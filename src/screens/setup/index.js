@@ -1,27 +1,59 @@
 import { t } from '../../i18n';
-import { CompaniesScreen } from './CompaniesScreen';
-import { CompanyEditorScreen } from './CompanyEditorScreen';
-import { DayPhasesScreen } from './DayPhasesScreen';
-import { PostEditorScreen } from './PostEditorScreen';
 import { recordKinds } from './recordKinds';
-import { RoleEditorScreen } from './RoleEditorScreen';
-import { RolesAndPostsScreen } from './RolesAndPostsScreen';
-import { ShowEditorScreen } from './ShowEditorScreen';
-import { ShowsScreen } from './ShowsScreen';
 
 const forPlanners = { permissions: ['schedule.edit'] };
 const forAdmins = { permissions: ['projects.manage'] };
 
 export const setupFeature = {
   screens: [
-    { name: 'RolesAndPosts', path: 'setup', component: RolesAndPostsScreen, ...forPlanners },
-    { name: 'RoleEditor', path: 'setup/role', component: RoleEditorScreen, ...forPlanners },
-    { name: 'PostEditor', path: 'setup/post', component: PostEditorScreen, ...forPlanners },
-    { name: 'Shows', path: 'setup/shows', component: ShowsScreen, ...forPlanners },
-    { name: 'ShowEditor', path: 'setup/show', component: ShowEditorScreen, ...forPlanners },
-    { name: 'Companies', path: 'setup/companies', component: CompaniesScreen, ...forAdmins },
-    { name: 'CompanyEditor', path: 'setup/company', component: CompanyEditorScreen, ...forAdmins },
-    { name: 'DayPhases', path: 'setup/days', component: DayPhasesScreen, ...forAdmins },
+    {
+      name: 'RolesAndPosts',
+      path: 'setup',
+      getComponent: () => require('./RolesAndPostsScreen').RolesAndPostsScreen,
+      ...forPlanners,
+    },
+    {
+      name: 'RoleEditor',
+      path: 'setup/role',
+      getComponent: () => require('./RoleEditorScreen').RoleEditorScreen,
+      ...forPlanners,
+    },
+    {
+      name: 'PostEditor',
+      path: 'setup/post',
+      getComponent: () => require('./PostEditorScreen').PostEditorScreen,
+      ...forPlanners,
+    },
+    {
+      name: 'Shows',
+      path: 'setup/shows',
+      getComponent: () => require('./ShowsScreen').ShowsScreen,
+      ...forPlanners,
+    },
+    {
+      name: 'ShowEditor',
+      path: 'setup/show',
+      getComponent: () => require('./ShowEditorScreen').ShowEditorScreen,
+      ...forPlanners,
+    },
+    {
+      name: 'Companies',
+      path: 'setup/companies',
+      getComponent: () => require('./CompaniesScreen').CompaniesScreen,
+      ...forAdmins,
+    },
+    {
+      name: 'CompanyEditor',
+      path: 'setup/company',
+      getComponent: () => require('./CompanyEditorScreen').CompanyEditorScreen,
+      ...forAdmins,
+    },
+    {
+      name: 'DayPhases',
+      path: 'setup/days',
+      getComponent: () => require('./DayPhasesScreen').DayPhasesScreen,
+      ...forAdmins,
+    },
   ],
   menuItems: [
     {

@@ -1,13 +1,17 @@
-import { ForgotPasswordScreen } from './ForgotPasswordScreen';
-import { SetPasswordScreen } from './SetPasswordScreen';
-import { SignInScreen } from './SignInScreen';
-
-const setPassword = { name: 'SetPassword', path: 'set-password', component: SetPasswordScreen };
+const setPassword = {
+  name: 'SetPassword',
+  path: 'set-password',
+  getComponent: () => require('./SetPasswordScreen').SetPasswordScreen,
+};
 
 export const signInFeature = {
   signedOutScreens: [
-    { name: 'SignIn', path: 'sign-in', component: SignInScreen },
-    { name: 'ForgotPassword', path: 'forgot-password', component: ForgotPasswordScreen },
+    { name: 'SignIn', path: 'sign-in', getComponent: () => require('./SignInScreen').SignInScreen },
+    {
+      name: 'ForgotPassword',
+      path: 'forgot-password',
+      getComponent: () => require('./ForgotPasswordScreen').ForgotPasswordScreen,
+    },
     setPassword,
   ],
   // A mailed link may open in a browser where someone is signed in.

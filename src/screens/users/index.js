@@ -1,11 +1,5 @@
 import { t } from '../../i18n';
-import { ImportScreen } from './ImportScreen';
-import { OnboardingScreen } from './OnboardingScreen';
-import { PermissionsScreen } from './PermissionsScreen';
-import { UserEditorScreen } from './UserEditorScreen';
 import { UserRefresher } from './UserRefresher';
-import { UserScreen } from './UserScreen';
-import { UsersScreen } from './UsersScreen';
 
 const permissions = ['users.manage'];
 const ofProject = { permissions };
@@ -13,12 +7,42 @@ const ofOrganization = { permissions, worksWithoutProject: true };
 
 export const usersFeature = {
   screens: [
-    { name: 'Users', path: 'users', component: UsersScreen, ...ofOrganization },
-    { name: 'UserEditor', path: 'users/edit', component: UserEditorScreen, ...ofOrganization },
-    { name: 'UserImport', path: 'users/import', component: ImportScreen, ...ofProject },
-    { name: 'Onboarding', path: 'users/onboarding', component: OnboardingScreen, ...ofProject },
-    { name: 'User', path: 'users/:userId', component: UserScreen, ...ofOrganization },
-    { name: 'Permissions', path: 'permissions', component: PermissionsScreen, ...ofOrganization },
+    {
+      name: 'Users',
+      path: 'users',
+      getComponent: () => require('./UsersScreen').UsersScreen,
+      ...ofOrganization,
+    },
+    {
+      name: 'UserEditor',
+      path: 'users/edit',
+      getComponent: () => require('./UserEditorScreen').UserEditorScreen,
+      ...ofOrganization,
+    },
+    {
+      name: 'UserImport',
+      path: 'users/import',
+      getComponent: () => require('./ImportScreen').ImportScreen,
+      ...ofProject,
+    },
+    {
+      name: 'Onboarding',
+      path: 'users/onboarding',
+      getComponent: () => require('./OnboardingScreen').OnboardingScreen,
+      ...ofProject,
+    },
+    {
+      name: 'User',
+      path: 'users/:userId',
+      getComponent: () => require('./UserScreen').UserScreen,
+      ...ofOrganization,
+    },
+    {
+      name: 'Permissions',
+      path: 'permissions',
+      getComponent: () => require('./PermissionsScreen').PermissionsScreen,
+      ...ofOrganization,
+    },
   ],
   menuItems: [
     {

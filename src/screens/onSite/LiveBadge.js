@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Badge } from '../components/Badge';
-import { t } from '../i18n';
-import { liveStatusStore } from '../stores/liveStatus';
+import { Badge } from '../../components/Badge';
+import { t } from '../../i18n';
+import { liveStatusStore } from '../../stores/liveStatus';
 
 const LOOKS = {
   connecting: { tone: 'neutral', icon: 'sync' },
