@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { usePreference } from '../../hooks/usePreference';
@@ -25,7 +24,9 @@ export function OnSiteScreen({ route, navigation }) {
   const section = linkedSection in COMPONENT_BY_SECTION ? linkedSection : lastSection;
 
   // A shift that starts or ends changes the required counts without any live message.
-  useRepeatedCall(() => cache.invalidateReads(['presence']), REFETCH_INTERVAL_MS, useIsFocused());
+  useRepeatedCall(() => {
+    if (navigation.isFocused()) cache.invalidateReads(['presence']);
+  }, REFETCH_INTERVAL_MS);
 
   function openSection(nextSection, nextPostId) {
     setLastSection(nextSection);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -13,8 +13,8 @@ const presenceWithNoor = createPresence({
   users: [{ user_id: 'noor', display_name: 'Noor Visser' }],
 });
 
-function renderOnSite({ routes, ...options } = {}) {
-  return renderApp({
+async function renderOnSite({ routes, ...options } = {}) {
+  const app = await renderApp({
     appRole: 'planner',
     route: 'OnSite',
     routes: {
@@ -26,6 +26,10 @@ function renderOnSite({ routes, ...options } = {}) {
     },
     ...options,
   });
+  // The map draws its pins once it has a size, and Jest runs no layout.
+  const map = screen.queryByLabelText('Site map');
+  if (map) fireEvent(map, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } });
+  return app;
 }
 
 const getLatestSocket = (services) => services.openSocket.mock.results.at(-1).value;

@@ -27,8 +27,14 @@ function createDragGesture({ onChange, onDrop }) {
 }
 
 /** One result of layOutPins. With `onMove(postId, position)`, which must be stable, it is draggable. */
-export function MapPin({ pin: { post, x, y, box }, camera, isSelected, onSelect, onMove }) {
-  const { id, map_x: mapX, map_y: mapY } = post;
+export function MapPin({ onMove, ...pinProps }) {
+  // A gesture handler is the costliest part of a pin, so only a draggable one has it.
+  return onMove ? <DraggablePin {...pinProps} onMove={onMove} /> : <Pin {...pinProps} />;
+}
+
+function DraggablePin({ onMove, ...pinProps }) {
+  const { camera, pin } = pinProps;
+  const { id, map_x: mapX, map_y: mapY } = pin.post;
   const [dragOffset, setDragOffset] = useState(null);
 
   const dragGesture = useMemo(() => {
@@ -36,11 +42,14 @@ export function MapPin({ pin: { post, x, y, box }, camera, isSelected, onSelect,
       const point = camera.getPoint({ map_x: mapX, map_y: mapY });
       onMove(id, camera.getPosition({ x: point.x + offset.x, y: point.y + offset.y }));
     }
-    return createDragGesture({ onChange: setDragOffset, onDrop: dropPin })
-      .enabled(Boolean(onMove))
-      .withTestId(`pin:${id}`);
+    return createDragGesture({ onChange: setDragOffset, onDrop: dropPin }).withTestId(`pin:${id}`);
   }, [camera, id, mapX, mapY, onMove]);
 
+  return <Pin {...pinProps} dragGesture={dragGesture} dragOffset={dragOffset} />;
+}
+
+function Pin({ pin: { post, x, y, box }, camera, isSelected, onSelect, dragGesture, dragOffset }) {
+  const { id, map_x: mapX, map_y: mapY } = post;
   const transform = useMemo(
     () => [
       { translateX: Animated.multiply(camera.values.zoom, mapX * camera.mapSize.width) },
@@ -54,25 +63,24 @@ export function MapPin({ pin: { post, x, y, box }, camera, isSelected, onSelect,
     top: box.top - y + (dragOffset?.y ?? 0),
     width: box.width,
     height: box.height,
-    zIndex: Number(isSelected || dragOffset !== null),
+    zIndex: Number(isSelected || Boolean(dragOffset)),
   };
   const Face = FACE_BY_KIND[box.kind];
   const shortage = formatShortage(countShortage(post));
 
-  return (
-    <GestureDetector gesture={dragGesture}>
-      <Animated.View style={[styles.pin, frame, { transform }]}>
-        <Touchable
-          aria-label={joinDetails(post.name, formatPresence(post), shortage, formatNames(post))}
-          hitSlop={Math.max(0, (sizes.touchTarget - box.height) / 2)}
-          onPress={() => onSelect(id)}
-          style={styles.face}
-        >
-          <Face post={post} tailLeft={x - box.left} isSelected={isSelected} />
-        </Touchable>
-      </Animated.View>
-    </GestureDetector>
+  const view = (
+    <Animated.View style={[styles.pin, frame, { transform }]}>
+      <Touchable
+        aria-label={joinDetails(post.name, formatPresence(post), shortage, formatNames(post))}
+        hitSlop={Math.max(0, (sizes.touchTarget - box.height) / 2)}
+        onPress={() => onSelect(id)}
+        style={styles.face}
+      >
+        <Face post={post} tailLeft={x - box.left} isSelected={isSelected} />
+      </Touchable>
+    </Animated.View>
   );
+  return dragGesture ? <GestureDetector gesture={dragGesture}>{view}</GestureDetector> : view;
 }
 
 const styles = StyleSheet.create({ pin: { position: 'absolute' }, face: { flex: 1 } });

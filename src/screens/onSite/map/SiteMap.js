@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect, useMemo, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { IconButton } from '../../../components/IconButton';
 import { radii, spacing } from '../../../constants/theme';
@@ -24,9 +24,8 @@ const ZOOM_STEP = 2;
 export function SiteMap({ imageKey, ...canvasProps }) {
   const colors = useColors();
   const palette = useMapPalette();
-  const windowSize = useWindowDimensions();
   const source = useMediaSource(imageKey);
-  const [viewport, setViewport] = useState(windowSize);
+  const [viewport, setViewport] = useState(null);
   const [imageAspectRatio, setImageAspectRatio] = useState(DEFAULT_MAP_ASPECT_RATIO);
   const aspectRatio = imageKey ? imageAspectRatio : DEFAULT_MAP_ASPECT_RATIO;
 
@@ -34,31 +33,33 @@ export function SiteMap({ imageKey, ...canvasProps }) {
     <View
       role="group"
       aria-label={t('onSite.map.label')}
-      // A hidden tab reports an empty layout in browsers.
+      // A covered screen reports an empty layout in browsers.
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setViewport(layout)}
       style={[
         styles.viewport,
         { backgroundColor: imageKey ? colors.surfaceVariant : palette.water },
       ]}
     >
-      <MapCanvas
-        key={`${viewport.width}:${viewport.height}:${aspectRatio}`}
-        viewport={viewport}
-        aspectRatio={aspectRatio}
-        {...canvasProps}
-      >
-        {imageKey ? (
-          <Image
-            alt=""
-            source={source}
-            contentFit="contain"
-            onLoad={(event) => setImageAspectRatio(event.source.width / event.source.height)}
-            style={styles.image}
-          />
-        ) : (
-          <DefaultSiteMap />
-        )}
-      </MapCanvas>
+      {viewport && (
+        <MapCanvas
+          key={`${viewport.width}:${viewport.height}:${aspectRatio}`}
+          viewport={viewport}
+          aspectRatio={aspectRatio}
+          {...canvasProps}
+        >
+          {imageKey ? (
+            <Image
+              alt=""
+              source={source}
+              contentFit="contain"
+              onLoad={(event) => setImageAspectRatio(event.source.width / event.source.height)}
+              style={styles.image}
+            />
+          ) : (
+            <DefaultSiteMap />
+          )}
+        </MapCanvas>
+      )}
     </View>
   );
 }
