@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { maxFontScales, radii, spacing, tones } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
@@ -6,7 +7,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** An icon and a word on the fill of a `tone`. `isPlain` drops the fill; `isPill` suits headers. */
-export function Badge({ tone = 'neutral', icon, label, isPlain, isPill, style }) {
+export const Badge = memo(function Badge({
+  tone = 'neutral',
+  icon,
+  label,
+  isPlain,
+  isPill,
+  style,
+}) {
   const colors = useColors();
   const { fill, text } = tones[tone];
   const styleNames = clsx('badge', !isPlain && ['filled', { pill: isPill }]).split(' ');
@@ -26,7 +34,7 @@ export function Badge({ tone = 'neutral', icon, label, isPlain, isPill, style })
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },

@@ -1,8 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 import { useColors } from '../hooks/useColors';
 
 /** A decorative Material Community icon; `color` is a colour token or a literal colour. */
-export function Icon({ name, size = 20, color = 'onSurfaceVariant', style }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'onSurfaceVariant', style }) {
   const colors = useColors();
   return (
     <MaterialCommunityIcons
@@ -13,4 +14,4 @@ export function Icon({ name, size = 20, color = 'onSurfaceVariant', style }) {
       style={style}
     />
   );
-}
+});

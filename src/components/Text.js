@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { fontFamilies, maxFontScales, typeScale } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
@@ -6,7 +7,7 @@ import { useColors } from '../hooks/useColors';
  * `variant` is a key of typeScale, `weight` a key of fontFamilies, and `color` a colour token or a
  * literal colour. `tabular` aligns the digits of times and counts.
  */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   weight,
   color = 'onSurface',
@@ -21,16 +22,24 @@ export function Text({
       maxFontSizeMultiplier={maxFontScales[variant]}
       {...props}
       style={[
-        typeScale[variant],
         styles.text,
-        { color: colors[color] ?? color, textAlign: align },
-        weight && { fontFamily: fontFamilies[weight] },
+        variantStyles[variant],
+        weightStyles[weight],
         tabular && styles.tabular,
+        { color: colors[color] ?? color, textAlign: align },
         style,
       ]}
     />
   );
-}
+});
+
+const variantStyles = StyleSheet.create({ ...typeScale });
+
+const weightStyles = StyleSheet.create({
+  regular: { fontFamily: fontFamilies.regular },
+  semibold: { fontFamily: fontFamilies.semibold },
+  bold: { fontFamily: fontFamilies.bold },
+});
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },

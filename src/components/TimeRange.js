@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { getTimeRange } from '../utils/projectTime';
 import { Text } from './Text';
 
@@ -10,11 +11,11 @@ export function formatDayOffset(dayOffset) {
 }
 
 /** Shows "18:00–02:00" in `timeZone`, with a raised "+1" past midnight. Other props go to Text. */
-export function TimeRange({ start, end, timeZone, ...textProps }) {
+export const TimeRange = memo(function TimeRange({ start, end, timeZone, ...textProps }) {
   const { text, dayOffset } = getTimeRange(start, end, timeZone);
   return (
     <Text variant="denseTitle" tabular {...textProps}>
       {text + formatDayOffset(dayOffset)}
     </Text>
   );
-}
+});
