@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { VirtualList } from '../../components/VirtualList';
-import { spacing, tones } from '../../constants/theme';
+import { maxFontScales, spacing, tones } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
@@ -77,7 +77,12 @@ function Summary({ counts, selectedOutcome, onSelect }) {
             <Text variant="headline" tabular>
               {counts[outcome]}
             </Text>
-            <Text variant="caption" weight="semibold" color={tone.text}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={tone.text}
+              maxFontSizeMultiplier={maxFontScales.figure}
+            >
               {label}
             </Text>
           </Touchable>

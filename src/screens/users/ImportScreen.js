@@ -95,7 +95,7 @@ export function ImportScreen({ navigation }) {
       errorMessage={errorMessage}
       footer={
         <>
-          <Button mode="outlined" label={t('users.import.chooseAnother')} onPress={pickList} />
+          <Button mode="outlined" label={t('users.import.chooseAnother')} onPress={pickList} grow />
           <Button {...primaryAction} grow />
         </>
       }

@@ -142,7 +142,14 @@ export function UsersScreen({ navigation, route }) {
                   icon="account-multiple-plus-outline"
                   title={t('users.emptyTitle')}
                   message={t('users.emptyMessage')}
-                />
+                >
+                  {realProject && (
+                    <Button
+                      label={t('users.import.title')}
+                      onPress={() => navigation.navigate('UserImport')}
+                    />
+                  )}
+                </EmptyState>
               )}
             </ScrollContent>
           )
