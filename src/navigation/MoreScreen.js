@@ -11,7 +11,7 @@ import { joinDetails } from '../utils/joinDetails';
 import { listAllowedEntries } from './features';
 import { ScreenHeader } from './ScreenHeader';
 
-const SECTIONS = ['work', 'project', 'organization', 'account'];
+const SECTIONS = ['work', 'project', 'setup', 'organization', 'account'];
 
 /** Lists the menu items of every feature that the user may open. */
 export function MoreScreen({ navigation }) {

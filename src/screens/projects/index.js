@@ -25,7 +25,7 @@ export const projectsFeature = {
   ],
   menuItems: [
     {
-      section: 'project',
+      section: 'setup',
       title: t('projects.settings'),
       subtitle: t('projects.settingsSummary'),
       icon: 'tent',

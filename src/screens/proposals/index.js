@@ -46,7 +46,7 @@ export const proposalsFeature = {
       ...forCrew,
     },
     {
-      section: 'project',
+      section: 'setup',
       title: t('proposals.skills.title'),
       subtitle: t('proposals.skills.summary'),
       icon: 'account-star-outline',

@@ -57,7 +57,7 @@ export const setupFeature = {
   ],
   menuItems: [
     {
-      section: 'project',
+      section: 'setup',
       title: t('setup.rolesAndPosts'),
       subtitle: t('setup.rolesAndPostsSummary'),
       icon: recordKinds.role.icon,
@@ -65,7 +65,7 @@ export const setupFeature = {
       ...forPlanners,
     },
     {
-      section: 'project',
+      section: 'setup',
       title: t('setup.show.list'),
       subtitle: t('setup.show.summary'),
       icon: recordKinds.show.icon,
@@ -73,7 +73,7 @@ export const setupFeature = {
       ...forPlanners,
     },
     {
-      section: 'project',
+      section: 'setup',
       title: t('setup.days.title'),
       subtitle: t('setup.days.summary'),
       icon: 'calendar-range-outline',
@@ -81,7 +81,7 @@ export const setupFeature = {
       ...forAdmins,
     },
     {
-      section: 'project',
+      section: 'setup',
       title: t('setup.company.list'),
       subtitle: t('setup.company.summary'),
       icon: recordKinds.company.icon,
