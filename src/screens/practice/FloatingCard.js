@@ -19,7 +19,7 @@ export function FloatingCard({ area, target, isPassive, children }) {
     cardHeight,
     bottomOffset: BOTTOM_OFFSET,
   });
-  const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  const surface = { backgroundColor: colors.surface, borderColor: colors.outline };
 
   return (
     <View
