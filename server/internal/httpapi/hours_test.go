@@ -89,6 +89,7 @@ func (f hoursFixture) createEntryInEachSection(t *testing.T) []string {
 }
 
 func TestListTimeEntries_OrdersBySectionThenName(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	expectedNames := fixture.createEntryInEachSection(t)
 
@@ -96,6 +97,7 @@ func TestListTimeEntries_OrdersBySectionThenName(t *testing.T) {
 }
 
 func TestListTimeEntries_PagesAcrossSectionsWithoutGapsOrEmptyPages(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	expectedNames := fixture.createEntryInEachSection(t)
 
@@ -134,6 +136,7 @@ func TestListTimeEntries_SearchStaysWithinItsSection(t *testing.T) {
 }
 
 func TestListTimeEntries_AppliesEachFilter(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntryInEachSection(t)
 	fixture.CreateTimeEntry(t, fixture.CrewB, testutil.EntryOptions{ClockIn: "2027-07-08 22:00", ClockOut: "2027-07-09 02:00"})
@@ -150,6 +153,7 @@ func TestListTimeEntries_AppliesEachFilter(t *testing.T) {
 }
 
 func TestListTimeEntries_ManagerSeesOnlyOwnCompany(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	fixture.createEntry(t, fixture.CrewB, "10:00", "16:00")
@@ -160,6 +164,7 @@ func TestListTimeEntries_ManagerSeesOnlyOwnCompany(t *testing.T) {
 }
 
 func TestHoursReads_AnswerNotFoundToAnotherOrganization(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	entry := fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	outsider := testutil.NewFixture(t).Admin
@@ -173,6 +178,7 @@ func TestHoursReads_AnswerNotFoundToAnotherOrganization(t *testing.T) {
 }
 
 func TestListTimeEntries_IsForbiddenToCrewLeadsAndKiosks(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 
 	for _, viewer := range []*testutil.Client{fixture.CrewA, fixture.LeadA, fixture.KioskA} {
@@ -181,6 +187,7 @@ func TestListTimeEntries_IsForbiddenToCrewLeadsAndKiosks(t *testing.T) {
 }
 
 func TestSummarizeTimeEntries_TotalsEachSection(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntryInEachSection(t)
 
@@ -194,6 +201,7 @@ func TestSummarizeTimeEntries_TotalsEachSection(t *testing.T) {
 }
 
 func TestListPendingDays_LeavesOutDecidedDays(t *testing.T) {
+	t.Parallel()
 	fixture := newHoursFixture(t)
 	fixture.createEntry(t, fixture.CrewA, "10:00", "16:00")
 	fixture.CreateTimeEntry(t, fixture.CrewA, testutil.EntryOptions{ClockIn: "2027-07-08 10:00", ClockOut: "2027-07-08 16:00", Status: "approved"})
