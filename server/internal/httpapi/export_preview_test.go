@@ -19,12 +19,17 @@ func getExportPreview(t *testing.T, fixture *testutil.Fixture, viewer *testutil.
 	return testutil.Decode[api.ExportPreview](t, response, http.StatusOK)
 }
 
-// createShortExportEntries adds entryCount rejected entries, which may overlap, in one statement.
+// createShortExportEntries adds entryCount rejected entries, which may overlap. It spreads them over
+// many people, because flagging an entry reads the person's others.
 func createShortExportEntries(t *testing.T, fixture *testutil.Fixture, entryCount int) {
 	t.Helper()
-	fixture.Exec(t, `INSERT INTO time_entries (id, project_id, user_id, day, clock_in, clock_out, source, status, updated_at)
-		SELECT gen_random_uuid(), ?, ?, '2027-07-05', now(), now(), 'self', 'rejected', now() FROM generate_series(1, ?)`,
-		fixture.Project.ID, fixture.Planner.User.ID, entryCount)
+	const entriesPerPerson = 100
+	for remainingCount := entryCount; remainingCount > 0; remainingCount -= entriesPerPerson {
+		person := fixture.CreateUser(t, testutil.UserOptions{})
+		fixture.Exec(t, `INSERT INTO time_entries (id, project_id, user_id, day, clock_in, clock_out, source, status, updated_at)
+			SELECT gen_random_uuid(), ?, ?, '2027-07-05', now(), now(), 'self', 'rejected', now() FROM generate_series(1, ?)`,
+			fixture.Project.ID, person.User.ID, min(remainingCount, entriesPerPerson))
+	}
 }
 
 func TestPreviewExport_CountsRowsAndWhatIsLeftOut(t *testing.T) {
