@@ -46,6 +46,7 @@ test('acceptance check 5: double clock-in', async ({ page, festival }) => {
   const clockIn = new Date(Date.now() - HOUR_MS);
   await festival.createTimeEntry(noor, { clock_in: clockIn });
   await openClock(page, noor);
+  await expect(page.getByText('Worked so far')).toBeVisible();
 
   await pressButton(page, 'Clock in');
 

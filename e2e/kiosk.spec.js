@@ -5,6 +5,7 @@ const {
   scanBadge,
   startKiosk,
 } = require('./support/kiosk');
+const { pauseClock } = require('./support/pauseClock');
 const { listEntries } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 
@@ -18,15 +19,24 @@ async function createCrew(festival, deviceRole) {
   };
 }
 
+/** A result stays for five seconds only, so the test advances the kiosk's time itself. */
+async function startPausedKiosk(page, account) {
+  await page.clock.install();
+  await startKiosk(page, account);
+  await pauseClock(page);
+}
+
 test('acceptance check 6: kiosk', async ({ page, festival }) => {
   const { zoe, operator } = await createCrew(festival, 'kiosk');
-  await startKiosk(page, operator);
+  await startPausedKiosk(page, operator);
 
   await getSearchField(page).fill('00417');
   await page.getByRole('button', { name: 'Clock in, Zoë Smit' }).click();
 
-  await expect(page.getByText('Back to search in 5 seconds')).toBeVisible();
   await expect(page.getByText('Clocked in at')).toBeVisible();
+  await page.clock.runFor(4000);
+  await expect(page.getByText('Back to search in 1 second')).toBeVisible();
+  await page.clock.runFor(1000);
   await expect(getSearchField(page)).toHaveValue('');
   await expect
     .poll(() => listEntries(festival))
@@ -38,7 +48,7 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
   festival,
 }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  await startKiosk(page, operator);
+  await startPausedKiosk(page, operator);
   await page.context().setOffline(true);
 
   await scanBadge(page, '00417');
@@ -48,6 +58,7 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
   await expect(page.getByText('2 to sync')).toBeVisible();
   await scanBadge(page, '00417');
   await expect(page.getByText('You are already clocked in since')).toBeVisible();
+  await page.clock.resume();
   await page.context().setOffline(false);
 
   await expect
@@ -57,13 +68,15 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
 
 test('the scanner still works after buttons were pressed', async ({ page, festival }) => {
   const { operator } = await createCrew(festival, 'kiosk');
-  await startKiosk(page, operator);
+  await startPausedKiosk(page, operator);
   await page.getByRole('button', { name: 'Exit' }).click();
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(getSearchField(page)).toBeFocused();
 
   await scanBadge(page, '00417');
+  await expect(page.getByText('Clocked in at')).toBeVisible();
+  await page.clock.runFor(1000);
   await page.getByRole('button', { name: 'Clock out instead' }).click();
   await expect(page.getByText('Clocked out at')).toBeVisible();
   await scanBadge(page, '00418');

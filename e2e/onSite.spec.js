@@ -1,6 +1,7 @@
 const { readFile } = require('node:fs/promises');
 const path = require('node:path');
 const { ROOT_DIRECTORY } = require('./support/environment');
+const { pauseClock } = require('./support/pauseClock');
 const { createBar, getInstantIn } = require('./support/siteScenario');
 const { test, expect, signIn } = require('./support/test');
 
@@ -27,9 +28,9 @@ test('acceptance check 7: site map', async ({ festival, page, openDevice }) => {
   await page.clock.install();
   await openOnSite(page, festival.admin);
   await expect(getPin(page)).toContainText('0/2');
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await pauseClock(page);
 
-  await crewPhone.getByRole('button', { name: /^Clock in/ }).click();
+  await crewPhone.getByRole('button', { name: 'Clock in', exact: true }).click();
 
   await expect(getPin(page)).toContainText('1/2');
   await expect(getPin(page)).toContainText('Noor Visser');

@@ -6,6 +6,7 @@ import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { VirtualList } from '../../../components/VirtualList';
 import { spacing } from '../../../constants/theme';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { t } from '../../../i18n';
@@ -113,6 +114,7 @@ function describeTotals(totals) {
 }
 
 function HeadcountSummary({ totals, shortPosts, pager }) {
+  const isWide = useIsWide();
   const { count, label, shortage } = describeTotals(totals);
   return (
     <>
@@ -121,7 +123,7 @@ function HeadcountSummary({ totals, shortPosts, pager }) {
         label={label}
         chip={shortage > 0 && <StatusChip status="short" count={shortage} />}
       >
-        <FindPeopleButton shortPosts={shortPosts} />
+        <FindPeopleButton shortPosts={shortPosts} style={isWide && styles.wideButton} />
       </CountCard>
       <Row justify="space-between" style={styles.title}>
         <Text role="heading" aria-level={2} variant="denseTitle">
@@ -136,6 +138,7 @@ function HeadcountSummary({ totals, shortPosts, pager }) {
 const styles = StyleSheet.create({
   grid: { flex: 1, paddingHorizontal: spacing.screen, paddingTop: 2 },
   title: { minHeight: 44, paddingLeft: 2 },
+  wideButton: { alignSelf: 'flex-start' },
   pager: { marginRight: -spacing.sm },
   list: { paddingBottom: spacing.lg },
   legend: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
