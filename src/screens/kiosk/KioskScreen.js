@@ -60,8 +60,12 @@ function RunningKiosk({ pin }) {
     );
   }
 
+  // A browser gives the focus back to the button that opened a sheet, where a scanner's Enter
+  // would press it again. So that button does not exist while the sheet is open.
+  const header = <KioskHeader onExit={isExitOpen ? undefined : () => setIsExitOpen(true)} />;
+
   return (
-    <Screen header={<KioskHeader onExit={() => setIsExitOpen(true)} />}>
+    <Screen header={header}>
       {camera.isOpen && roster.data && <BadgeCamera camera={camera} onScan={clock.scanBadge} />}
       {clock.result ? (
         <KioskResult

@@ -75,6 +75,7 @@ export function KioskSearch({ directory, clock, camera, isActive }) {
         <Anchor name="kioskSearch">
           <SearchInput
             ref={inputRef}
+            autoFocus={holdsFocus}
             value={text}
             onChangeText={setText}
             onSubmitEditing={submitText}

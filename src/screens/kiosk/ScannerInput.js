@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { t } from '../../i18n';
 
@@ -7,7 +7,8 @@ export function ScannerInput({ resultKey, onScan, onKeystroke }) {
   const inputRef = useRef(null);
 
   // A pressed button takes the focus in a browser, and the scanner's Enter would press it again.
-  useEffect(() => {
+  // A passive effect runs after the paint, and would miss the first characters of a quick scan.
+  useLayoutEffect(() => {
     inputRef.current.focus();
   }, [resultKey]);
 
@@ -20,6 +21,7 @@ export function ScannerInput({ resultKey, onScan, onKeystroke }) {
     <TextInput
       ref={inputRef}
       aria-label={t('kiosk.nextBadge')}
+      autoFocus
       inputMode="none"
       showSoftInputOnFocus={false}
       autoCapitalize="none"
