@@ -4,7 +4,9 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { sizes } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsWide } from '../../hooks/useIsWide';
+import { usePendingRecords } from '../../hooks/usePendingRecords';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { LiveBadge } from './LiveBadge';
@@ -15,9 +17,12 @@ const SECTIONS = ['map', 'bars', 'headcount'];
 export function OnSiteFrame({ section, openSection, action, children }) {
   const colors = useColors();
   const isWide = useIsWide();
+  const pendingCount = usePendingRecords().length;
+  // Beside the sync badge it would hide the title, and the section itself says that it is offline.
+  const hasLiveBadge = useIsOnline() || pendingCount === 0;
   const header = (
     <ScreenHeader title={t('onSite.title')}>
-      <LiveBadge />
+      {hasLiveBadge && <LiveBadge />}
       {action}
     </ScreenHeader>
   );
