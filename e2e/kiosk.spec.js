@@ -52,7 +52,7 @@ test('a keyboard-type scanner clocks each person once, also offline', async ({
   await page.context().setOffline(true);
 
   await scanBadge(page, '00417');
-  await expect(page.getByText('Zoë Smit')).toBeVisible();
+  await expect(page.getByRole('status', { name: /^Zoë Smit\. Clocked in/ })).toBeVisible();
   await expect(page.getByText('1 to sync')).toBeVisible();
   await scanBadge(page, '00418');
   await expect(page.getByText('2 to sync')).toBeVisible();
