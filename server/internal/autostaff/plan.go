@@ -111,6 +111,9 @@ func (p *planner) fillByMoving(shift *shiftState) bool {
 				return true
 			}
 			p.movePerson(person, shift, source)
+			if p.searchCount >= maxSearchCount {
+				return false
+			}
 		}
 	}
 	return false

@@ -39,6 +39,10 @@ type personState struct {
 	// companyIndex is the same for people of one company.
 	companyIndex   int
 	proposedShifts []*shiftState
+	// timeObstacle caches FindTimeObstacle for checkedPeriod until Booked changes. Shifts are
+	// checked in order of time, and many share a period.
+	checkedPeriod schedule.Period
+	timeObstacle  schedule.Obstacle
 }
 
 // shiftState is a shift with the people proposed for it.
@@ -85,9 +89,13 @@ func (r *roster) findObstacle(person *personState, shift *shiftState) schedule.O
 		return obstacleShiftFull
 	case shift.checkCapacity(person) != schedule.Fits:
 		return obstacleQuota
-	default:
-		return person.FindObstacle(shift.JobRoleID, shift.Period, r.minimumRest)
+	case !person.HasSkill(shift.JobRoleID):
+		return schedule.ObstacleMissingSkill
 	}
+	if person.checkedPeriod != shift.Period {
+		person.checkedPeriod, person.timeObstacle = shift.Period, person.FindTimeObstacle(shift.Period, r.minimumRest)
+	}
+	return person.timeObstacle
 }
 
 func (s *shiftState) countUnfilled() int {
@@ -111,7 +119,7 @@ func (s *shiftState) addPerson(person *personState) {
 	s.proposedPeople = append(s.proposedPeople, person)
 	clear(s.outcomeByCompany)
 	person.proposedShifts = append(person.proposedShifts, s)
-	person.Booked = append(person.Booked, s.Period)
+	person.Booked, person.checkedPeriod = append(person.Booked, s.Period), schedule.Period{}
 	person.PlannedTime += s.Period.End.Sub(s.Period.Start)
 }
 
@@ -119,7 +127,7 @@ func (s *shiftState) removePerson(person *personState) {
 	s.proposedPeople = copyWithout(s.proposedPeople, person)
 	clear(s.outcomeByCompany)
 	person.proposedShifts = copyWithout(person.proposedShifts, s)
-	person.Booked = copyWithout(person.Booked, s.Period)
+	person.Booked, person.checkedPeriod = copyWithout(person.Booked, s.Period), schedule.Period{}
 	person.PlannedTime -= s.Period.End.Sub(s.Period.Start)
 }
 

@@ -7,7 +7,7 @@ import (
 )
 
 // workSlots limits the requests that arrive in bursts to a part of the database pool, in order of
-// arrival. A clock tap therefore always finds a connection.
+// arrival. They therefore cannot take every connection from the clock taps.
 type workSlots struct {
 	// refetches admits the hundreds of reads that follow one live message.
 	refetches *semaphore.Weighted

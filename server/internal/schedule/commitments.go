@@ -36,10 +36,20 @@ type Commitments struct {
 
 // FindObstacle returns the first rule that working jobRoleID during planned would break.
 func (c *Commitments) FindObstacle(jobRoleID uuid.UUID, planned Period, minimumRest time.Duration) Obstacle {
-	switch {
-	case !hasSkill(c.JobRoleIDs, jobRoleID):
+	if !c.HasSkill(jobRoleID) {
 		return ObstacleMissingSkill
-	case slices.ContainsFunc(c.Unavailable, planned.Overlaps):
+	}
+	return c.FindTimeObstacle(planned, minimumRest)
+}
+
+// HasSkill reports whether the person can do jobRoleID.
+func (c *Commitments) HasSkill(jobRoleID uuid.UUID) bool {
+	return hasSkill(c.JobRoleIDs, jobRoleID)
+}
+
+// FindTimeObstacle returns the first rule that working any role during planned would break.
+func (c *Commitments) FindTimeObstacle(planned Period, minimumRest time.Duration) Obstacle {
+	if slices.ContainsFunc(c.Unavailable, planned.Overlaps) {
 		return ObstacleUnavailable
 	}
 	// Shifts further away than one rest window cannot change the result.
