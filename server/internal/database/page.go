@@ -8,6 +8,7 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"tentpole/internal/apperror"
 )
@@ -50,9 +51,26 @@ func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]
 	})
 }
 
-// ScanPage is FindPage with the listFields of ScanRows.
+// ScanPage is FindPage for a frequent read: it takes the listFields of ScanRows, and lets
+// PostgreSQL reuse its plan.
 func ScanPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, listFields func(*Row) []any) ([]Row, nullable.Nullable[string], error) {
-	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) { return ScanRows(pageQuery, listFields) })
+	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) {
+		return ScanRows(pageQuery.Clauses(literalLimit(page.GetLimit()+1)), listFields)
+	})
+}
+
+// literalLimit is a LIMIT clause without a parameter. With one, PostgreSQL expects a tenth of the
+// table and plans the statement for each request, which takes longer than reading a page.
+type literalLimit int
+
+func (literalLimit) Name() string { return "LIMIT" }
+
+func (limit literalLimit) MergeClause(target *clause.Clause) {
+	target.Name, target.Expression = limit.Name(), limit
+}
+
+func (limit literalLimit) Build(builder clause.Builder) {
+	_, _ = builder.WriteString(strconv.Itoa(int(limit)))
 }
 
 // FindSectionedPage returns one page of a list that consists of the rows of each of sections in turn.
