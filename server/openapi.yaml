@@ -423,6 +423,7 @@ paths:
         changes nothing.
       x-permission: authenticated
       x-manual-transactions: true
+      x-skip-precheck: true
       requestBody:
         required: true
         content:

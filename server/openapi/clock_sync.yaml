@@ -5,6 +5,7 @@ paths:
       summary: Stores clock records and applies each on its own. Repeating a request changes nothing.
       x-permission: authenticated
       x-manual-transactions: true
+      x-skip-precheck: true
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/ClockSyncInput' } } }

@@ -39,8 +39,12 @@ func (s *server) GetPresence(ctx context.Context, request api.GetPresenceRequest
 		if err != nil {
 			return nil, err
 		}
-		names, err := loadInScope(ctx, read, func(tx *gorm.DB) (presence.NamesByPost, error) {
-			return presence.GetNames(tx, projectID)
+		var names presence.NamesByPost
+		err = runInSlot(ctx, s.slots.refetches, func() (err error) {
+			names, err = loadInScope(ctx, read, func(tx *gorm.DB) (presence.NamesByPost, error) {
+				return presence.GetNames(tx, projectID)
+			})
+			return err
 		})
 		if err != nil {
 			return nil, err

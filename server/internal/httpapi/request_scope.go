@@ -92,7 +92,7 @@ func (s *server) runOperation(handler api.StrictHandlerFunc, _ string) api.Stric
 		}
 
 		switch {
-		case scope.rules.isPublic():
+		case scope.rules.isPublic(), scope.rules.SkipsPrecheck:
 			err = runHandler()
 		case scope.rules.HasManualTransactions:
 			if err = s.authorizeBeforeHandler(ctx); err == nil {
@@ -114,34 +114,35 @@ func (s *server) runOperation(handler api.StrictHandlerFunc, _ string) api.Stric
 	}
 }
 
-// authorizeBeforeHandler checks a route with x-manual-transactions, in a single statement.
+// authorizeBeforeHandler checks a route with x-manual-transactions. A write skips the batch, so
+// that a clock tap does not wait for hundreds of viewers.
 func (s *server) authorizeBeforeHandler(ctx context.Context) error {
 	scope := getScope(ctx)
-	authorize := func() error { return scope.authorizeViewer(s.Pool.WithContext(ctx)) }
 	if scope.echo.Request().Method == http.MethodGet {
-		return runInSlot(ctx, s.slots.refetches, authorize)
+		return scope.authorizeViewer(s.readAuthenticator.Authenticate(ctx, scope.claims))
 	}
-	return authorize()
+	return scope.authorizeViewer(session.Authenticate(s.Pool.WithContext(ctx), scope.claims))
 }
 
 // runTransaction runs work in a transaction that is scoped to the request's user, after checking
 // the route's permission. Handlers with x-manual-transactions call it themselves.
 func (s *server) runTransaction(ctx context.Context, work func(tx *gorm.DB) error) error {
+	scope := getScope(ctx)
 	return s.Pool.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := getScope(ctx).authorizeViewer(tx); err != nil {
+		if err := scope.authorizeViewer(session.Authenticate(tx, scope.claims)); err != nil {
 			return err
 		}
 		return work(tx)
 	})
 }
 
-// authorizeViewer loads the viewer and checks the route's permission. When connection is a
-// transaction, the rest of it runs under the viewer's row policies.
-func (scope *requestScope) authorizeViewer(connection *gorm.DB) (err error) {
-	if scope.viewer, err = session.Authenticate(connection, scope.claims); err != nil {
+// authorizeViewer takes the result of an authentication, and checks the route's permission.
+func (scope *requestScope) authorizeViewer(viewer *model.Viewer, err error) error {
+	if err != nil {
 		return err
 	}
-	if !scope.rules.allowsViewer(scope.viewer) {
+	scope.viewer = viewer
+	if !scope.rules.allowsViewer(viewer) {
 		return apperror.Forbidden()
 	}
 	return nil

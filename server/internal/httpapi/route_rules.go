@@ -20,8 +20,10 @@ type routeRules struct {
 	Permission permissionList `yaml:"x-permission"`
 	// HasManualTransactions makes the handler run outside the request transaction, for routes
 	// that wait for the client or for storage and must not hold a connection meanwhile.
-	HasManualTransactions bool  `yaml:"x-manual-transactions"`
-	MaxBodyMegabytes      int64 `yaml:"x-max-body-megabytes"`
+	HasManualTransactions bool `yaml:"x-manual-transactions"`
+	// SkipsPrecheck leaves authorization to runTransaction, for a handler that does nothing else.
+	SkipsPrecheck    bool  `yaml:"x-skip-precheck"`
+	MaxBodyMegabytes int64 `yaml:"x-max-body-megabytes"`
 }
 
 type permissionList []string

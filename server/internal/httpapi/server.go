@@ -31,9 +31,10 @@ type Dependencies struct {
 // server implements api.StrictServerInterface.
 type server struct {
 	Dependencies
-	sessions *session.Service
-	routes   map[string]routeRules
-	slots    workSlots
+	sessions          *session.Service
+	routes            map[string]routeRules
+	slots             workSlots
+	readAuthenticator *session.BatchAuthenticator
 }
 
 // NewHandler returns the handler of the whole API and the browser app.
@@ -44,10 +45,11 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 	}
 	settings := dependencies.Settings
 	s := &server{
-		Dependencies: dependencies,
-		sessions:     &session.Service{Pool: dependencies.Pool, Secret: []byte(settings.TokenSecret), Now: dependencies.Now},
-		routes:       routes,
-		slots:        newWorkSlots(settings.DatabasePoolSize),
+		Dependencies:      dependencies,
+		sessions:          &session.Service{Pool: dependencies.Pool, Secret: []byte(settings.TokenSecret), Now: dependencies.Now},
+		routes:            routes,
+		readAuthenticator: &session.BatchAuthenticator{Pool: dependencies.Pool},
+		slots:             newWorkSlots(settings.DatabasePoolSize),
 	}
 
 	router := echo.New()

@@ -9,7 +9,7 @@ import (
 // workSlots limits the requests that arrive in bursts to a part of the database pool, in order of
 // arrival. They therefore cannot take every connection from the clock taps.
 type workSlots struct {
-	// refetches admits the hundreds of reads that follow one live message.
+	// refetches admits the reads of names, one for each company, that follow a live message.
 	refetches *semaphore.Weighted
 	// backlogs admits the long queues that devices send when coverage returns.
 	backlogs *semaphore.Weighted

@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
+	"tentpole/internal/database"
 	"tentpole/internal/localtime"
 	"tentpole/internal/model"
 )
@@ -48,13 +49,15 @@ func ListTotals(tx *gorm.DB, projectID uuid.UUID, now time.Time) ([]api.PostPres
 // NamesByPost maps a post's id to the first three people there in one viewer's scope.
 type NamesByPost map[uuid.UUID][]api.PresentUser
 
+type arrival struct {
+	api.PresentUser
+	PostID uuid.UUID
+}
+
 // GetNames returns the names that the viewer of tx sees on the pins.
 func GetNames(tx *gorm.DB, projectID uuid.UUID) (NamesByPost, error) {
-	var rows []struct {
-		api.PresentUser
-		PostID uuid.UUID
-	}
-	err := tx.Raw("SELECT * FROM list_first_arrivals(?)", projectID).Scan(&rows).Error
+	query := tx.Raw("SELECT post_id, user_id, display_name FROM list_first_arrivals(?)", projectID)
+	rows, err := database.ScanRows(query, func(row *arrival) []any { return []any{&row.PostID, &row.UserID, &row.DisplayName} })
 	names := NamesByPost{}
 	for _, row := range rows {
 		names[row.PostID] = append(names[row.PostID], row.PresentUser)

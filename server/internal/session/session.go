@@ -35,22 +35,33 @@ type Session struct {
 	User   api.CurrentUser
 }
 
-// Authenticate checks that the session of claims still exists, and scopes tx to its user.
-func Authenticate(tx *gorm.DB, claims *Claims) (*model.Viewer, error) {
-	var isDeactivated bool
-	var viewerJSON []byte
-	row := tx.Raw("SELECT * FROM authenticate_session(?, ?)", claims.Subject, claims.SessionID).Row()
-	if err := row.Scan(&isDeactivated, &viewerJSON); err != nil {
-		return nil, err
-	}
-	if isDeactivated {
+// authentication is a result of the SQL function authenticate_session.
+type authentication struct {
+	isDeactivated bool
+	viewerJSON    []byte
+}
+
+func (a *authentication) listFields() []any { return []any{&a.isDeactivated, &a.viewerJSON} }
+
+func (a *authentication) getViewer() (*model.Viewer, error) {
+	if a.isDeactivated {
 		return nil, ErrDeactivated
 	}
-	if viewerJSON == nil {
+	if a.viewerJSON == nil {
 		return nil, ErrSessionExpired
 	}
 	var viewer model.Viewer
-	return &viewer, json.Unmarshal(viewerJSON, &viewer)
+	return &viewer, json.Unmarshal(a.viewerJSON, &viewer)
+}
+
+// Authenticate checks that the session of claims still exists, and scopes tx to its user.
+func Authenticate(tx *gorm.DB, claims *Claims) (*model.Viewer, error) {
+	var result authentication
+	row := tx.Raw("SELECT * FROM authenticate_session(?, ?)", claims.Subject, claims.SessionID).Row()
+	if err := row.Scan(result.listFields()...); err != nil {
+		return nil, err
+	}
+	return result.getViewer()
 }
 
 // Start creates a session for a user whose identity the caller has verified.
