@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { defineConfig } = require('@playwright/test');
 const { BASE_URL, findChromium } = require('./e2e/support/environment');
 
@@ -5,7 +6,7 @@ module.exports = defineConfig({
   globalSetup: './e2e/support/startServer.js',
   timeout: 120_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',
