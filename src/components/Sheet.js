@@ -35,12 +35,13 @@ export function Sheet(frameProps) {
 /**
  * The backdrop and panel of a sheet; a centred dialog in a wide window. A route with `isSheet`
  * renders it directly. `hasOwnScroll` is for children that are a list, and `isTall` gives them the
- * full height.
+ * full height. `badge` moves under the title in large text; `action` stays beside the close button.
  */
 export function SheetFrame({
   title,
   subtitle,
-  accessory,
+  badge,
+  action,
   footer,
   errorMessage,
   onClose,
@@ -106,9 +107,10 @@ export function SheetFrame({
                 {subtitle}
               </Text>
             ) : null}
-            {isLargeText && accessory ? <Row style={styles.accessoryLine}>{accessory}</Row> : null}
+            {isLargeText && badge ? <Row style={styles.badgeLine}>{badge}</Row> : null}
           </Column>
-          {!isLargeText && accessory}
+          {!isLargeText && badge}
+          {action}
           <IconButton
             icon="close"
             label={t('common.close')}
@@ -144,6 +146,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  accessoryLine: { marginTop: spacing.xs },
+  badgeLine: { marginTop: spacing.xs },
   body: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export function AuditEntrySheet({ entry, onShowHistory, onClose }) {
     <Sheet
       title={formatEntity(entry.entity)}
       subtitle={formatSubject(entry)}
-      accessory={<ActionBadge action={entry.action} />}
+      badge={<ActionBadge action={entry.action} />}
       onClose={onClose}
     >
       <Row gap="md">

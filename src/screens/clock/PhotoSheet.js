@@ -84,7 +84,7 @@ export function PhotoSheet({ photoUri, onChange, onClose }) {
     <Sheet
       title={t('clock.photo.title')}
       subtitle={t('clock.photo.audience')}
-      accessory={!previewUri && flipButton}
+      action={!previewUri && flipButton}
       footer={footer}
       onClose={onClose}
     >

@@ -15,6 +15,7 @@ import { getStepKey, usePracticeNavigation, useSkipStep } from './usePracticeTou
 const COLOR_BY_STATE = { done: 'success', skipped: 'outline', pending: 'outlineVariant' };
 
 function TourProgress({ tour, stepIndex, label }) {
+  const isShort = useIsShort();
   const previousStep = tour.steps[stepIndex - 1];
   const parts = tour.steps.map((step, index) => ({
     count: 1,
@@ -35,7 +36,7 @@ function TourProgress({ tour, stepIndex, label }) {
           />
         )}
       </Row>
-      <SegmentedProgress total={parts.length} parts={parts} />
+      {!isShort && <SegmentedProgress total={parts.length} parts={parts} />}
     </Column>
   );
 }

@@ -100,7 +100,7 @@ export function CorrectionSheet({ query, event }) {
   return (
     <SheetFrame
       title={t('hours.correctTitle')}
-      accessory={<Badge {...getEntryBadge(entry)} />}
+      badge={<Badge {...getEntryBadge(entry)} />}
       onClose={navigation.goBack}
       errorMessage={errorMessage}
       footer={footer}

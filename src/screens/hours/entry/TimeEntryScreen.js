@@ -51,7 +51,7 @@ function ReadOnlySheet({ query }) {
   return (
     <SheetFrame
       title={t('hours.entryTitle')}
-      accessory={<Badge {...getEntryBadge(entry)} />}
+      badge={<Badge {...getEntryBadge(entry)} />}
       onClose={navigation.goBack}
       footer={canApprove && buttons}
     >

@@ -58,7 +58,7 @@ export function Staffing({ shiftId, Frame, onClose, closesWhenDone }) {
     <Frame
       title={shift ? getShiftName(shift, projectValue) : t('planning.staffing.title')}
       subtitle={shift && formatSubtitle(shift, projectValue)}
-      accessory={shift && editButton}
+      action={shift && editButton}
       footer={shift && canAct && <StaffingButtons {...{ shift, selection, actions }} />}
       errorMessage={actions.errorMessage}
       onClose={onClose}

@@ -15,7 +15,7 @@ export function StaffingPanel({ shiftId, onClose }) {
   return <Staffing shiftId={shiftId} Frame={PanelFrame} onClose={onClose} />;
 }
 
-function PanelFrame({ title, subtitle, accessory, footer, errorMessage, onClose, children }) {
+function PanelFrame({ title, subtitle, action, footer, errorMessage, onClose, children }) {
   const colors = useColors();
   const surface = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
@@ -31,7 +31,7 @@ function PanelFrame({ title, subtitle, accessory, footer, errorMessage, onClose,
           >
             {title}
           </Text>
-          {accessory}
+          {action}
           <IconButton
             icon="close"
             label={t('common.close')}
