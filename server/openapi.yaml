@@ -4818,7 +4818,7 @@ components:
             validate: omitnil,required
         display_name:
           type: string
-          description: Absent when the person is not in the project.
+          description: Absent when the record names no known person.
         company_id:
           type: string
           format: uuid

@@ -80,7 +80,7 @@ components:
         id: { type: string, format: uuid }
         project_id: { type: string, format: uuid }
         user_id: { type: string, format: uuid }
-        display_name: { type: string, description: Absent when the person is not in the project. }
+        display_name: { type: string, description: Absent when the record names no known person. }
         company_id: { type: string, format: uuid }
         post_id: { type: string, format: uuid }
         day: { $ref: '#/components/schemas/Day' }

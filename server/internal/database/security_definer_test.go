@@ -36,6 +36,7 @@ var (
 		"list_spare_people(@project, @nil_id, @after_shifts)",
 		"list_employee_numbers(@project)",
 		"list_audit_record_names(@project)",
+		"get_former_member_name(@project, @former_member)",
 	}
 	// crewReads return the shifts that a crew member can claim.
 	crewReads = []string{"list_claimable_shifts(@project, @now)"}
@@ -83,6 +84,7 @@ var (
 		"create_session", "rotate_refresh_token", "create_live_ticket", "create_practice_project", "delete_practice_project",
 		// They return no record.
 		"count_login_failures", "record_login_failure", "list_revoked_subscriptions", "complete_media_deletion", "list_foreign_emails",
+		"viewer_has_left_project",
 	}
 )
 
@@ -104,8 +106,9 @@ func newFunctionFixture(t *testing.T) functionFixture {
 		"company": f.B.Company.ID, "crew": crew.ID, "crew_email": *crew.Email, "reserve": f.B.Reserve.User.ID,
 		"open_entry": f.B.OpenEntry.ID, "closed_entry": f.B.ClosedEntry.ID, "missed_assignment": f.B.MissedAssignment.ID,
 		"crew_session": uuid.New(), "crew_link": uuid.NewString(), "nil_id": uuid.Nil, "now": f.Now(), "row_limit": 100,
-		"after_shifts": f.Now().AddDate(1, 0, 0),
+		"after_shifts": f.Now().AddDate(1, 0, 0), "former_member": f.CreateUser(t, testutil.UserOptions{}).User.ID,
 	}
+	f.Exec(t, "DELETE FROM project_members WHERE user_id = @former_member", parameters)
 	f.Exec(t, "UPDATE refresh_tokens SET session_id = @crew_session WHERE user_id = @crew", parameters)
 	f.Exec(t, "UPDATE password_links SET token_hash = @crew_link WHERE user_id = @crew", parameters)
 	f.Exec(t, "UPDATE account_mails SET state = 'queued' WHERE user_id = @reserve", parameters)

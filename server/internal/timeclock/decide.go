@@ -59,7 +59,7 @@ func (s situation) isSourceAllowed() bool {
 }
 
 // refuseInvalid passes a tap to the checker when a real person may have made it. That includes
-// one who moved to another company while a kiosk was offline.
+// a tap whose person or sender changed company, role or project while the device was offline.
 func (s situation) refuseInvalid() decision {
 	refusal := decision{outcome: api.ClockRecordOutcomeInvalid}
 	if s.record.isMalformed || s.record.kind == api.ClockRecordKindCheckInUndo || s.state.IsForeignID {
@@ -69,7 +69,7 @@ func (s situation) refuseInvalid() decision {
 		refusal.entryID, refusal.needsReview = &known.ID, s.changesClockOut(*known)
 		return refusal
 	}
-	refusal.needsReview = (s.state.IsAllowed || s.state.IsMember) && !s.repeatsRefusedClockIn()
+	refusal.needsReview = (s.state.IsAllowed || s.state.MayHaveBeenAllowed) && !s.repeatsRefusedClockIn()
 	return refusal
 }
 

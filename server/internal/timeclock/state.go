@@ -17,9 +17,10 @@ import (
 // load_clock_state returns it. The fields from CompanyID on are set only with IsAllowed.
 type personState struct {
 	IsAllowed bool `json:"is_allowed"`
-	// IsMember is set when the sender clocks others and the person belongs to the project.
-	IsMember bool `json:"is_member"`
-	// TimeZone is empty for a project outside the sender's scope.
+	// MayHaveBeenAllowed is set without IsAllowed when the sender and the person belong or belonged
+	// to the project, and the record is the sender's own or they can or could clock others.
+	MayHaveBeenAllowed bool `json:"may_have_been_allowed"`
+	// TimeZone is empty for a project that the sender never belonged to.
 	TimeZone     string                 `json:"time_zone"`
 	StoredResult *api.ClockRecordResult `json:"stored_result"`
 

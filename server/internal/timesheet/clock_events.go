@@ -16,7 +16,7 @@ import (
 
 const (
 	eventRecordName     = "tap"
-	eventColumns        = "event.*, member.display_name, member.company_id"
+	eventColumns        = "event.*, member.company_id, coalesce(member.display_name, get_former_member_name(event.project_id, event.user_id)) AS display_name"
 	resolutionApplied   = "applied"
 	resolutionDismissed = "dismissed"
 )

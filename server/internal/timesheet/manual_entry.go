@@ -2,6 +2,7 @@ package timesheet
 
 import (
 	"cmp"
+	"net/http"
 	"strings"
 
 	"github.com/google/uuid"
@@ -11,6 +12,9 @@ import (
 	"tentpole/internal/database"
 	"tentpole/internal/model"
 )
+
+var errNotInProject = apperror.New(http.StatusNotFound, "not_found",
+	"This person isn't in the project. Ask an admin to add them, and try again.")
 
 // AddEntry records hours that no device did. The entry is corrected, so it still needs approval.
 func AddEntry(request Request, input api.ManualEntryInput) (api.HoursEntry, error) {
@@ -46,8 +50,7 @@ func createManualEntry(request Request, input api.ManualEntryInput) (model.TimeE
 	if err != nil {
 		return model.TimeEntry{}, err
 	}
-	member, err := database.TakeOne[model.ProjectMember](request.Tx.Where(
-		"project_id = ? AND user_id = ? AND app_role <> ?", input.ProjectID, input.UserID, model.RoleKiosk), "person")
+	member, err := getMember(request, input.ProjectID, input.UserID)
 	if err != nil {
 		return model.TimeEntry{}, err
 	}
@@ -63,6 +66,15 @@ func createManualEntry(request Request, input api.ManualEntryInput) (model.TimeE
 		entry.PostID = cmp.Or(input.PostID, shift.PostID)
 	}
 	return entry, err
+}
+
+func getMember(request Request, projectID, userID uuid.UUID) (model.ProjectMember, error) {
+	var member model.ProjectMember
+	result := request.Tx.Where("project_id = ? AND user_id = ? AND app_role <> ?", projectID, userID, model.RoleKiosk).Find(&member)
+	if result.Error == nil && result.RowsAffected == 0 {
+		return member, errNotInProject
+	}
+	return member, result.Error
 }
 
 // findShift returns input.ShiftID's shift, else the assigned shift that the times overlap most,
