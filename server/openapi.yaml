@@ -3213,14 +3213,14 @@ components:
           nullable: true
     Workload:
       type: object
-      description: A person's other shifts, availability and skills in the project, as
-        they bear on one shift.
+      description: A person's other shifts, availability and skills, as they bear on
+        one shift.
       required:
         - planned_minutes
       properties:
         planned_minutes:
           type: integer
-          description: The total of all their assignments.
+          description: The total of their shifts in the project.
         works_until:
           type: string
           format: date-time
@@ -3238,6 +3238,11 @@ components:
             - $ref: "#/components/schemas/WorkloadOverlap"
           x-oapi-codegen-extra-tags:
             gorm: serializer:json
+        other_project_overlap_minutes:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+          description: The longest overlap with a shift in another project, which is not
+            named.
         short_rest_minutes:
           type: integer
           description: The longest rest in 24 hours, when it is under the project's minimum.

@@ -139,15 +139,19 @@ components:
         next_cursor: { type: string, nullable: true }
     Workload:
       type: object
-      description: A person's other shifts, availability and skills in the project, as they bear on one shift.
+      description: A person's other shifts, availability and skills, as they bear on one shift.
       required: [planned_minutes]
       properties:
-        planned_minutes: { type: integer, description: The total of all their assignments. }
+        planned_minutes: { type: integer, description: The total of their shifts in the project. }
         works_until:
           { type: string, format: date-time, description: The end of an earlier shift that day. }
         works_from:
           { type: string, format: date-time, description: The start of a later shift that day. }
         overlap: { $ref: '#/components/schemas/WorkloadOverlap' }
+        other_project_overlap_minutes:
+          type: integer
+          x-go-type-skip-optional-pointer: true
+          description: The longest overlap with a shift in another project, which is not named.
         short_rest_minutes:
           type: integer
           description: The longest rest in 24 hours, when it is under the project's minimum.

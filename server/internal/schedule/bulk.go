@@ -69,7 +69,7 @@ func markConflicts(tx *gorm.DB, shiftProject model.Project, placements []placeme
 		item := &items[placed.itemIndex]
 		for _, person := range placed.assignees {
 			workload := describeWorkload(shiftProject, placed.shiftID, Period{item.StartsAt, item.EndsAt}, bookingsByUser[person.UserID])
-			if workload.Overlap != nil || workload.ShortRestMinutes != nil {
+			if workload.Overlap != nil || workload.OtherProjectOverlapMinutes > 0 || workload.ShortRestMinutes != nil {
 				item.ConflictNames = append(item.ConflictNames, person.DisplayName)
 			}
 		}
@@ -94,7 +94,7 @@ func loadNearbyBookings(tx *gorm.DB, projectID uuid.UUID, placements []placement
 	earliest, latest := slices.MinFunc(times, time.Time.Compare), slices.MaxFunc(times, time.Time.Compare)
 	nearbyShifts := tx.Joins("JOIN shifts ON shifts.id = shift_id AND shifts.project_id = assignments.project_id").
 		Where("ends_at > ? AND starts_at < ?", earliest.Add(-restWindow), latest.Add(restWindow))
-	return loadBookings(nearbyShifts, projectID, userIDs)
+	return loadBookings(tx, nearbyShifts, projectID, userIDs)
 }
 
 func listShiftIDs(shifts []api.Shift) database.UUIDArray {

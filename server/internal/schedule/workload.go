@@ -1,6 +1,7 @@
 package schedule
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,24 +12,34 @@ import (
 	"tentpole/internal/model"
 )
 
-// booking is a shift that a person is assigned to.
+// booking is a shift that a person is assigned to. One in another project has no ids but UserID.
 type booking struct {
-	UserID    uuid.UUID
-	ShiftID   uuid.UUID
-	JobRoleID uuid.UUID
-	PostID    *uuid.UUID
-	StartsAt  time.Time
-	EndsAt    time.Time
+	UserID           uuid.UUID
+	ShiftID          uuid.UUID
+	JobRoleID        uuid.UUID
+	PostID           *uuid.UUID
+	StartsAt         time.Time
+	EndsAt           time.Time
+	IsInOtherProject bool
 }
 
-// loadBookings returns each person's shifts in the project, in order of time. query joins shifts.
-func loadBookings(query *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
-	query = query.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
-		Where("assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived", projectID, userIDs).
-		Order("starts_at")
+// loadBookings returns each person's shifts in order of time: those in the project that pass
+// shiftJoin, and all those in their other projects.
+func loadBookings(tx, shiftJoin *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
+	query := shiftJoin.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
+		Where("assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived", projectID, userIDs)
 	bookings, err := database.ScanRows(query, func(booked *booking) []any {
 		return []any{&booked.UserID, &booked.ShiftID, &booked.JobRoleID, &booked.PostID, &booked.StartsAt, &booked.EndsAt}
 	})
+	if err != nil {
+		return nil, err
+	}
+	var otherBookings []booking
+	err = tx.Raw("SELECT user_id, starts_at, ends_at, true AS is_in_other_project FROM list_booked_periods(?, ?, includes_target => false)",
+		projectID, userIDs).Scan(&otherBookings).Error
+	bookings = append(bookings, otherBookings...)
+	slices.SortFunc(bookings, func(first, second booking) int { return first.StartsAt.Compare(second.StartsAt) })
+
 	bookingsByUser := map[uuid.UUID][]booking{}
 	for _, booked := range bookings {
 		bookingsByUser[booked.UserID] = append(bookingsByUser[booked.UserID], booked)
@@ -41,7 +52,9 @@ func describeWorkload(shiftProject model.Project, shiftID uuid.UUID, planned Per
 	var workload api.Workload
 	var otherPeriods []Period
 	for _, booked := range bookings {
-		workload.PlannedMinutes += countMinutes(booked.EndsAt.Sub(booked.StartsAt))
+		if !booked.IsInOtherProject {
+			workload.PlannedMinutes += countMinutes(booked.EndsAt.Sub(booked.StartsAt))
+		}
 		if booked.ShiftID != shiftID {
 			otherPeriods = append(otherPeriods, Period{booked.StartsAt, booked.EndsAt})
 			noteOverlap(&workload, planned, booked)
@@ -56,7 +69,9 @@ func describeWorkload(shiftProject model.Project, shiftID uuid.UUID, planned Per
 
 func noteOverlap(workload *api.Workload, planned Period, other booking) {
 	overlap := GetOverlap(planned, Period{other.StartsAt, other.EndsAt})
-	if overlap > 0 && (workload.Overlap == nil || countMinutes(overlap) > workload.Overlap.Minutes) {
+	if other.IsInOtherProject {
+		workload.OtherProjectOverlapMinutes = max(workload.OtherProjectOverlapMinutes, countMinutes(overlap))
+	} else if overlap > 0 && (workload.Overlap == nil || countMinutes(overlap) > workload.Overlap.Minutes) {
 		workload.Overlap = &api.WorkloadOverlap{
 			Minutes: countMinutes(overlap), JobRoleID: other.JobRoleID, PostID: other.PostID,
 			StartsAt: other.StartsAt, EndsAt: other.EndsAt,

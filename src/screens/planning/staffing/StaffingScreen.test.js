@@ -66,6 +66,14 @@ test('a candidate shows planned hours, an overlap or a short rest', async () => 
   expect(screen.getByText('Short rest: 6h 00m in 24 hours')).toBeOnTheScreen();
 });
 
+test('a candidate who works in another project shows the overlap', async () => {
+  const candidates = [createCandidate('Elif', { other_project_overlap_minutes: 120 })];
+
+  await renderStaffing({ routes: { [CANDIDATES_ROUTE]: createPage(candidates) } });
+
+  expect(screen.getByText('Overlaps 2h 00m with a shift in another project')).toBeOnTheScreen();
+});
+
 test("a selected person counts toward their company's quota", async () => {
   const quotas = [{ company_id: 'tapline', quota: 3, assigned_count: 1 }];
   await renderStaffing({ shift: createShift({ quotas }) });

@@ -5,14 +5,12 @@ import { formatTime, formatTimeRange } from '../../../utils/projectTime';
 import { formatTimeOff } from '../../../utils/timeOff';
 import { getShiftName } from '../shiftText';
 
+const WARNING_FIELDS = ['unavailable', 'lacks_skill', 'overlap', 'other_project_overlap_minutes'];
+
 export function hasWarning(workload) {
-  const {
-    unavailable,
-    lacks_skill: lacksSkill,
-    overlap,
-    short_rest_minutes: restMinutes,
-  } = workload;
-  return Boolean(unavailable || lacksSkill || overlap) || restMinutes !== undefined;
+  return (
+    WARNING_FIELDS.some((field) => workload[field]) || workload.short_rest_minutes !== undefined
+  );
 }
 
 export function listWarnings(workload, projectValue) {
@@ -25,12 +23,22 @@ export function listWarnings(workload, projectValue) {
 }
 
 /** Returns the overlap, or else the short rest, or else null. */
-function formatConflict({ overlap, short_rest_minutes: restMinutes }, projectValue) {
+function formatConflict(workload, projectValue) {
+  const {
+    overlap,
+    other_project_overlap_minutes: otherProjectMinutes,
+    short_rest_minutes: restMinutes,
+  } = workload;
   if (overlap) {
     return t('planning.staffing.overlap', {
       duration: formatDuration(overlap.minutes),
       name: getShiftName(overlap, projectValue),
       times: formatTimeRange(overlap.starts_at, overlap.ends_at, projectValue.timeZone),
+    });
+  }
+  if (otherProjectMinutes) {
+    return t('planning.staffing.otherProjectOverlap', {
+      duration: formatDuration(otherProjectMinutes),
     });
   }
   if (restMinutes === undefined) return null;
