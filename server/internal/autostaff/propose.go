@@ -9,7 +9,6 @@ import (
 	"gorm.io/gorm"
 
 	"tentpole/internal/api"
-	"tentpole/internal/database"
 	"tentpole/internal/model"
 	"tentpole/internal/project"
 	"tentpole/internal/schedule"
@@ -72,17 +71,12 @@ func loadProblem(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, shiftQu
 	if problem.Shifts, err = schedule.FindVacantShifts(shiftQuery); err != nil {
 		return problem, err
 	}
-	var members []model.ProjectMember
-	query := tx.Select("user_id, company_id").Where("project_id = ? AND active AND app_role IN ?", projectID, []string{model.RoleCrew, model.RoleLead})
+	var members []schedule.MemberRow
 	// Ids are random, so ties between equal hours do not favour the start of the alphabet.
-	if err := database.LimitToViewerCompany(query, viewer, projectID, "company_id").Order("user_id").Find(&members).Error; err != nil {
+	if err := schedule.SelectCrewMembers(tx, viewer, projectID).Order("user_id").Scan(&members).Error; err != nil {
 		return problem, err
 	}
-	userIDs := make(database.UUIDArray, len(members))
-	for index, member := range members {
-		userIDs[index] = member.UserID
-	}
-	commitmentsByUser, err := schedule.LoadCommitments(tx, projectID, userIDs)
+	commitmentsByUser, err := schedule.LoadCommitments(tx, projectID, schedule.ListUserIDs(members))
 	for _, member := range members {
 		problem.People = append(problem.People, Person{ID: member.UserID, CompanyID: member.CompanyID, Commitments: commitmentsByUser[member.UserID]})
 	}

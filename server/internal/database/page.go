@@ -44,9 +44,9 @@ type Keyset[Row any] struct {
 
 // FindPage returns one page of query, and the cursor of the next page or null.
 func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]Row, nullable.Nullable[string], error) {
-	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) {
-		rows := make([]Row, 0, page.GetLimit()+1)
-		err := pageQuery.Scan(&rows).Error
+	return readPage(query, keyset, page, func(sorted *gorm.DB, rowLimit int) ([]Row, error) {
+		rows := make([]Row, 0, rowLimit)
+		err := sorted.Limit(rowLimit).Scan(&rows).Error
 		return rows, err
 	})
 }
@@ -54,8 +54,8 @@ func FindPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest) ([]
 // ScanPage is FindPage for a frequent read: it takes the listFields of ScanRows, and lets
 // PostgreSQL reuse its plan.
 func ScanPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, listFields func(*Row) []any) ([]Row, nullable.Nullable[string], error) {
-	return readPage(query, keyset, page, func(pageQuery *gorm.DB) ([]Row, error) {
-		return ScanRows(pageQuery.Clauses(literalLimit(page.GetLimit()+1)), listFields)
+	return readPage(query, keyset, page, func(sorted *gorm.DB, rowLimit int) ([]Row, error) {
+		return ScanRows(sorted.Clauses(literalLimit(rowLimit)), listFields)
 	})
 }
 
@@ -113,7 +113,7 @@ func splitSectionedCursor(cursor *string, sectionCount int) (sectionIndex int, s
 	return sectionIndex, sectionCursor, nil
 }
 
-func readPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, readRows func(*gorm.DB) ([]Row, error)) ([]Row, nullable.Nullable[string], error) {
+func readPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, readRows func(sorted *gorm.DB, rowLimit int) ([]Row, error)) ([]Row, nullable.Nullable[string], error) {
 	limit := page.GetLimit()
 	if page.Cursor != nil && *page.Cursor != "" {
 		var zeroRow Row
@@ -124,7 +124,7 @@ func readPage[Row any](query *gorm.DB, keyset Keyset[Row], page PageRequest, rea
 		query = query.Where(keyset.After, key...)
 	}
 
-	rows, err := readRows(query.Order(keyset.Order).Limit(limit + 1))
+	rows, err := readRows(query.Order(keyset.Order), limit+1)
 	if err != nil {
 		return nil, nil, err
 	}

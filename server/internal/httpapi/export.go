@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/labstack/echo/v4"
 	"golang.org/x/sync/semaphore"
@@ -28,7 +27,7 @@ func (s *server) ExportHours(ctx context.Context, request api.ExportHoursRequest
 
 	response := scope.echo.Response()
 	response.Header().Set(echo.HeaderContentType, file.ContentType)
-	response.Header().Set(echo.HeaderContentDisposition, fmt.Sprintf("attachment; filename=%q", file.Name))
+	setAttachmentName(scope, file.Name)
 	if _, err := file.WriteTo(response); err != nil {
 		return nil, err
 	}

@@ -2,9 +2,7 @@ package httpapi
 
 import (
 	"context"
-	"fmt"
 
-	"github.com/labstack/echo/v4"
 	"gorm.io/gorm"
 
 	"tentpole/internal/account"
@@ -26,8 +24,4 @@ func (s *server) ExportPersonalData(ctx context.Context, request api.ExportPerso
 	}
 	setAttachmentName(getScope(ctx), "personal-data-"+request.ID.String()+".zip")
 	return api.ExportPersonalData200ApplicationZipResponse{Body: archive, ContentLength: int64(archive.Len())}, nil
-}
-
-func setAttachmentName(scope *requestScope, fileName string) {
-	scope.echo.Response().Header().Set(echo.HeaderContentDisposition, fmt.Sprintf("attachment; filename=%q", fileName))
 }

@@ -33,7 +33,7 @@ func (s *server) GetPresence(ctx context.Context, request api.GetPresenceRequest
 		return nil, err
 	}
 	return realtime.ShareRead(&s.Broker.Responses, read.getKey(read.scopeKey), func() (encodedPresence, error) {
-		totals, err := readPerProject(ctx, s, projectID, func(tx *gorm.DB) ([]api.PostPresence, error) {
+		totals, err := shareRead(ctx, read, totalsAudience, func(tx *gorm.DB) ([]api.PostPresence, error) {
 			return presence.ListTotals(tx, projectID, s.Now())
 		})
 		if err != nil {
@@ -54,21 +54,28 @@ func (s *server) GetPresence(ctx context.Context, request api.GetPresenceRequest
 }
 
 func (s *server) GetHeadcount(ctx context.Context, request api.GetHeadcountRequestObject) (api.GetHeadcountResponseObject, error) {
-	shareRead := readPerProject[api.Headcount]
+	read, err := s.newProjectRead(ctx, request.Params.ProjectID)
+	if err != nil {
+		return nil, err
+	}
+	audience := totalsAudience
 	if request.Params.Company != nil {
 		// Not every viewer may filter by that company.
-		shareRead = readPerScope[api.Headcount]
+		audience = read.scopeKey
 	}
-	headcount, err := shareRead(ctx, s, request.Params.ProjectID, func(tx *gorm.DB) (api.Headcount, error) {
+	headcount, err := shareRead(ctx, read, audience, func(tx *gorm.DB) (api.Headcount, error) {
 		return presence.GetHeadcount(tx, request.Params, s.Now())
 	})
 	return api.GetHeadcount200JSONResponse(headcount), err
 }
 
 func (s *server) GetRollCall(ctx context.Context, request api.GetRollCallRequestObject) (api.GetRollCallResponseObject, error) {
-	projectID := request.Params.ProjectID
-	rollCall, err := readPerScope(ctx, s, projectID, func(tx *gorm.DB) (api.RollCall, error) {
-		return presence.GetRollCall(tx, projectID)
+	read, err := s.newProjectRead(ctx, request.Params.ProjectID)
+	if err != nil {
+		return nil, err
+	}
+	rollCall, err := shareRead(ctx, read, read.scopeKey, func(tx *gorm.DB) (api.RollCall, error) {
+		return presence.GetRollCall(tx, read.projectID)
 	})
 	return api.GetRollCall200JSONResponse(rollCall), err
 }

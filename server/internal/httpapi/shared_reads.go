@@ -39,22 +39,10 @@ func (r projectRead) getKey(audience string) string {
 	return r.projectID.String() + audience + r.uri
 }
 
-// readPerScope shares load among the viewers of this URL who see the same names.
-func readPerScope[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (result Result, err error) {
-	read, err := s.newProjectRead(ctx, projectID)
-	if err != nil {
-		return result, err
-	}
-	return realtime.ShareRead(&s.Broker.Reads, read.getKey(read.scopeKey), func() (Result, error) { return loadInScope(ctx, read, load) })
-}
-
-// readPerProject shares load among all viewers of this URL, so its result must hold only totals.
-func readPerProject[Result any](ctx context.Context, s *server, projectID uuid.UUID, load func(*gorm.DB) (Result, error)) (result Result, err error) {
-	read, err := s.newProjectRead(ctx, projectID)
-	if err != nil {
-		return result, err
-	}
-	return realtime.ShareRead(&s.Broker.Reads, read.getKey(totalsAudience), func() (Result, error) { return loadInScope(ctx, read, load) })
+// shareRead shares load among the viewers of this URL who have the same audience: read.scopeKey for
+// a result with names, or totalsAudience for one that holds only totals.
+func shareRead[Result any](ctx context.Context, read projectRead, audience string, load func(*gorm.DB) (Result, error)) (Result, error) {
+	return realtime.ShareRead(&read.server.Broker.Reads, read.getKey(audience), func() (Result, error) { return loadInScope(ctx, read, load) })
 }
 
 // loadInScope runs load in a transaction. That loads the viewer again: if their scope changed

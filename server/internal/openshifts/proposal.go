@@ -35,10 +35,6 @@ type sparePerson struct {
 	stayingCount, required int
 }
 
-func selectCrewMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
-	return schedule.SelectMembers(tx, viewer, projectID).Where("app_role IN ?", []string{model.RoleCrew, model.RoleLead}).Session(&gorm.Session{})
-}
-
 // listProposals returns those of members who can work the rest of the shift, spare people first.
 func listProposals(tx *gorm.DB, state postState, shiftID uuid.UUID, members *gorm.DB) ([]proposal, error) {
 	shiftProject, err := project.Get(tx, state.post.ProjectID)

@@ -43,7 +43,7 @@ func GetShortage(tx *gorm.DB, viewer *model.Viewer, postID uuid.UUID, shiftID *u
 	if shiftID != nil && includesShift(shortage.Shifts, *shiftID) {
 		shortage.ShiftID = shiftID
 	}
-	proposals, err := listProposals(tx, state, *shortage.ShiftID, selectCrewMembers(tx, viewer, state.post.ProjectID))
+	proposals, err := listProposals(tx, state, *shortage.ShiftID, schedule.SelectCrewMembers(tx, viewer, state.post.ProjectID))
 
 	countByKind := map[api.ShortageCandidateKind]int{}
 	for _, proposed := range proposals {
@@ -60,7 +60,7 @@ func FixShortage(tx *gorm.DB, viewer *model.Viewer, shiftID uuid.UUID, fix api.S
 	if err != nil {
 		return uuid.Nil, err
 	}
-	member := selectCrewMembers(tx, viewer, shift.ProjectID).Where("user_id = ?", fix.UserID).Session(&gorm.Session{})
+	member := schedule.SelectCrewMembers(tx, viewer, shift.ProjectID).Where("user_id = ?", fix.UserID).Session(&gorm.Session{})
 	if _, err := database.TakeOne[schedule.MemberRow](member, "person"); err != nil {
 		return uuid.Nil, err
 	}

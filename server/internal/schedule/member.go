@@ -11,7 +11,7 @@ import (
 // isAssignableSQL is a condition on project_members.
 const isAssignableSQL = "(active AND app_role <> 'kiosk')"
 
-// MemberRow is a row of SelectMembers.
+// MemberRow is a row of selectMembers.
 type MemberRow struct {
 	UserID      uuid.UUID
 	DisplayName string
@@ -26,15 +26,20 @@ var MembersByName = database.Keyset[MemberRow]{
 	GetKey: func(row MemberRow) []string { return []string{row.SearchName, row.UserID.String()} },
 }
 
-// SelectMembers selects the members in the viewer's scope who can be assigned.
-func SelectMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
+// selectMembers selects the members in the viewer's scope who can be assigned.
+func selectMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
 	query := tx.Table("project_members").Select("user_id, display_name, search_name, company_id").
 		Where("project_id = ?", projectID).Where(isAssignableSQL)
 	return database.LimitToViewerCompany(query, viewer, projectID, "company_id")
 }
 
+// SelectCrewMembers selects those of selectMembers whom a proposal may name: crew and leads.
+func SelectCrewMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID) *gorm.DB {
+	return selectMembers(tx, viewer, projectID).Where("app_role IN ?", []string{model.RoleCrew, model.RoleLead}).Session(&gorm.Session{})
+}
+
 func filterMembers(tx *gorm.DB, viewer *model.Viewer, projectID uuid.UUID, companyID *uuid.UUID, search *string) *gorm.DB {
-	query := SelectMembers(tx, viewer, projectID)
+	query := selectMembers(tx, viewer, projectID)
 	if companyID != nil {
 		query = query.Where("company_id = ?", companyID)
 	}
