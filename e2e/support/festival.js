@@ -135,4 +135,12 @@ async function createFestival() {
   };
 }
 
-module.exports = { TIME_ZONE, createActor, createFestival, createOrganization, getDay, getInstant };
+module.exports = {
+  TIME_ZONE,
+  createActor,
+  createCredentials,
+  createFestival,
+  createOrganization,
+  getDay,
+  getInstant,
+};
