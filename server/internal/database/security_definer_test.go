@@ -46,6 +46,7 @@ var (
 		"load_clock_state('', @project, @crew, @open_entry, NULL, NULL, NULL, @now, @now)::jsonb -> 'entries'",
 		"count_headcount(@project, '2027-07-09', ARRAY[@now ]::timestamptz[], 0, @company, NULL)",
 		"list_booked_periods(@project, ARRAY[@crew ]::uuid[])",
+		"list_other_project_periods(@project, ARRAY[@crew ]::uuid[], tstzrange(@now , @after_shifts ))",
 		"list_entry_changes(@closed_entry)",
 		"list_entry_clock_events(@open_entry)",
 		"has_other_open_entry(@closed_entry)",
@@ -108,6 +109,7 @@ func newFunctionFixture(t *testing.T) functionFixture {
 		"crew_session": uuid.New(), "crew_link": uuid.NewString(), "nil_id": uuid.Nil, "now": f.Now(), "row_limit": 100,
 		"after_shifts": f.Now().AddDate(1, 0, 0), "former_member": f.CreateUser(t, testutil.UserOptions{}).User.ID,
 	}
+	f.BookInOtherProject(t, f.B.Crew, "2027-07-20 10:00", "2027-07-20 18:00")
 	f.Exec(t, "DELETE FROM project_members WHERE user_id = @former_member", parameters)
 	f.Exec(t, "UPDATE refresh_tokens SET session_id = @crew_session WHERE user_id = @crew", parameters)
 	f.Exec(t, "UPDATE password_links SET token_hash = @crew_link WHERE user_id = @crew", parameters)

@@ -91,10 +91,10 @@ func loadNearbyBookings(tx *gorm.DB, projectID uuid.UUID, placements []placement
 			userIDs = append(userIDs, person.UserID)
 		}
 	}
-	earliest, latest := slices.MinFunc(times, time.Time.Compare), slices.MaxFunc(times, time.Time.Compare)
+	window := Period{slices.MinFunc(times, time.Time.Compare), slices.MaxFunc(times, time.Time.Compare)}.AddMargin(restWindow)
 	nearbyShifts := tx.Joins("JOIN shifts ON shifts.id = shift_id AND shifts.project_id = assignments.project_id").
-		Where("ends_at > ? AND starts_at < ?", earliest.Add(-restWindow), latest.Add(restWindow))
-	return loadBookings(tx, nearbyShifts, projectID, userIDs)
+		Where("ends_at > ? AND starts_at < ?", window.Start, window.End)
+	return loadBookings(tx, nearbyShifts, projectID, userIDs, window)
 }
 
 func listShiftIDs(shifts []api.Shift) database.UUIDArray {

@@ -48,7 +48,7 @@ func loadWorkloads(tx *gorm.DB, shift api.Shift, userIDs database.UUIDArray) ([]
 	}
 	// OFFSET 0 keeps it a lookup by id; the policy's cost makes the planner prefer reading every shift.
 	eachShift := tx.Joins("CROSS JOIN LATERAL (SELECT * FROM shifts WHERE id = shift_id OFFSET 0) AS shifts")
-	bookingsByUser, err := loadBookings(tx, eachShift, shift.ProjectID, userIDs)
+	bookingsByUser, err := loadBookings(tx, eachShift, shift.ProjectID, userIDs, getPeriod(shift).AddMargin(restWindow))
 	if err != nil {
 		return nil, err
 	}

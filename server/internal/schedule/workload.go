@@ -24,8 +24,8 @@ type booking struct {
 }
 
 // loadBookings returns each person's shifts in order of time: those in the project that pass
-// shiftJoin, and all those in their other projects.
-func loadBookings(tx, shiftJoin *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray) (map[uuid.UUID][]booking, error) {
+// shiftJoin, and those in their other projects that overlap window.
+func loadBookings(tx, shiftJoin *gorm.DB, projectID uuid.UUID, userIDs database.UUIDArray, window Period) (map[uuid.UUID][]booking, error) {
 	query := shiftJoin.Table("assignments").Select("user_id, shift_id, job_role_id, post_id, starts_at, ends_at").
 		Where("assignments.project_id = ? AND user_id = ANY(?) AND NOT is_archived", projectID, userIDs)
 	bookings, err := database.ScanRows(query, func(booked *booking) []any {
@@ -35,8 +35,8 @@ func loadBookings(tx, shiftJoin *gorm.DB, projectID uuid.UUID, userIDs database.
 		return nil, err
 	}
 	var otherBookings []booking
-	err = tx.Raw("SELECT user_id, starts_at, ends_at, true AS is_in_other_project FROM list_booked_periods(?, ?, includes_target => false)",
-		projectID, userIDs).Scan(&otherBookings).Error
+	err = tx.Raw("SELECT *, true AS is_in_other_project FROM list_other_project_periods(?, ?, tstzrange(?, ?))",
+		projectID, userIDs, window.Start, window.End).Scan(&otherBookings).Error
 	bookings = append(bookings, otherBookings...)
 	slices.SortFunc(bookings, func(first, second booking) int { return first.StartsAt.Compare(second.StartsAt) })
 

@@ -146,6 +146,17 @@ func (f *Fixture) CreateAssignment(t testing.TB, shift model.Shift, person *Clie
 	return assignment
 }
 
+// BookInOtherProject puts a person on a shift of a new project, from start to end in project time.
+func (f *Fixture) BookInOtherProject(t testing.TB, person *Client, start, end string) {
+	t.Helper()
+	project, jobRole, post := f.Project, f.JobRole, f.Post
+	f.Project = f.CreateProject(t, project.StartDate, project.EndDate)
+	f.JobRole, f.Post = f.CreateJobRole(t, "Steward"), f.CreatePost(t, "Gate")
+	f.Insert(t, &model.ProjectMember{ID: uuid.New(), ProjectID: f.Project.ID, UserID: person.User.ID})
+	f.CreateShift(t, ShiftOptions{Start: start, End: end, Assignees: []*Client{{User: person.User}}})
+	f.Project, f.JobRole, f.Post = project, jobRole, post
+}
+
 // EntryOptions describes a time entry. ClockIn and ClockOut are project times; without ClockOut
 // the entry is open. Status defaults to open or closed.
 type EntryOptions struct {
