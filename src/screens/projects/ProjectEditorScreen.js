@@ -12,6 +12,7 @@ import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { countDaysBetween, formatZoneName } from '../../utils/projectTime';
+import { pickChangedFields } from '../setup/pickChangedFields';
 import { ProjectDateFields, ProjectNameField, WorkingTimeFields } from './ProjectFields';
 import { getLastDay, projectResolver, SCHEDULE_TIMEOUT_MS } from './projectForm';
 import { TimeZoneField } from './TimeZoneField';
@@ -27,12 +28,10 @@ export function ProjectEditorScreen({ navigation }) {
   const { isDirty, defaultValues: original } = form.formState;
   const allowLeaving = useDiscardGuard(isDirty);
 
-  // Only changed fields are sent, so a colleague's change to another one survives.
   function saveProject(api, submitted) {
-    const changes = Object.entries(submitted).filter(([name, value]) => value !== original[name]);
     return api.patch('/projects/{id}', {
       path: { id: project.id },
-      body: Object.fromEntries(changes),
+      body: pickChangedFields(original, submitted),
       timeoutMs: SCHEDULE_TIMEOUT_MS,
     });
   }

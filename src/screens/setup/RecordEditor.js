@@ -13,6 +13,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
+import { pickChangedFields } from './pickChangedFields';
 import { useRemoveRecord } from './useRecordActions';
 
 /**
@@ -46,20 +47,20 @@ export function RecordEditor({ kind, record, form, toBody = (values) => values, 
     navigation.goBack();
   }
 
+  function saveRecord(api, values) {
+    const fields = toBody(values);
+    if (!record) return api.post(kind.path, { body: { project_id: projectId, ...fields } });
+    const body = pickChangedFields(toBody(form.formState.defaultValues), fields);
+    return api.patch(`${kind.path}/{id}`, { path: { id: record.id }, body });
+  }
+
   const removal = useRemoveRecord(kind, closeEditor);
-  const { submit, isPending, errorMessage } = useFormSubmit(
-    form,
-    (api, values) =>
-      record
-        ? api.patch(`${kind.path}/{id}`, { path: { id: record.id }, body: toBody(values) })
-        : api.post(kind.path, { body: { project_id: projectId, ...toBody(values) } }),
-    {
-      onSuccess: ({ name }) => {
-        showSnackbar(t(record ? 'setup.saved' : 'setup.added', { name }));
-        closeEditor();
-      },
+  const { submit, isPending, errorMessage } = useFormSubmit(form, saveRecord, {
+    onSuccess: ({ name }) => {
+      showSnackbar(t(record ? 'setup.saved' : 'setup.added', { name }));
+      closeEditor();
     },
-  );
+  });
 
   const header = (
     <ScreenHeader title={getText(record ? 'edit' : 'new')} isForm>

@@ -2,6 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createRefusal, createResponse } from '../../../test/fakeApi';
 import { createProjectDetail, project } from '../../../test/fixtures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../test/renderApp';
+import { addDays } from '../../utils/projectTime';
 
 const echoRecord = ({ body }) => createResponse(201, { id: 'new', ...body });
 const getSentBody = (api, route) => api.listRequests(route)[0].body;
@@ -87,11 +88,12 @@ test('a new post is saved with the chosen type', async () => {
 describe('shows', () => {
   async function enterShowAtHalfPastTwo(day) {
     const projectDetail = createProjectDetail({
-      project: { ...project, start_date: day, end_date: day },
+      project: { ...project, start_date: day, end_date: addDays(day, 1) },
     });
     const routes = { 'POST /shows': echoRecord };
     const app = await renderApp({ projectDetail, route: 'ShowEditor', routes });
     await fillField('Name', 'Night Set');
+    await fillField('Day', day);
     await fillField('Start', '02:30');
     return app;
   }
@@ -111,6 +113,30 @@ describe('shows', () => {
     await pressControl('Save show');
 
     expect(getSentBody(api, 'POST /shows').starts_at).toBe('2027-10-31T01:30:00.000Z');
+  });
+
+  test('the error of a skipped start ends when another day is chosen', async () => {
+    await enterShowAtHalfPastTwo('2027-03-28');
+    await pressControl('Save show');
+
+    await fillField('Day', '2027-03-29');
+
+    expect(screen.queryByText(/02:30 doesn't exist on this night/)).toBeNull();
+  });
+
+  test('renaming a show does not send its start', async () => {
+    const show = { id: 'show', name: 'Set', day: '2027-07-10', starts_at: '2027-07-10T18:00:00Z' };
+    const { api } = await renderApp({
+      projectDetail: createProjectDetail({ shows: [show] }),
+      route: 'ShowEditor',
+      params: { showId: 'show' },
+      routes: { 'PATCH /shows/{id}': echoRecord },
+    });
+
+    await fillField('Name', 'Night Set');
+    await pressControl('Save show');
+
+    expect(getSentBody(api, 'PATCH /shows/show')).toEqual({ name: 'Night Set' });
   });
 });
 

@@ -48,13 +48,13 @@ export function ShowEditorScreen({ route }) {
 function ShowForm({ show }) {
   const navigation = useNavigation();
   const { project, timeZone } = useProject();
-  const today = getNearestProjectDay(useNow(), project);
+  const defaultDay = getNearestProjectDay(useNow(), project);
   const form = useForm({
     resolver,
     context: { timeZone },
     defaultValues: show
       ? { name: show.name, ...splitInstant(show.starts_at, timeZone) }
-      : { name: '', day: today, time: DEFAULT_START_TIME, occurrence: 0 },
+      : { name: '', day: defaultDay, time: DEFAULT_START_TIME, occurrence: 0 },
   });
   const [day, time] = useWatch({ control: form.control, name: ['day', 'time'] });
   const { isRepeated } = resolveWallTime({ day, time }, timeZone);
@@ -62,6 +62,11 @@ function ShowForm({ show }) {
     name,
     starts_at: resolveWallTime(start, timeZone).instant,
   });
+
+  function changeDay(newDay) {
+    form.setValue('day', newDay, { shouldDirty: true });
+    form.trigger('time');
+  }
 
   return (
     <RecordEditor kind={recordKinds.show} record={show} form={form} toBody={toBody}>
@@ -73,6 +78,7 @@ function ShowForm({ show }) {
         dayStyle="long"
         minimum={project.start_date}
         maximum={project.end_date}
+        onChange={changeDay}
       />
       <FormField
         form={form}

@@ -5,6 +5,7 @@ import { t } from '../../../i18n';
 import { countMinutes, formatDuration } from '../../../utils/duration';
 import { noteSchema } from '../../../utils/fieldSchemas';
 import { addDays, resolveWallTime, splitInstant } from '../../../utils/projectTime';
+import { pickChangedFields } from '../../setup/pickChangedFields';
 
 export const MAX_REQUIRED = 500;
 const MAX_LENGTH_MINUTES = 24 * 60;
@@ -115,12 +116,8 @@ export function createShiftFields(values, timeZone) {
   return { job_role_id, post_id, show_id, ...times, required, quotas, note };
 }
 
-/** Returns the fields in which `values` differ from `shift`, so that a save leaves the rest alone. */
+/** Returns the fields in which `values` differ from `shift`. */
 export function getChangedFields(shift, values, timeZone) {
   const storedFields = createShiftFields(createShiftValues(shift, timeZone), timeZone);
-  return Object.fromEntries(
-    Object.entries(createShiftFields(values, timeZone)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(storedFields[name]),
-    ),
-  );
+  return pickChangedFields(storedFields, createShiftFields(values, timeZone));
 }
