@@ -14,12 +14,7 @@ import { useProject } from '../../../hooks/useProject';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { ScreenHeader } from '../../../navigation/ScreenHeader';
-import {
-  createDayOptions,
-  createRecordOptions,
-  createShowOptions,
-  listPlanningDays,
-} from '../options';
+import { createRecordOptions, createShowOptions, listPlanningDays } from '../options';
 import { RepeatDaysField } from './RepeatDaysField';
 import {
   countSavedShifts,
@@ -89,15 +84,7 @@ export function ShiftEditor({ defaultValues, baseShift, latestShift, onRebase })
             />
           </View>
         </Row>
-        <FormField
-          form={form}
-          name="day"
-          as={SelectField}
-          label={t('planning.day')}
-          icon="calendar-outline"
-          options={createDayOptions(days, projectValue)}
-        />
-        <ShiftTimeFields form={form} values={values} />
+        <ShiftTimeFields form={form} values={values} days={days} />
         <StaffingFields form={form} shift={latestShift} />
         {!baseShift && days.length > 1 && (
           <FormField

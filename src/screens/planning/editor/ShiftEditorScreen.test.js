@@ -74,6 +74,15 @@ test('a time that the clock change skips is refused with the reason', async () =
   expect(screen.getByText(/02:30 doesn't exist on this night/)).toBeOnTheScreen();
 });
 
+test('the error of a skipped time ends when another day is chosen', async () => {
+  await renderNewShift('2027-03-28', '02:30', '08:00');
+
+  await pressControl(/^Day:/);
+  await pressControl('Monday 5 July', 'radio');
+
+  expect(screen.queryByText(/02:30 doesn't exist on this night/)).toBeNull();
+});
+
 test('the user picks the second of a repeated time', async () => {
   const api = await renderNewShift('2027-10-30', '22:00', '02:30');
 
