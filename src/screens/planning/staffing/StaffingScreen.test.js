@@ -4,6 +4,7 @@ import { createPage } from '../../../../test/fixtures';
 import { createBoardRoutes, createShift } from '../../../../test/planningFixtures';
 import { advanceTime, fillField, pressControl, renderApp } from '../../../../test/renderApp';
 
+const STAFFING_ROUTE = 'GET /shifts/{id}/staffing';
 const CANDIDATES_ROUTE = 'GET /shifts/{id}/candidates';
 const ASSIGN_ROUTE = 'POST /assignments';
 
@@ -31,7 +32,7 @@ function renderStaffing({
     params: { shiftId: shift.id },
     routes: {
       ...createBoardRoutes([]),
-      'GET /shifts/{id}/staffing': { shift, assignees, reserved_count: 0 },
+      [STAFFING_ROUTE]: { shift, assignees, reserved_count: 0 },
       [CANDIDATES_ROUTE]: createPage([createCandidate('Tess'), createCandidate('Yusuf')]),
       [ASSIGN_ROUTE]: { items: [noor.assignment] },
       'DELETE /assignments/{id}': {},
@@ -112,6 +113,17 @@ test('a refusal disappears when the selection changes', async () => {
   await pressControl(/Tess/, 'checkbox');
 
   expect(screen.queryByText('Tapline Crew has a quota of 1.')).toBeNull();
+});
+
+test('a refusal stays when the refetch shows what changed meanwhile', async () => {
+  const refusal = createRefusal(409, 'not_full', 'This shift is not full.');
+  const routes = { 'POST /shifts/{id}/finalize': refusal };
+  const { api } = await renderStaffing({ shift: fullShift, assignees: [noor], routes });
+  api.routes[STAFFING_ROUTE] = { shift: createShift(), assignees: [], reserved_count: 0 };
+
+  await pressControl('Finalize');
+
+  expect(screen.getByText('This shift is not full.')).toBeOnTheScreen();
 });
 
 test('staffing above required happens only after a confirmation', async () => {

@@ -7,7 +7,7 @@ const INITIAL_STATE = { isChoosing: null, people: [], replaced: null };
 /**
  * The state of the staffing sheet: `isChoosing` lists candidates instead of assignees, `people`
  * are the selected candidates, and `replaced` is the assignment that one of them is to take over.
- * `key` changes with any of them.
+ * `key` changes when the user changes `people` or `replaced`, and not with a refetch.
  */
 export function useStaffingSelection(staffing) {
   const canStaff = usePermission('schedule.staff');
@@ -25,11 +25,9 @@ export function useStaffingSelection(staffing) {
     setState({ isChoosing: true, people: nextPeople, replaced });
   }
 
-  const isChoosing = canStaff && (state.isChoosing ?? needsPeople);
-
   return {
-    key: [isChoosing, replaced?.id, ...people.map((person) => person.user_id)].join(),
-    isChoosing,
+    key: [replaced?.id, ...state.people.map((person) => person.user_id)].join(),
+    isChoosing: canStaff && (state.isChoosing ?? needsPeople),
     people,
     replaced,
     hasPerson,

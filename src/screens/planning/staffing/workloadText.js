@@ -53,7 +53,8 @@ export function formatAvailability(workload, timeZone) {
     formatBoundary('worksUntil', workload.works_until),
     formatBoundary('worksFrom', workload.works_from),
   );
-  return otherWork || hasWarning(workload) ? otherWork : t('planning.staffing.freeAllDay');
+  if (otherWork) return otherWork;
+  return hasWarning(workload) ? '' : t('planning.staffing.freeAllDay');
 }
 
 export function formatPlannedHours(workload) {
