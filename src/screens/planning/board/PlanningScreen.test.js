@@ -160,3 +160,16 @@ test('"Move a show" in a project without shows leads to a new show', async () =>
 
   expect(screen.getByRole('heading', { name: 'New show' })).toBeOnTheScreen();
 });
+
+test('an untouched "Move a show" follows a move by someone else', async () => {
+  const show = { id: 'show', name: 'Set', day: '2027-07-10', starts_at: '2027-07-10T18:00:00Z' };
+  const projectDetail = createProjectDetail({ shows: [show] });
+  const { api, setOnline } = await renderBoard([], { projectDetail, route: 'MoveShow' });
+  await setOnline(false);
+  const movedShow = { ...show, starts_at: '2027-07-10T18:30:00Z' };
+  api.routes['GET /projects/{id}'] = createProjectDetail({ shows: [movedShow] });
+
+  await setOnline(true);
+
+  expect(screen.getByLabelText('New start')).toHaveDisplayValue('20:30');
+});

@@ -55,7 +55,8 @@ function MoveShowForm({ show, onSelectShow }) {
   const projectValue = useProject();
   const { timeZone } = projectValue;
   const { showSnackbar } = useFeedback();
-  const [start, setStart] = useState(() => splitInstant(show.starts_at, timeZone));
+  const [editedStart, setEditedStart] = useState(null);
+  const start = editedStart ?? splitInstant(show.starts_at, timeZone);
   const { instant, isRepeated } = resolveWallTime(start, timeZone);
   const delayMinutes = instant ? countMinutes(show.starts_at, instant) : 0;
 
@@ -91,13 +92,13 @@ function MoveShowForm({ show, onSelectShow }) {
           label={t('planning.moveShow.newDay')}
           value={start.day}
           options={createDayOptions(days, projectValue, 'dayMonth')}
-          onChange={(day) => setStart({ ...start, day })}
+          onChange={(day) => setEditedStart({ ...start, day })}
           grow
         />
         <TimeField
           label={t('planning.moveShow.newStart')}
           value={start.time}
-          onChange={(time) => setStart({ ...start, time })}
+          onChange={(time) => setEditedStart({ ...start, time })}
           grow
         />
       </FieldRow>
@@ -106,7 +107,7 @@ function MoveShowForm({ show, onSelectShow }) {
         <RepeatedTimeChoice
           time={start.time}
           value={start.occurrence}
-          onChange={(occurrence) => setStart({ ...start, occurrence })}
+          onChange={(occurrence) => setEditedStart({ ...start, occurrence })}
         />
       )}
       <Row wrap>
@@ -116,7 +117,7 @@ function MoveShowForm({ show, onSelectShow }) {
             label={t('planning.moveShow.delay', { count })}
             isSelected={count === delayMinutes}
             onPress={() =>
-              setStart(splitInstant(Date.parse(show.starts_at) + count * MINUTE_MS, timeZone))
+              setEditedStart(splitInstant(Date.parse(show.starts_at) + count * MINUTE_MS, timeZone))
             }
           />
         ))}
