@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createRefusal } from '../../../test/fakeApi';
 import { createPage } from '../../../test/fixtures';
 import { createBoardRoutes, createShift } from '../../../test/planningFixtures';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { fillField, pressControl, renderApp } from '../../../test/renderApp';
 import { createTimeOffResolver } from './availability/timeOffForm';
 
 const PROPOSAL_ROUTE = 'GET /staffing-proposals/{id}';
@@ -153,6 +153,32 @@ describe('availability', () => {
     await pressControl('Undo');
 
     expect(api.listRequests(ADD_PERIOD_ROUTE)[0].body).toEqual(saturday);
+  });
+
+  describe('an end before the start', () => {
+    async function saveReversedPeriod() {
+      const { api } = await renderAvailability([]);
+      await pressControl('Add time off');
+      fireEvent(screen.getByLabelText('Whole days'), 'valueChange', false);
+      await fillField('From', '22:00');
+      await pressControl('Save');
+      return api;
+    }
+
+    test('is refused without a request', async () => {
+      const api = await saveReversedPeriod();
+
+      expect(screen.getByText('The end must be after the start.')).toBeOnTheScreen();
+      expect(api.listRequests(ADD_PERIOD_ROUTE)).toHaveLength(0);
+    });
+
+    test('loses its error when the last day moves on', async () => {
+      await saveReversedPeriod();
+
+      await fillField('Last day', '2027-07-10');
+
+      expect(screen.queryByText('The end must be after the start.')).toBeNull();
+    });
   });
 
   test('a time that a clock change skips is refused', () => {

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -31,7 +32,8 @@ export function TimeOffEditorScreen({ navigation }) {
       endTime: '17:00',
     },
   });
-  const { isAllDay, firstDay, lastDay } = useWatch({ control: form.control });
+  const values = useWatch({ control: form.control });
+  const { isAllDay, firstDay, lastDay } = values;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const { submit, isPending, errorMessage } = useFormSubmit(
     form,
@@ -45,6 +47,11 @@ export function TimeOffEditorScreen({ navigation }) {
       },
     },
   );
+
+  // An error can depend on every field, and react-hook-form revalidates only the changed one.
+  useEffect(() => {
+    if (form.formState.isSubmitted) form.trigger();
+  }, [form, values]);
 
   function changeFirstDay(day) {
     form.setValue('firstDay', day, { shouldDirty: true });

@@ -20,13 +20,25 @@ function resolvePeriod(values, timeZone) {
   };
 }
 
-/** Returns a react-hook-form resolver that refuses times which a clock change skips. */
+/** Returns the `{name, message}` of the first field that makes `period` invalid, or null. */
+function findPeriodError(period, values) {
+  const createNonexistentError = (name) => ({
+    name,
+    message: t('common.nonexistentTime', { time: values[name] }),
+  });
+  if (!period.starts_at) return createNonexistentError('startTime');
+  if (!period.ends_at) return createNonexistentError('endTime');
+  if (period.ends_at > period.starts_at) return null;
+  const name = values.lastDay < values.firstDay ? 'lastDay' : 'endTime';
+  return { name, message: t('proposals.availability.endBeforeStart') };
+}
+
+/** Returns a react-hook-form resolver that converts the form's values to the API's times. */
 export function createTimeOffResolver(timeZone) {
   return (values) => {
     const period = resolvePeriod(values, timeZone);
-    const skippedField = (!period.starts_at && 'startTime') || (!period.ends_at && 'endTime');
-    if (!skippedField) return { values: period, errors: {} };
-    const message = t('common.nonexistentTime', { time: values[skippedField] });
-    return { values: {}, errors: { [skippedField]: { type: 'nonexistent', message } } };
+    const error = findPeriodError(period, values);
+    if (!error) return { values: period, errors: {} };
+    return { values: {}, errors: { [error.name]: { type: 'period', message: error.message } } };
   };
 }
