@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
+import { RadioChips } from '../../components/RadioChips';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionList } from '../../components/SectionList';
 import { SegmentedProgress } from '../../components/SegmentedProgress';
@@ -35,7 +35,7 @@ export function ShortageScreen({ navigation, route }) {
   const query = useQuery(
     '/posts/{id}/shortage',
     { path: { id: postId }, query: { shift_id: chosenShiftId } },
-    { topics: ['presence', 'schedule'] },
+    { topics: ['presence', 'schedule'], keepsPreviousData: true },
   );
 
   function renderShortage(shortage) {
@@ -109,18 +109,12 @@ function ShortageSummary({ shortage, onChooseShift }) {
         ) : null}
       </CountCard>
       {shifts.length > 1 && (
-        <Row wrap role="radiogroup" aria-label={t('openShifts.shortage.shift')}>
-          {shifts.map((shift) => (
-            <Chip
-              key={shift.shift_id}
-              role="radio"
-              aria-checked={shift.shift_id === shortage.shift_id}
-              label={describeShift(shift)}
-              isSelected={shift.shift_id === shortage.shift_id}
-              onPress={() => onChooseShift(shift.shift_id)}
-            />
-          ))}
-        </Row>
+        <RadioChips
+          label={t('openShifts.shortage.shift')}
+          options={shifts.map((shift) => ({ value: shift.shift_id, label: describeShift(shift) }))}
+          value={shortage.shift_id}
+          onChange={onChooseShift}
+        />
       )}
     </Column>
   );

@@ -8,7 +8,7 @@ import { limits } from '../../constants/limits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { ProjectContext, useProjectSelection } from '../../hooks/useProject';
+import { useProjectSelection } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
@@ -55,16 +55,10 @@ export function NewProjectScreen() {
     },
   });
 
-  // The new project is a real one, so an open practice project must not put its badge here.
-  const header = (
-    <ProjectContext value={null}>
-      <ScreenHeader title={t('projects.new')} isForm />
-    </ProjectContext>
-  );
   return (
     <Screen
       background="surface"
-      header={header}
+      header={<ScreenHeader title={t('projects.new')} isForm isAccountWide />}
       footer={<Button label={t('projects.create')} isLoading={isPending} onPress={submit} grow />}
       errorMessage={errorMessage}
     >

@@ -48,7 +48,7 @@ export function ProjectRow({ project, now, isOpen, onPress }) {
           {formatProjectDates(project)}
         </Text>
         <Text variant="small" color="onSurfaceVariant">
-          {project.time_zone}{' '}
+          {project.time_zone}
         </Text>
         {(timing || isOpen) && (
           <Row wrap style={styles.badges}>
