@@ -6,6 +6,7 @@ import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { spacing } from '../../../constants/theme';
+import { useDiscardConfirmation } from '../../../hooks/useDiscardGuard';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { ScreenHeader } from '../../../navigation/ScreenHeader';
@@ -27,13 +28,21 @@ export function WideBoard() {
   const board = useBoard();
   const { filters, updateFilters } = board;
   const [selectedShiftId, setSelectedShiftId] = useState(null);
+  const [isPanelDirty, setIsPanelDirty] = useState(false);
+  const confirmDiscard = useDiscardConfirmation();
   const { dayCount, onLayout } = useGridDayCount();
   const dayWindow = useDayWindow(board.days, filters.day, dayCount);
   const filteredDay = filters.isSingleDay ? filters.day : undefined;
 
-  function openShift(shift) {
+  async function openShift(shift) {
+    const losesSelection = isPanelDirty && selectedShiftId !== null && selectedShiftId !== shift.id;
+    if (losesSelection && !(await confirmDiscard())) return;
     setSelectedShiftId(shift.id);
     updateFilters({ day: shift.day });
+  }
+
+  async function closePanel() {
+    if (!isPanelDirty || (await confirmDiscard())) setSelectedShiftId(null);
   }
 
   const listProps = { board, selectedShiftId, onOpenShift: openShift };
@@ -85,7 +94,9 @@ export function WideBoard() {
           <StaffingPanel
             key={selectedShiftId}
             shiftId={selectedShiftId}
-            onClose={() => setSelectedShiftId(null)}
+            onClose={closePanel}
+            onDirtyChange={setIsPanelDirty}
+            onDeleted={() => setSelectedShiftId(null)}
           />
         )}
       </Row>

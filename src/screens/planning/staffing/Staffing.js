@@ -18,9 +18,10 @@ import { useStaffingSelection } from './useStaffingSelection';
 
 /**
  * Shows and changes who works a shift, inside a `Frame` that takes SheetFrame's props. With
- * `closesWhenDone` it closes after assigning or finalizing.
+ * `closesWhenDone` it closes after assigning or finalizing. `onDirtyChange(isDirty)` reports whether
+ * people are selected but not assigned, and `onDeleted()` that the shift no longer exists.
  */
-export function Staffing({ shiftId, Frame, onClose, closesWhenDone }) {
+export function Staffing({ shiftId, Frame, closesWhenDone, onClose, onDirtyChange, onDeleted }) {
   const navigation = useNavigation();
   const projectValue = useProject();
   const canEdit = usePermission('schedule.edit');
@@ -32,17 +33,22 @@ export function Staffing({ shiftId, Frame, onClose, closesWhenDone }) {
   );
   const shift = query.data?.shift;
   const selection = useStaffingSelection(query.data);
-  const allowLeaving = useDiscardGuard(Boolean(closesWhenDone) && selection.people.length > 0);
+  const isDirty = selection.people.length > 0;
+  const allowLeaving = useDiscardGuard(Boolean(closesWhenDone) && isDirty);
   const actions = useStaffingActions(shift, selection, () => {
     if (!closesWhenDone) return;
     allowLeaving();
     onClose();
   });
 
-  const isDeletedFromPanel = query.error?.status === 404 && !closesWhenDone;
   useEffect(() => {
-    if (isDeletedFromPanel) onClose();
-  }, [isDeletedFromPanel, onClose]);
+    onDirtyChange?.(isDirty);
+  }, [isDirty, onDirtyChange]);
+
+  const isDeleted = query.error?.status === 404;
+  useEffect(() => {
+    if (isDeleted) onDeleted?.();
+  }, [isDeleted, onDeleted]);
 
   const editButton = canEdit && (
     <IconButton

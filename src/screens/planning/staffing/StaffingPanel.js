@@ -10,9 +10,9 @@ import { Staffing } from './Staffing';
 
 const PANEL_WIDTH = 320;
 
-/** The staffing of a shift beside the grid of a wide window. */
-export function StaffingPanel({ shiftId, onClose }) {
-  return <Staffing shiftId={shiftId} Frame={PanelFrame} onClose={onClose} />;
+/** The staffing of a shift beside the grid of a wide window. It takes Staffing's props. */
+export function StaffingPanel(staffingProps) {
+  return <Staffing {...staffingProps} Frame={PanelFrame} />;
 }
 
 function PanelFrame({ title, subtitle, action, footer, errorMessage, onClose, children }) {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createRefusal } from '../../../../test/fakeApi';
 import { createPage } from '../../../../test/fixtures';
 import { createBoardRoutes, createShift } from '../../../../test/planningFixtures';
@@ -193,4 +194,34 @@ test('a list of 5,000 people mounts only the visible rows', async () => {
   await advanceTime(1000);
 
   expect(screen.getAllByText(/^Person \d+$/).length).toBeLessThan(50);
+});
+
+describe('the panel of a wide window', () => {
+  const phoneWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...phoneWindow, width: 1440, fontScale: 1 } }));
+  afterEach(() => act(() => Dimensions.set({ window: phoneWindow })));
+
+  async function selectPersonInPanel() {
+    const shifts = [createShift(), createShift({ id: 'gate-shift', post_id: 'main-gate' })];
+    const routes = {
+      ...createBoardRoutes(shifts),
+      [STAFFING_ROUTE]: { shift: shifts[0], assignees: [], reserved_count: 0 },
+      [CANDIDATES_ROUTE]: createPage([createCandidate('Tess')]),
+    };
+    await renderApp({ appRole: 'planner', routes });
+    await pressControl(/Harbour Bar, 18:00/);
+    await pressControl(/Tess/, 'checkbox');
+  }
+
+  test.each([
+    ['opening another shift', /Main Gate, 18:00/],
+    ['closing it', 'Close'],
+  ])('asks before %s drops the selected people', async (_action, buttonName) => {
+    await selectPersonInPanel();
+
+    await pressControl(buttonName);
+    await pressControl('Keep editing');
+
+    expect(screen.getByRole('checkbox', { name: /Tess/ })).toBeChecked();
+  });
 });
