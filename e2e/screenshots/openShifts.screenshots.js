@@ -98,3 +98,34 @@ test('shortage fix', async ({ page, festival }) => {
   await page.getByRole('button', { name: 'Move Sara de Wit' }).click();
   await captureWithText(page, 'shortage-covered', 'This post is covered');
 });
+
+test('a shortage of two shifts without candidates', async ({ page, festival }) => {
+  const { bar, noor, ruben, manager, createBarShift } = await createOpenShiftsScenario(festival);
+  const runner = await festival.createJobRole('Runner');
+  await createBarShift({ required: 3, assignees: [noor] });
+  await createBarShift({ job_role_id: runner.id, required: 2, assignees: [ruben] });
+
+  await signIn(page, manager);
+  await page.goto(`/app/shortage/${bar.id}`);
+  await captureWithText(page, 'shortage-empty', 'Nobody to propose');
+});
+
+test('a handover with an obstacle is declined', async ({ page, openDevice, festival }) => {
+  const { noor, ruben, manager, createFutureShift } = await createOpenShiftsScenario(festival);
+  await createFutureShift(1, { assignees: [ruben] });
+  await offerFirstShift(festival, ruben);
+  const { items } = await noor.get(`/open-shifts?project_id=${festival.project.id}`);
+  await noor.post(`/shift-offers/${items[0].id}/take`);
+  await createFutureShift(1, { assignees: [noor] });
+
+  await signIn(page, manager);
+  await openMenuItem(page, 'Handovers');
+  await captureWithText(page, 'handovers-obstacle', 'Overlaps one of their shifts');
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline handover');
+
+  const takerPage = await openDevice();
+  await signIn(takerPage, noor);
+  await openMenuItem(takerPage, 'Open shifts');
+  await captureWithText(takerPage, 'open-shifts-declined', 'A manager declined');
+});

@@ -1,4 +1,9 @@
-const { pressButton } = require('../support/controls');
+const {
+  CLOCK_CHANGE_PROJECT_NAME,
+  createClockChangeScenario,
+} = require('../support/clockChangeScenario');
+const { chooseOption, pressButton } = require('../support/controls');
+const { getInstant } = require('../support/festival');
 const { createLongNamesScenario, LONG_NAMES } = require('../support/longNamesScenario');
 const {
   captureOffline,
@@ -6,6 +11,7 @@ const {
   captureRefusedWrite,
 } = require('../support/screenStates');
 const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
+const { createStaffingScenario } = require('../support/staffingScenario');
 const { test, expect, signIn } = require('../support/test');
 
 const UNFINISHED_SHIFT = /Harbour Bar, 18:00.*Partial/;
@@ -79,12 +85,78 @@ test('staffing', async ({ page }) => {
   await captureWithText(page, 'staffing-no-match', 'Clear filters');
 });
 
+test('staffing warnings and confirmations', async ({ page, festival }) => {
+  const { day, planner, crew, barShift, riggingShift } = await createStaffingScenario(festival);
+  const [noor, tess, yusuf] = crew;
+  await planner.post('/assignments', { shift_id: barShift.id, user_ids: [noor.id] });
+  await festival.createShift({
+    job_role_id: barShift.job_role_id,
+    starts_at: getInstant(day, '06:00'),
+    ends_at: getInstant(day, '15:00'),
+    assignees: [tess],
+  });
+  await signIn(page, planner);
+  await page.goto(`/app/planning/staffing/${riggingShift.id}`);
+  await captureWithText(page, 'staffing-overlap', /^Overlaps/);
+
+  for (const { display_name: name } of [noor, tess, yusuf]) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await pressButton(page, 'Assign and finalize');
+  await captureWithText(page, 'staffing-overstaff', 'Assign more than required?');
+  await pressButton(page, 'Assign anyway');
+  await expect(page.getByText('3 people assigned')).toBeVisible();
+
+  await page.goto(`/app/planning/staffing/${riggingShift.id}`);
+  await captureWithText(page, 'staffing-finalized', 'Unfinalize');
+  await pressButton(page, 'Remove Noor');
+  await captureWithText(page, 'staffing-remove', 'from this shift?');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Replace Noor');
+  await captureWithText(page, 'staffing-replace', 'Choose who replaces');
+});
+
+test('staffing as a lead of another company', async ({ page, festival }) => {
+  const { planner, crew, barShift } = await createStaffingScenario(festival);
+  const company = await festival.createCompany('Quayside Staff');
+  const lead = await festival.createUser('Lotte Smit', 'lead', { company_id: company.id });
+  await planner.post('/assignments', { shift_id: barShift.id, user_ids: [lead.id, crew[0].id] });
+  await signIn(page, lead);
+  await page.goto(`/app/planning/staffing/${barShift.id}`);
+  await captureWithText(page, 'staffing-read-only', 'from another company');
+});
+
+test('the night on which the clocks go back', async ({ page, festival }) => {
+  const { shift } = await createClockChangeScenario(festival);
+  await signIn(page, festival.admin, CLOCK_CHANGE_PROJECT_NAME);
+  await page.goto(`/app/planning/shift?shiftId=${shift.id}`);
+  await captureWithText(page, 'shift-editor-repeated-hour', 'Second 02:30');
+  await pressButton(page, 'Delete shift');
+  await captureWithText(page, 'shift-delete', 'Delete this shift?');
+  await pressButton(page, 'Cancel');
+  await page.getByLabel('Start', { exact: true }).fill('01:00');
+  await page.getByRole('checkbox', { name: '+1 day' }).click();
+  await captureWithText(page, 'shift-editor-too-long', 'at most 24 hours');
+
+  await page.goto('/app/planning/move-show');
+  await pressButton(page, '+15 min');
+  await captureWithText(page, 'move-show-repeated-hour', 'Second 02:45');
+});
+
 test('grid with the staffing panel', async ({ page }) => {
   await signInToDemo(page, 'planner');
   await page.setViewportSize({ width: 1440, height: 900 });
   await page.getByRole('button', { name: UNFINISHED_SHIFT }).first().click();
   await page.getByRole('checkbox').nth(0).click();
   await page.screenshot({ path: 'screenshots/planning-panel.wide.png' });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await pressButton(page, 'Assigned people');
+  await page.screenshot({ path: 'screenshots/planning-panel-dark.wide.png' });
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  await chooseOption(page, 'Day', /Show/);
+  await expect(page.getByText(/shifts · /)).toBeVisible();
+  await page.screenshot({ path: 'screenshots/planning-single-day.wide.png' });
 });
 
 test('shift editor', async ({ page }) => {

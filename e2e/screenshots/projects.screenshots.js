@@ -6,7 +6,7 @@ const {
   captureRefusedWrite,
 } = require('../support/screenStates');
 const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
-const { test, submitSignIn } = require('../support/test');
+const { test, signIn, submitSignIn } = require('../support/test');
 
 test('first project of an organization', async ({ page }) => {
   await submitSignIn(page, await createOrganization());
@@ -53,6 +53,8 @@ test('project picker and a copied project', async ({ page, festival }) => {
   await pressButton(page, /^Start from/);
   await page.getByRole('radio', { name: 'Spring Fair' }).click();
   await captureScreen(page, 'project-new');
+  await page.getByLabel('Last day').fill(await page.getByLabel('First day').inputValue());
+  await captureWithText(page, 'project-new-shorter', 'These dates are shorter');
 });
 
 test('project settings', async ({ page }) => {
@@ -64,4 +66,13 @@ test('project settings', async ({ page }) => {
     path: '/projects/{id}',
     submit: () => pressButton(page, 'Save project'),
   });
+});
+
+test('another time zone', async ({ page, festival }) => {
+  await signIn(page, festival.admin);
+  await page.goto('/app/setup/project');
+  await pressButton(page, /^Time zone/);
+  await page.getByRole('searchbox').fill('lisbon');
+  await page.getByRole('radio', { name: 'Europe/Lisbon' }).click();
+  await captureWithText(page, 'project-settings-zone', 'keep their clock times');
 });

@@ -41,6 +41,8 @@ test('availability', async ({ page, festival }) => {
     path: '/me/unavailable-periods',
     submit: () => pressButton(page, 'Save'),
   });
+  await page.getByLabel('From', { exact: true }).fill('22:00');
+  await captureWithText(page, 'availability-editor-invalid', 'The end must be after the start.');
 });
 
 test('skills and staffing warnings', async ({ page, festival }) => {
@@ -99,4 +101,18 @@ test('auto-staff', async ({ page, festival }) => {
   await addTimeOff(festival, crew[0], [day, '12:00'], [day, '19:00']);
   await pressButton(page, 'Apply 3 assignments');
   await captureWithText(page, 'proposal-skipped', 'Now has time off');
+});
+
+test('a project without crew', async ({ page, festival }) => {
+  await festival.createShift({
+    job_role_id: (await festival.createJobRole('Bartender')).id,
+    starts_at: getInstant(getDay(1), '17:00'),
+    required: 3,
+  });
+  const { id } = await festival.admin.post('/staffing-proposals', {
+    project_id: festival.project.id,
+  });
+  await signIn(page, festival.admin);
+  await page.goto(`/app/planning/proposals/${id}`);
+  await captureWithText(page, 'proposal-nobody', 'no active crew or leads');
 });

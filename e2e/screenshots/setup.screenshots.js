@@ -1,3 +1,7 @@
+const {
+  CLOCK_CHANGE_PROJECT_NAME,
+  createClockChangeScenario,
+} = require('../support/clockChangeScenario');
 const { openMenuItem, pressButton } = require('../support/controls');
 const { createLongNamesScenario, LONG_NAMES } = require('../support/longNamesScenario');
 const { captureOffline, captureRefusedWrite } = require('../support/screenStates');
@@ -75,4 +79,14 @@ test('archiving a role with a long name', async ({ page, festival }) => {
 
   await pressButton(page, /^Delete$/);
   await captureWithText(page, 'roles-archived', /^Restore$/);
+});
+
+test('a show at a repeated time, and a deleted one', async ({ page, festival }) => {
+  const { show } = await createClockChangeScenario(festival);
+  await signIn(page, festival.admin, CLOCK_CHANGE_PROJECT_NAME);
+  await page.goto(`/app/setup/show?showId=${show.id}`);
+  await captureWithText(page, 'show-editor-repeated-hour', 'Second 02:30');
+
+  await page.goto('/app/setup/show?showId=deleted');
+  await captureWithText(page, 'show-missing', 'This show no longer exists');
 });
