@@ -46,6 +46,9 @@ export function NewProjectScreen() {
   const { selectProject } = useProjectSelection();
   const { showSnackbar } = useFeedback();
   const form = useForm({ resolver: projectResolver, defaultValues: createDefaultValues() });
+  const values = useWatch({ control: form.control });
+  const projects = useSourceProjects();
+  const source = projects.find(({ id }) => id === values.source_project_id);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
   const { submit, isPending, errorMessage } = useFormSubmit(form, createProject, {
     onSuccess: ({ id, name }) => {
@@ -64,8 +67,10 @@ export function NewProjectScreen() {
     >
       <ScrollContent>
         <ProjectNameField form={form} autoFocus />
-        <SourceProjectFields form={form} />
+        {projects.length > 0 && <SourceProjectField form={form} projects={projects} />}
+        {source && <CopyNotice source={source} values={values} />}
         <ProjectDateFields form={form} keepsLength />
+        {source && <OmittedDaysNotice source={source} values={values} />}
         <FormField form={form} name="time_zone" as={TimeZoneField} />
         <WorkingTimeFields form={form} />
       </ScrollContent>
@@ -73,62 +78,51 @@ export function NewProjectScreen() {
   );
 }
 
-/** Picks the earlier project to start from, and takes over its length and settings. */
-function SourceProjectFields({ form }) {
+function useSourceProjects() {
   const query = useQuery('/projects', { query: { limit: limits.pageSize } });
-  const values = useWatch({ control: form.control });
-  const projects = query.data?.items.filter((project) => !project.is_practice) ?? [];
-  const source = projects.find(({ id }) => id === values.source_project_id);
-  if (projects.length === 0) return null;
+  return query.data?.items.filter((project) => !project.is_practice) ?? [];
+}
 
+/** Picks the earlier project to start from, and takes over its length and settings. */
+function SourceProjectField({ form, projects }) {
   function changeSource(sourceId) {
     form.setValue('source_project_id', sourceId, { shouldDirty: true });
     const project = projects.find(({ id }) => id === sourceId);
     if (!project) return;
-    form.setValue('end_date', getLastDay(values.start_date, project));
+    form.setValue('end_date', getLastDay(form.getValues('start_date'), project));
     for (const name of ['time_zone', 'day_end_time', 'minimum_rest_minutes']) {
       form.setValue(name, project[name]);
     }
   }
 
   return (
-    <>
-      <FormField
-        form={form}
-        name="source_project_id"
-        as={SelectField}
-        label={t('projects.source')}
-        emptyLabel={t('projects.noSource')}
-        options={projects.map((project) => ({
-          value: project.id,
-          label: project.name,
-          description: formatProjectDates(project),
-        }))}
-        onChange={changeSource}
-      />
-      {source && <CopyExplanation source={source} values={values} />}
-    </>
+    <FormField
+      form={form}
+      name="source_project_id"
+      as={SelectField}
+      label={t('projects.source')}
+      emptyLabel={t('projects.noSource')}
+      options={projects.map((project) => ({
+        value: project.id,
+        label: project.name,
+        description: formatProjectDates(project),
+      }))}
+      onChange={changeSource}
+    />
   );
 }
 
-function CopyExplanation({ source, values }) {
-  const omittedDayCount = countDaysBetween(values.end_date, getLastDay(values.start_date, source));
+function CopyNotice({ source, values }) {
+  const days = { from: formatDay(source.start_date), to: formatDay(values.start_date) };
   return (
-    <>
-      <Notice
-        tone="primary"
-        icon="content-copy"
-        message={t('projects.copyExplanation', {
-          from: formatDay(source.start_date),
-          to: formatDay(values.start_date),
-        })}
-      />
-      {omittedDayCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('projects.omittedDays', { count: omittedDayCount, name: source.name })}
-        />
-      )}
-    </>
+    <Notice tone="primary" icon="content-copy" message={t('projects.copyExplanation', days)} />
+  );
+}
+
+function OmittedDaysNotice({ source, values }) {
+  const count = countDaysBetween(values.end_date, getLastDay(values.start_date, source));
+  if (count <= 0) return null;
+  return (
+    <Notice tone="warning" message={t('projects.omittedDays', { count, name: source.name })} />
   );
 }

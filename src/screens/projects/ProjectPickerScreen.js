@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { Screen, ScrollContent } from '../../components/Screen';
 import { SectionList } from '../../components/SectionList';
 import { useIsKioskMode } from '../../hooks/useIsKioskMode';
 import { useNow } from '../../hooks/useNow';
@@ -28,6 +28,7 @@ export function ProjectPickerScreen({ navigation }) {
   const openProjectId = useProject()?.projectId;
   const { selectProject } = useProjectSelection();
   const canCreate = useRouteNames().includes('NewProject');
+  const isEmpty = query.data?.items.length === 0;
 
   function renderProject(project) {
     const isOpen = project.id === openProjectId;
@@ -42,7 +43,7 @@ export function ProjectPickerScreen({ navigation }) {
   );
   const footer = canCreate && (
     <Button
-      mode={query.items.length > 0 ? 'tonal' : 'filled'}
+      mode={isEmpty ? 'filled' : 'tonal'}
       icon="plus"
       label={t('projects.new')}
       onPress={() => navigation.navigate('NewProject')}
@@ -53,14 +54,19 @@ export function ProjectPickerScreen({ navigation }) {
   return (
     <Screen header={header} footer={footer}>
       <QueryState query={query}>
-        {() => (
-          <SectionList
-            query={query}
-            sections={createProjectSections(query.items, now)}
-            renderItem={renderProject}
-            ListEmptyComponent={<NoProjects canCreate={canCreate} />}
-          />
-        )}
+        {() =>
+          isEmpty ? (
+            <ScrollContent onRefresh={query.refetch}>
+              <NoProjects canCreate={canCreate} />
+            </ScrollContent>
+          ) : (
+            <SectionList
+              query={query}
+              sections={createProjectSections(query.items, now)}
+              renderItem={renderProject}
+            />
+          )
+        }
       </QueryState>
     </Screen>
   );

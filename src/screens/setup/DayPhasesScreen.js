@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -9,6 +9,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { spacing } from '../../constants/theme';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFeedback } from '../../hooks/useFeedback';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMutation } from '../../hooks/useMutation';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
@@ -16,6 +17,8 @@ import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { formatDay, listDays } from '../../utils/projectTime';
 import { setDayPhase } from './setDayPhase';
 
+// A narrower window has no room for the date beside the three phases.
+const MIN_INLINE_WINDOW_WIDTH = 375;
 const PHASE_OPTIONS = ['setup', 'show', 'teardown'].map((phase) => ({
   value: phase,
   label: t(`common.phases.${phase}`),
@@ -76,8 +79,26 @@ export function DayPhasesScreen({ navigation }) {
 }
 
 function DayRow({ day, phase, onChange }) {
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MIN_INLINE_WINDOW_WIDTH;
+  const choice = (
+    <SegmentedControl
+      label={formatDay(day, 'long')}
+      options={PHASE_OPTIONS}
+      value={phase}
+      onChange={onChange}
+    />
+  );
+  if (isStacked) {
+    return (
+      <Column gap="xs" style={styles.stackedRow}>
+        <Text variant="denseTitle">{formatDay(day, 'compact')}</Text>
+        {choice}
+      </Column>
+    );
+  }
   return (
-    <Row wrap style={styles.row}>
+    <Row style={styles.row}>
       <Column gap="none" style={styles.date}>
         <Text variant="caption" color="onSurfaceVariant">
           {formatDay(day, 'weekday')}
@@ -86,14 +107,7 @@ function DayRow({ day, phase, onChange }) {
           {formatDay(day, 'dayMonth')}
         </Text>
       </Column>
-      <View style={styles.choice}>
-        <SegmentedControl
-          label={formatDay(day, 'long')}
-          options={PHASE_OPTIONS}
-          value={phase}
-          onChange={onChange}
-        />
-      </View>
+      <Column grow>{choice}</Column>
     </Row>
   );
 }
@@ -102,6 +116,6 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
   intro: { paddingBottom: spacing.md },
   row: { paddingVertical: spacing.xs },
+  stackedRow: { paddingBottom: spacing.md },
   date: { minWidth: 56 },
-  choice: { flexGrow: 1, flexBasis: 280 },
 });

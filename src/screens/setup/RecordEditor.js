@@ -21,12 +21,15 @@ import { useRemoveRecord } from './useRecordActions';
  * id. It keeps the record as first seen, so a deletion does not blank the screen while it closes.
  */
 export function RecordLoader({ kind, id, recordById, children }) {
+  const navigation = useNavigation();
   const [record, setRecord] = useState(undefined);
   if (!record && recordById.has(id)) setRecord(recordById.get(id));
   if (record || !id) return children(record);
   return (
     <Screen header={<ScreenHeader title={t(`setup.${kind.name}.edit`)} />}>
-      <EmptyState icon={kind.icon} tone="neutral" title={t(`setup.${kind.name}.missing`)} />
+      <EmptyState icon={kind.icon} tone="neutral" title={t(`setup.${kind.name}.missing`)}>
+        <Button mode="tonal" label={t('setup.goBack')} onPress={navigation.goBack} />
+      </EmptyState>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { StaleDataNotice } from '../../components/QueryState';
+import { ScrollContent } from '../../components/Screen';
 import { SectionList } from '../../components/SectionList';
 import { useProject } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
@@ -38,18 +39,17 @@ export function RecordList({ kind, sections, describeRecord }) {
   return (
     <>
       <StaleDataNotice query={projectQuery} />
-      <SectionList
-        query={projectQuery}
-        sections={sections}
-        renderItem={renderRecord}
-        ListEmptyComponent={
+      {sections.some(({ items }) => items.length > 0) ? (
+        <SectionList query={projectQuery} sections={sections} renderItem={renderRecord} />
+      ) : (
+        <ScrollContent onRefresh={projectQuery.refetch}>
           <EmptyState
             icon={kind.icon}
             title={t(`setup.${kind.name}.emptyTitle`)}
             message={t(`setup.${kind.name}.emptyMessage`)}
           />
-        }
-      />
+        </ScrollContent>
+      )}
     </>
   );
 }

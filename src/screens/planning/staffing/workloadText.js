@@ -53,8 +53,7 @@ export function formatAvailability(workload, timeZone) {
     formatBoundary('worksUntil', workload.works_until),
     formatBoundary('worksFrom', workload.works_from),
   );
-  if (otherWork) return otherWork;
-  return hasWarning(workload) ? '' : t('planning.staffing.freeAllDay');
+  return otherWork || hasWarning(workload) ? otherWork : t('planning.staffing.freeAllDay');
 }
 
 export function formatPlannedHours(workload) {
