@@ -10,8 +10,8 @@ const REASON_ICONS = { success: 'check-circle', warning: 'alert', neutral: 'info
 export function ReasonLine({ tone, text }) {
   const color = tones[tone].text;
   return (
-    <Row gap="xs" align="flex-start">
-      <Icon name={REASON_ICONS[tone]} size={15} color={color} style={styles.icon} />
+    <Row gap="xs">
+      <Icon name={REASON_ICONS[tone]} size={15} color={color} />
       <Text variant="small" color={color} style={styles.reason}>
         {text}
       </Text>
@@ -20,6 +20,5 @@ export function ReasonLine({ tone, text }) {
 }
 
 const styles = StyleSheet.create({
-  icon: { marginTop: 1 },
   reason: { flex: 1 },
 });

@@ -61,7 +61,12 @@ export function DayShiftList({ board, matrix, action, selectedShiftId, onOpenShi
       ListHeaderComponent={
         <>
           {matrix}
-          <DayHeading day={day} total={sumCells(cells)} action={action} />
+          <DayHeading
+            day={day}
+            total={sumCells(cells)}
+            isFiltered={board.isFiltered}
+            action={action}
+          />
           <View style={styles.fullWidth}>
             <ShiftsStaleNotice board={board} query={query} />
           </View>
@@ -81,7 +86,7 @@ export function ShiftsStaleNotice({ board, query }) {
   return useIsOnline() && !board.query.error ? <StaleDataNotice query={query} /> : null;
 }
 
-function DayHeading({ day, total, action }) {
+function DayHeading({ day, total, isFiltered, action }) {
   const phaseName = getPhaseName(day, useProject());
   const count = countShifts(total);
   const isLargeText = useIsLargeText();
@@ -95,7 +100,10 @@ function DayHeading({ day, total, action }) {
         <Text variant="small" color="onSurfaceVariant" tabular>
           {count > 0
             ? joinDetails(t('planning.shiftCount', { count }), formatStaffing(total))
-            : joinDetails(phaseName, t('planning.board.noShifts'))}
+            : joinDetails(
+                phaseName,
+                t(isFiltered ? 'planning.board.noMatches' : 'planning.board.noShifts'),
+              )}
         </Text>
       </Column>
       {action}

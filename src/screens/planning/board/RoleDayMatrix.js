@@ -190,6 +190,11 @@ const styles = StyleSheet.create({
     marginHorizontal: 1.5,
     borderRadius: radii.cell,
   },
-  actions: { marginHorizontal: -CARD_INSET + 1, marginVertical: -spacing.xs },
+  // Without buttons, minHeight cancels the negative margins, so the legend keeps its gap.
+  actions: {
+    minHeight: 2 * spacing.xs,
+    marginHorizontal: -CARD_INSET + 1,
+    marginVertical: -spacing.xs,
+  },
   legend: { paddingHorizontal: 3, paddingTop: spacing.sm, paddingBottom: 2 },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { NoMatchState } from '../../../components/EmptyState';
+import { EmptyState, NoMatchState } from '../../../components/EmptyState';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Layout';
 import { PagedList } from '../../../components/PagedList';
@@ -112,9 +112,21 @@ export function ShiftGrid({ board, days, selectedShiftId, onOpenShift }) {
           getItemType={(row) => row.type}
           drawDistance={DRAW_DISTANCE}
           contentContainerStyle={styles.list}
+          {...(board.cells.length === 0 && { ListFooterComponent: NoShifts })}
         />
       </Card>
     </>
+  );
+}
+
+function NoShifts() {
+  const canEdit = usePermission('schedule.edit');
+  return (
+    <EmptyState
+      icon="calendar-blank-outline"
+      title={t('planning.board.unplannedTitle')}
+      message={t(canEdit ? 'planning.board.firstShiftMessage' : 'planning.board.unplannedMessage')}
+    />
   );
 }
 

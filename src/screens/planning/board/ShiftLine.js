@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { describeShift, getPostName, isReadyToFinalize } from '../shiftText';
@@ -16,6 +17,7 @@ export function ShiftLine({ shift, isSelected, onPress }) {
   const colors = useColors();
   const projectValue = useProject();
   const isLargeText = useIsLargeText();
+  const showsNoteText = useIsWide() && !isLargeText;
   return (
     <Touchable
       aria-label={describeShift(shift, projectValue)}
@@ -33,6 +35,11 @@ export function ShiftLine({ shift, isSelected, onPress }) {
             {getPostName(shift, projectValue) || t('common.noPost')}
           </Text>
           {shift.note ? <Icon name="note-text-outline" size={14} /> : null}
+          {showsNoteText && shift.note ? (
+            <Text variant="small" color="onSurfaceVariant" numberOfLines={1} style={styles.note}>
+              {shift.note}
+            </Text>
+          ) : null}
         </Row>
       </Column>
       <View style={!isLargeText && styles.staffing}>
@@ -65,6 +72,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   stackedLine: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  note: { flex: 1 },
   staffing: { alignItems: 'flex-end', gap: 1 },
   chip: { minWidth: 88 },
 });

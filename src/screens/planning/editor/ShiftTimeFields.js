@@ -74,7 +74,7 @@ export function ShiftTimeFields({ form, values, days }) {
         {errorMessage ? (
           <FieldMessage error={errorMessage} />
         ) : (
-          <Row gap="xs" align="flex-start">
+          <Row gap="xs">
             <Icon name={values.endsNextDay ? 'weather-night' : 'timer-outline'} size={18} />
             <Text variant="small" color="onSurfaceVariant">
               {joinDetails(

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Anchor } from '../../../components/Anchor';
 import { Button } from '../../../components/Button';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePermission } from '../../../hooks/useUser';
 import { t } from '../../../i18n';
 import { isFull, isReadyToFinalize } from '../shiftText';
@@ -12,13 +13,14 @@ export function StaffingButtons(props) {
 }
 
 function AssignButtons({ shift, selection, actions }) {
+  const isLargeText = useIsLargeText();
   const count = selection.people.length;
   const becomesFull = count > 0 && shift.assigned_count + count >= shift.required;
   const offersFinalize =
     usePermission('schedule.finalize') && becomesFull && shift.status !== 'finalized';
   return (
     <>
-      <Anchor name="assignButton" style={!offersFinalize && styles.grow}>
+      <Anchor name="assignButton" style={(!offersFinalize || isLargeText) && styles.grow}>
         <Button
           mode={offersFinalize ? 'outlined' : 'filled'}
           label={t(count > 0 ? 'planning.staffing.assignCount' : 'planning.staffing.assign', {
@@ -95,6 +97,6 @@ function ShiftButtons({ shift, selection, actions }) {
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  grow: { flexGrow: 1 },
   longLabel: { paddingHorizontal: 0 },
 });
