@@ -45,6 +45,11 @@ test('board', async ({ page }) => {
   await captureScreen(page, 'planning-actions');
 });
 
+test('board of a company manager', async ({ page }) => {
+  await signInToDemo(page, 'company_manager');
+  await captureWithText(page, 'planning-manager', /shifts · /);
+});
+
 test('empty board', async ({ page, festival }) => {
   await signIn(page, festival.admin);
   await captureWithText(page, 'planning-empty', 'Start with a role');
@@ -185,6 +190,9 @@ test('bulk changes', async ({ page }) => {
   await openBoardAction(page, 'Copy a day');
   await captureWithText(page, 'copy-day', /skipped/);
   await captureOffline(page, 'copy-day');
+  await chooseOption(page, 'To', /Teardown/);
+  await page.getByRole('switch', { name: 'Copy the people too' }).click();
+  await captureWithText(page, 'copy-day-people', /^Copy \d+ shifts$/);
   await pressButton(page, 'Close');
 
   await openBoardAction(page, 'Finalize a day');

@@ -37,12 +37,14 @@ test('availability', async ({ page, festival }) => {
   await pressButton(page, 'Add time off');
   await page.getByRole('switch', { name: 'Whole days' }).click();
   await captureScreen(page, 'availability-editor');
+  await page.getByLabel('From', { exact: true }).fill('22:00');
+  await pressButton(page, 'Save');
+  await captureWithText(page, 'availability-editor-invalid', 'The end must be after the start.');
+  await page.getByLabel('From', { exact: true }).fill('09:00');
   await captureRefusedWrite(page, 'availability-editor', {
     path: '/me/unavailable-periods',
     submit: () => pressButton(page, 'Save'),
   });
-  await page.getByLabel('From', { exact: true }).fill('22:00');
-  await captureWithText(page, 'availability-editor-invalid', 'The end must be after the start.');
 });
 
 test('skills and staffing warnings', async ({ page, festival }) => {
