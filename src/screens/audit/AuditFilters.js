@@ -3,7 +3,7 @@ import { FilterBar, FilterChip, SheetChip } from '../../components/FilterBar';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/projectTime';
-import { ACTION_LOOKS } from './ActionBadge';
+import { APPEARANCE_BY_ACTION } from './ActionBadge';
 import { DayFilterSheet } from './DayFilterSheet';
 import { formatEntity } from './describeEntry';
 import { PersonFilterSheet } from './PersonFilterSheet';
@@ -15,7 +15,7 @@ const ENTITIES = Object.keys(t('audit.entities', { returnObjects: true }));
 const HOURS_ENTITIES = ['time_entry', 'export'];
 const ORGANIZATION_ENTITIES = ['user', 'permission', 'organization'];
 
-const ACTION_OPTIONS = Object.entries(ACTION_LOOKS).map(([value, { icon }]) => ({
+const ACTION_OPTIONS = Object.entries(APPEARANCE_BY_ACTION).map(([value, { icon }]) => ({
   value,
   icon,
   label: t(`audit.actions.${value}`),

@@ -13,7 +13,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
 import { getRoleLabel } from './accountOptions';
-import { OUTCOME_LOOKS, sortRows } from './importRows';
+import { APPEARANCE_BY_OUTCOME, sortRows } from './importRows';
 
 const SUMMARY_OUTCOMES = ['new', 'updated', 'unchanged', 'error'];
 const MAX_LISTED_NAMES = 8;
@@ -63,7 +63,7 @@ function Summary({ counts, selectedOutcome, onSelect }) {
       {SUMMARY_OUTCOMES.map((outcome) => {
         const label = t(`users.import.outcomes.${outcome}`);
         const isSelected = outcome === selectedOutcome;
-        const tone = tones[counts[outcome] > 0 ? OUTCOME_LOOKS[outcome].tone : 'neutral'];
+        const tone = tones[counts[outcome] > 0 ? APPEARANCE_BY_OUTCOME[outcome].tone : 'neutral'];
         return (
           <Touchable
             key={outcome}
@@ -135,7 +135,10 @@ function ImportRow({ row }) {
         <Text variant="denseTitle" numberOfLines={2}>
           {row.display_name || rowLabel}
         </Text>
-        <Badge {...OUTCOME_LOOKS[row.outcome]} label={t(`users.import.outcomes.${row.outcome}`)} />
+        <Badge
+          {...APPEARANCE_BY_OUTCOME[row.outcome]}
+          label={t(`users.import.outcomes.${row.outcome}`)}
+        />
       </Row>
       <Text variant="small" color="onSurfaceVariant">
         {joinDetails(

@@ -23,7 +23,7 @@ export function ImportScreen({ navigation }) {
   const { project } = useProject();
   const { files } = useServices();
   const [companyId, setCompanyId] = useState(null);
-  const [checked, setChecked] = useState(null);
+  const [upload, setUpload] = useState(null);
   const [errorMessage, setErrorMessage] = useState(null);
   const onError = (error) => setErrorMessage(getErrorMessage(error));
 
@@ -31,30 +31,30 @@ export function ImportScreen({ navigation }) {
     setErrorMessage(null);
     const fields = { project_id: project.id, company_id: companyId ?? '', dry_run: isDryRun };
     const result = await api.upload('/users/import', { fields, file: pickedFile.file });
-    setChecked({ pickedFile, result, isSaved: !isDryRun });
+    setUpload({ pickedFile, result, isSaved: !isDryRun });
   }
 
-  const check = useMutation((api, pickedFile) => uploadList(api, pickedFile, true), { onError });
-  const save = useMutation((api) => uploadList(api, checked.pickedFile, false), { onError });
+  const dryRun = useMutation((api, pickedFile) => uploadList(api, pickedFile, true), { onError });
+  const save = useMutation((api) => uploadList(api, upload.pickedFile, false), { onError });
 
   async function pickList() {
     const pickedFile = await files.pickDocument();
     if (!pickedFile) return;
-    setChecked(null);
+    setUpload(null);
     if (pickedFile.size > MAX_FILE_BYTES) setErrorMessage(t('users.import.tooLarge'));
-    else await check.mutate(pickedFile);
+    else await dryRun.mutate(pickedFile);
   }
 
-  const counts = checked && countOutcomes(checked.result.rows);
+  const counts = upload && countOutcomes(upload.result.rows);
   const saveCount = counts && counts.new + counts.updated;
   const header = (
     <ScreenHeader
       title={t('users.import.title')}
-      subtitle={checked?.pickedFile.name ?? project.name}
+      subtitle={upload?.pickedFile.name ?? project.name}
     />
   );
 
-  if (!checked) {
+  if (!upload) {
     return (
       <Screen
         background="surface"
@@ -63,8 +63,8 @@ export function ImportScreen({ navigation }) {
         footer={
           <Button
             icon="tray-arrow-up"
-            label={t(check.isPending ? 'users.import.checking' : 'users.import.choose')}
-            isLoading={check.isPending}
+            label={t(dryRun.isPending ? 'users.import.checking' : 'users.import.choose')}
+            isLoading={dryRun.isPending}
             onPress={pickList}
             grow
           />
@@ -82,7 +82,7 @@ export function ImportScreen({ navigation }) {
     );
   }
 
-  const primaryAction = checked.isSaved
+  const primaryAction = upload.isSaved
     ? { label: t('users.onboarding.title'), onPress: () => navigation.replace('Onboarding') }
     : {
         label: t('users.import.submit', { count: saveCount }),
@@ -100,7 +100,7 @@ export function ImportScreen({ navigation }) {
         </>
       }
     >
-      <ImportPreview result={checked.result} counts={counts} isSaved={checked.isSaved} />
+      <ImportPreview result={upload.result} counts={counts} isSaved={upload.isSaved} />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { useProject } from '../../hooks/useProject';
 import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { getSignInLook, listCompanyOptions, SIGN_IN_STATES } from './accountOptions';
+import { getSignInAppearance, listCompanyOptions, SIGN_IN_STATES } from './accountOptions';
 import { createBadgeDocument } from './badgeDocument';
 import { ProgressCard } from './ProgressCard';
 import { useConfirmedAction } from './useConfirmedAction';
@@ -114,7 +114,7 @@ function Invitations({ onboarding, companyId, onOpenState }) {
   const buttonProps = { path: '/invitations', companyId };
 
   function renderState(state) {
-    const { icon, tone, label } = getSignInLook(state);
+    const { icon, tone, label } = getSignInAppearance(state);
     return (
       <ListRow
         key={state}

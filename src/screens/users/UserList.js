@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { useIsWide } from '../../hooks/useIsWide';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
-import { getAccountLook, getRoleLabel } from './accountOptions';
+import { getAccountAppearance, getRoleLabel } from './accountOptions';
 
 const COLUMNS = [
   { name: 'display_name', style: { flex: 3 } },
@@ -64,7 +64,7 @@ function createCells(user, companyName) {
     company: renderText(companyName ?? t('common.noCompany')),
     email: renderText(user.email),
     badge_code: renderText(user.badge_code, { tabular: true }),
-    status: <Badge {...getAccountLook(user)} />,
+    status: <Badge {...getAccountAppearance(user)} />,
   };
 }
 
@@ -76,7 +76,7 @@ function UserRow({ user, companyName, onPress }) {
       leading={<Avatar name={user.display_name} />}
       title={user.display_name}
       subtitle={joinDetails(getRoleLabel(user.app_role), companyName)}
-      trailing={canSignIn ? undefined : <Badge {...getAccountLook(user)} />}
+      trailing={canSignIn ? undefined : <Badge {...getAccountAppearance(user)} />}
       onPress={onPress}
     />
   );

@@ -16,7 +16,7 @@ import { useQuery } from '../../hooks/useQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
 import { joinDetails } from '../../utils/joinDetails';
-import { getAccountLook, getRoleLabel } from './accountOptions';
+import { getAccountAppearance, getRoleLabel } from './accountOptions';
 import { AccountActions, SignInActions } from './UserActions';
 import { UserBadgeCard } from './UserBadgeCard';
 import { useConfirmedAction } from './useConfirmedAction';
@@ -82,7 +82,7 @@ function ProfileCard({ user }) {
           </Text>
           <Row wrap>
             <Text color="onSurfaceVariant">{getRoleLabel(user.app_role)}</Text>
-            <Badge {...getAccountLook(user)} />
+            <Badge {...getAccountAppearance(user)} />
           </Row>
         </Column>
       </Row>

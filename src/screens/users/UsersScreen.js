@@ -16,7 +16,12 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { getSignInLook, listCompanyOptions, roleOptions, SIGN_IN_STATES } from './accountOptions';
+import {
+  getSignInAppearance,
+  listCompanyOptions,
+  roleOptions,
+  SIGN_IN_STATES,
+} from './accountOptions';
 import { useRealProject } from './useRealProject';
 import { UserList } from './UserList';
 
@@ -25,7 +30,7 @@ const SCOPE_OPTIONS = ['project', 'organization'].map((value) => ({
   label: t(`users.scopes.${value}`),
 }));
 const STATUS_OPTIONS = [
-  ...SIGN_IN_STATES.map((value) => ({ value, label: getSignInLook(value).label })),
+  ...SIGN_IN_STATES.map((value) => ({ value, label: getSignInAppearance(value).label })),
   { value: 'deactivated', label: t('users.deactivated') },
 ];
 

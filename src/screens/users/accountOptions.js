@@ -10,7 +10,7 @@ export const roleOptions = APP_ROLES.map((value) => ({
   description: t(`users.roleDescriptions.${value}`),
 }));
 
-const SIGN_IN_LOOKS = {
+const APPEARANCE_BY_SIGN_IN_STATE = {
   has_password: { tone: 'success', icon: 'check-circle' },
   invited: { tone: 'primary', icon: 'email-check-outline' },
   invitation_queued: { tone: 'neutral', icon: 'email-fast-outline' },
@@ -19,16 +19,16 @@ const SIGN_IN_LOOKS = {
   badge_only: { tone: 'neutral', icon: 'badge-account-outline' },
 };
 
-export const SIGN_IN_STATES = Object.keys(SIGN_IN_LOOKS);
+export const SIGN_IN_STATES = Object.keys(APPEARANCE_BY_SIGN_IN_STATE);
 
 /** Returns Badge's props for a SignInState. */
-export function getSignInLook(state) {
-  return { ...SIGN_IN_LOOKS[state], label: t(`users.signInStates.${state}`) };
+export function getSignInAppearance(state) {
+  return { ...APPEARANCE_BY_SIGN_IN_STATE[state], label: t(`users.signInStates.${state}`) };
 }
 
 /** Returns Badge's props for a user. */
-export function getAccountLook(user) {
-  if (user.active) return getSignInLook(user.sign_in_state);
+export function getAccountAppearance(user) {
+  if (user.active) return getSignInAppearance(user.sign_in_state);
   return { tone: 'error', icon: 'account-off-outline', label: t('users.deactivated') };
 }
 

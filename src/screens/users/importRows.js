@@ -1,12 +1,12 @@
-/** The look of each outcome, in the order in which the preview lists them. */
-export const OUTCOME_LOOKS = {
+/** The icon and tone of each outcome, in the order in which the preview lists them. */
+export const APPEARANCE_BY_OUTCOME = {
   error: { tone: 'error', icon: 'alert-circle' },
   updated: { tone: 'primary', icon: 'pencil' },
   new: { tone: 'success', icon: 'plus' },
   unchanged: { tone: 'neutral', icon: 'equal' },
 };
 
-const OUTCOMES = Object.keys(OUTCOME_LOOKS);
+const OUTCOMES = Object.keys(APPEARANCE_BY_OUTCOME);
 
 export function countOutcomes(rows) {
   return Object.fromEntries(

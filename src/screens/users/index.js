@@ -2,8 +2,8 @@ import { t } from '../../i18n';
 import { UserRefresher } from './UserRefresher';
 
 const permissions = ['users.manage'];
-const ofProject = { permissions };
-const ofOrganization = { permissions, worksWithoutProject: true };
+const projectScreenOptions = { permissions };
+const organizationScreenOptions = { permissions, worksWithoutProject: true };
 
 export const usersFeature = {
   screens: [
@@ -11,37 +11,37 @@ export const usersFeature = {
       name: 'Users',
       path: 'users',
       getComponent: () => require('./UsersScreen').UsersScreen,
-      ...ofOrganization,
+      ...organizationScreenOptions,
     },
     {
       name: 'UserEditor',
       path: 'users/edit',
       getComponent: () => require('./UserEditorScreen').UserEditorScreen,
-      ...ofOrganization,
+      ...organizationScreenOptions,
     },
     {
       name: 'UserImport',
       path: 'users/import',
       getComponent: () => require('./ImportScreen').ImportScreen,
-      ...ofProject,
+      ...projectScreenOptions,
     },
     {
       name: 'Onboarding',
       path: 'users/onboarding',
       getComponent: () => require('./OnboardingScreen').OnboardingScreen,
-      ...ofProject,
+      ...projectScreenOptions,
     },
     {
       name: 'User',
       path: 'users/:userId',
       getComponent: () => require('./UserScreen').UserScreen,
-      ...ofOrganization,
+      ...organizationScreenOptions,
     },
     {
       name: 'Permissions',
       path: 'permissions',
       getComponent: () => require('./PermissionsScreen').PermissionsScreen,
-      ...ofOrganization,
+      ...organizationScreenOptions,
     },
   ],
   menuItems: [

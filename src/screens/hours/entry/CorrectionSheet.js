@@ -56,7 +56,7 @@ export function CorrectionSheet({ query, event }) {
   const isCorrecting = form.formState.isDirty || Boolean(event);
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  // The version follows the entry until a time is edited. After that, a change needs a new look.
+  // The version follows the entry until a time is edited. After that, the user must acknowledge a change.
   const [seenVersion, setSeenVersion] = useState(entry.version);
   if (!hasEditedTimes && seenVersion !== entry.version) setSeenVersion(entry.version);
 

@@ -5,7 +5,7 @@ import { useMutation } from '../../../hooks/useMutation';
 import { t } from '../../../i18n';
 import { isApprovable } from '../flags';
 import { ReasonSheet } from '../ReasonSheet';
-import { reviewEntry, useDecisionSnackbar } from '../useReview';
+import { reviewEntry, useDecisionSnackbar } from '../review';
 
 export function ApproveButton({ entry, onDone }) {
   const announceDecision = useDecisionSnackbar();

@@ -16,7 +16,7 @@ import { t } from '../../../i18n';
 import { joinDetails } from '../../../utils/joinDetails';
 import { formatInstant } from '../formatting';
 
-const LOOK_BY_KIND = {
+const APPEARANCE_BY_KIND = {
   clock_in: { icon: 'login', tone: 'neutral' },
   clock_out: { icon: 'logout', tone: 'neutral' },
   check_in: { icon: 'account-check', tone: 'neutral' },
@@ -89,7 +89,7 @@ function HistoryItem({ item, entryDay, isLast }) {
   const { timeZone } = useProject();
   const canCorrect = usePermission('hours.correct');
   const eventId = item.unresolved_event_id;
-  const { icon, tone } = { ...LOOK_BY_KIND[item.kind], ...(eventId && { tone: 'error' }) };
+  const { icon, tone } = { ...APPEARANCE_BY_KIND[item.kind], ...(eventId && { tone: 'error' }) };
   const formatItemTime = (instant) => formatInstant(instant, timeZone, entryDay);
   const tappedTime = item.clock_out ?? item.clock_in;
   const lines = [

@@ -9,15 +9,15 @@ import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
 import { formatTime } from '../../../utils/projectTime';
 
-function formatGrounds(suggestion, timeZone) {
-  const formatGround = (field) =>
+function formatRationale(suggestion, timeZone) {
+  const formatSentence = (field) =>
     suggestion[field] &&
     t(`hours.suggestion.${field}`, {
       time: formatTime(suggestion[field], timeZone),
       count: suggestion.colleague_count,
     });
   const fields = ['shift_end', 'colleague_clock_out', 'next_clock_in'];
-  return fields.map(formatGround).filter(Boolean).join(' ');
+  return fields.map(formatSentence).filter(Boolean).join(' ');
 }
 
 /** Offers the server's suggested clock-out. `onAccept(clockOut, reason)` only fills in the form. */
@@ -25,7 +25,7 @@ export function SuggestionCard({ suggestion, onAccept }) {
   const colors = useColors();
   const { timeZone } = useProject();
   const time = formatTime(suggestion.clock_out, timeZone);
-  const grounds = formatGrounds(suggestion, timeZone);
+  const rationale = formatRationale(suggestion, timeZone);
   return (
     <Row gap="md" wrap style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
       <Column gap="xs" style={styles.text}>
@@ -36,13 +36,13 @@ export function SuggestionCard({ suggestion, onAccept }) {
           </Text>
         </Row>
         <Text variant="small" color="onPrimaryContainer">
-          {grounds}
+          {rationale}
         </Text>
       </Column>
       <Button
         size="compact"
         label={t('hours.suggestion.use', { time })}
-        onPress={() => onAccept(suggestion.clock_out, t('hours.suggestion.reason', { grounds }))}
+        onPress={() => onAccept(suggestion.clock_out, t('hours.suggestion.reason', { rationale }))}
       />
     </Row>
   );

@@ -9,7 +9,7 @@ import { useMutation } from '../../../hooks/useMutation';
 import { t } from '../../../i18n';
 import { formatDuration, MINUTE_MS } from '../../../utils/duration';
 import { ReasonSheet } from '../ReasonSheet';
-import { sendReview } from '../useReview';
+import { sendReview } from '../review';
 
 const BULK_TIMEOUT_MS = 10 * MINUTE_MS;
 
