@@ -28,13 +28,14 @@ function listEntities(appRole) {
   return ENTITIES.filter((entity) => !ORGANIZATION_ENTITIES.includes(entity));
 }
 
-export function listFilterLabels({ day, person, entity, action, record }) {
+export function listFilterLabels({ day, person, entity, action, record }, search) {
   return [
     record?.label,
     day && formatDay(day),
     person?.display_name,
     entity && formatEntity(entity),
     action && t(`audit.actions.${action}`),
+    search && `“${search}”`,
   ].filter(Boolean);
 }
 

@@ -30,7 +30,7 @@ function useAuditLog({ day, person, entity, action, record }, search) {
     entity,
     entity_id: record?.id,
     action,
-    search: useDebouncedValue(search?.trim() || null),
+    search,
   };
   return usePagedQuery('/audit', { query });
 }
@@ -42,7 +42,8 @@ export function AuditLogScreen() {
   // Null while the search field is closed.
   const [search, setSearch] = useState(null);
   const [openEntry, setOpenEntry] = useState(null);
-  const log = useAuditLog(filters, search);
+  const sentSearch = useDebouncedValue(search?.trim() || null);
+  const log = useAuditLog(filters, sentSearch);
   const isSearching = search !== null;
 
   function replaceFilters(newFilters) {
@@ -85,7 +86,7 @@ export function AuditLogScreen() {
             <AuditList key={log.key} query={log} today={today} onOpenEntry={setOpenEntry} />
           ) : (
             <NoEntries
-              filterLabels={[...listFilterLabels(filters), search && `“${search}”`].filter(Boolean)}
+              filterLabels={listFilterLabels(filters, sentSearch)}
               onClear={() => replaceFilters(NO_FILTERS)}
               onRefresh={log.refetch}
             />

@@ -34,7 +34,8 @@ function renderAuditLog(entries = [correction, deletion]) {
   return renderApp({
     route: 'AuditLog',
     routes: {
-      'GET /audit': ({ query }) => createPage(query.action === 'create' ? [] : entries),
+      'GET /audit': ({ query }) =>
+        createPage(query.action === 'create' || query.search === 'nobody' ? [] : entries),
       'GET /audit/people': { items: [person] },
     },
   });
@@ -130,6 +131,17 @@ test('filters without a match can be cleared', async () => {
   await pressControl('Clear filters');
 
   expect(screen.getByText('Marit de Wit')).toBeVisible();
+});
+
+test('clearing a search does not report an empty log before the next read', async () => {
+  await renderAuditLog();
+  await pressControl('Search');
+  await fillField('Search people, roles and posts', 'nobody');
+  await advanceTime(300);
+
+  await pressControl('Clear filters');
+
+  expect(screen.queryByText('Nothing has changed yet')).toBeNull();
 });
 
 test('an empty log says so', async () => {

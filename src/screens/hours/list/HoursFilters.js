@@ -32,7 +32,7 @@ function listDayOptions(project, pendingDays, selectedDay) {
   }));
 }
 
-export function HoursFilters({ filters, pendingDays, onChange }) {
+export function HoursFilters({ filters, pendingDays = [], onChange }) {
   const { project, companyById } = useProject();
   const companyOptions = [...companyById.values()].map(({ id, name }) => ({
     value: id,

@@ -67,7 +67,7 @@ export function HoursScreen() {
         status={filters.status}
         onChangeStatus={changeStatus}
       />
-      {canApprove && rows.length > 0 && (
+      {canApprove && pendingDays && rows.length > 0 && (
         <DayDoneNotice day={filters.day} pendingDays={pendingDays} onChange={changeFilters} />
       )}
     </Column>
@@ -84,9 +84,10 @@ export function HoursScreen() {
   function renderContent() {
     if (rows.length === 0 && queries.hasPendingList) return <Skeleton />;
     if (rows.length === 0) {
+      const sentFilters = { ...filters, search: entryQuery.search };
       return (
         <ScrollContent onRefresh={queries.main.refetch}>
-          <HoursEmptyState filters={filters} onClear={clearFilters} />
+          <HoursEmptyState filters={sentFilters} onClear={clearFilters} />
         </ScrollContent>
       );
     }

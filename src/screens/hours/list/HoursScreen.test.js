@@ -111,6 +111,27 @@ test('a filter without matches is named and can be cleared', async () => {
   expect(screen.getByText('Amira Saleh')).toBeVisible();
 });
 
+test('clearing the filters does not report an empty project while the list loads', async () => {
+  const { api } = await renderHours({ routes: { 'GET /time-entries': createPage([]) } });
+  delete api.routes['GET /time-entries'];
+
+  await pressControl('Clear filters');
+
+  expect(screen.queryByText('No hours yet')).toBeNull();
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('a day is not reported as decided when the pending days failed to load', async () => {
+  const refusal = createRefusal(500, 'internal', 'Failed');
+  await renderHours({ routes: { 'GET /time-entries/pending-days': refusal } });
+
+  await pressControl('Day: All');
+  await pressControl('Thu 8 July', 'radio');
+
+  expect(screen.getByText('Amira Saleh')).toBeVisible();
+  expect(screen.queryByText(/is decided/)).toBeNull();
+});
+
 test('a failed read of refused taps is not hidden behind the entries', async () => {
   await renderHours({ routes: { 'GET /clock-events': createRefusal(500, 'internal', 'Failed') } });
 

@@ -7,12 +7,12 @@ import { useQuery } from '../../../hooks/useQuery';
 export const SECTIONS = ['exception', 'ready', 'working', 'approved', 'rejected'];
 
 const NO_FILTERS = { day: null, companyId: null, status: null, search: '' };
-const NO_DAYS = [];
 
 /**
  * Returns `{filters, changeFilters, clearFilters, pendingDays, isReady, scopeQuery}`. The day starts
  * as the earliest with something to review. `filters.status` is a section, 'corrected', 'events' or
- * 'unclocked'. `scopeQuery` holds the parameters that every list shares.
+ * 'unclocked'. `pendingDays` is undefined until it has loaded. `scopeQuery` holds the parameters that
+ * every list shares.
  */
 export function useHoursFilters() {
   const { projectId } = useProject();
@@ -24,11 +24,11 @@ export function useHoursFilters() {
     { query: { project_id: projectId } },
     { topics: ['hours'] },
   );
-  const pendingDays = daysQuery.data?.days ?? NO_DAYS;
+  const pendingDays = daysQuery.data?.days;
   const daysFetchedAt = useFetchTime(daysQuery, { isEnabled: chosen.day === undefined });
   const changeFilters = (changes) => setChosen((current) => ({ ...current, ...changes }));
 
-  const day = chosen.day === undefined ? (pendingDays[0]?.day ?? null) : chosen.day;
+  const day = chosen.day === undefined ? (pendingDays?.[0]?.day ?? null) : chosen.day;
   // The first fresh answer fixes the day, so that approving it does not switch to the next.
   if (daysFetchedAt >= mountedAt) changeFilters({ day });
 

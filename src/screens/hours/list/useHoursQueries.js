@@ -2,6 +2,8 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useQuery } from '../../../hooks/useQuery';
 import { SECTIONS } from './useHoursFilters';
 
+const isPending = (query) => query.isPreviousData || (!query.data && !query.error);
+
 /** Returns the screen's reads. `main` is the one that the list pages, and refreshes them all. */
 export function useHoursQueries({ filters: { status }, scopeQuery, isReady }) {
   const options = { topics: ['hours'], isEnabled: isReady, keepsPreviousData: true };
@@ -25,7 +27,7 @@ export function useHoursQueries({ filters: { status }, scopeQuery, isReady }) {
     ...lists,
     summary,
     entryQuery,
-    hasPendingList: Object.values(lists).some((query) => !query.data && !query.error),
+    hasPendingList: Object.values(lists).some(isPending),
     main: {
       ...main,
       // A failed side read must not pass for "nothing to check".
