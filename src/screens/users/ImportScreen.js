@@ -38,7 +38,7 @@ export function ImportScreen({ navigation }) {
   const save = useMutation((api) => uploadList(api, upload.pickedFile, false), { onError });
 
   async function pickList() {
-    const pickedFile = await files.pickDocument();
+    const pickedFile = await files.pickDocument().catch(onError);
     if (!pickedFile) return;
     setUpload(null);
     if (pickedFile.size > MAX_FILE_BYTES) setErrorMessage(t('users.import.tooLarge'));

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { fetchAllPages } from '../../api/fetchAllPages';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, NoMatchState } from '../../components/EmptyState';
 import { FilterBar, FilterChip } from '../../components/FilterBar';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
@@ -27,7 +27,7 @@ const MAIL_POLL_INTERVAL_MS = 3000;
 
 /** Invitations and badges for everyone in the project, or in one company. */
 export function OnboardingScreen({ navigation }) {
-  const { project, projectId, companies } = useProject();
+  const { project, projectId, companies, companyById } = useProject();
   const [companyId, setCompanyId] = useState(undefined);
   const query = useQuery(
     '/onboarding',
@@ -43,45 +43,55 @@ export function OnboardingScreen({ navigation }) {
     return () => clearInterval(timer);
   }, [hasQueuedMail, refetch]);
 
+  function renderContent(onboarding) {
+    if (onboarding.person_count > 0) {
+      const companyParams = companyId && { company: companyId };
+      return (
+        <>
+          <Invitations
+            onboarding={onboarding}
+            companyId={companyId}
+            onOpenState={(status) => navigation.push('Users', { status, ...companyParams })}
+          />
+          <Badges onboarding={onboarding} companyId={companyId} />
+        </>
+      );
+    }
+    if (companyId) {
+      return (
+        <NoMatchState
+          filterLabels={[companyById.get(companyId)?.name]}
+          onClear={() => setCompanyId(undefined)}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon="account-multiple-plus-outline"
+        title={t('users.emptyTitle')}
+        message={t('users.onboarding.emptyMessage')}
+      >
+        <Button label={t('users.import.title')} onPress={() => navigation.navigate('UserImport')} />
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen header={<ScreenHeader title={t('users.onboarding.title')} subtitle={project.name} />}>
-      <FilterBar>
-        <FilterChip
-          label={t('users.filters.company')}
-          options={listCompanyOptions(companies)}
-          value={companyId}
-          onChange={(value) => setCompanyId(value ?? undefined)}
-        />
-      </FilterBar>
+      {companies.length > 0 && (
+        <FilterBar>
+          <FilterChip
+            label={t('users.filters.company')}
+            options={listCompanyOptions(companies)}
+            value={companyId}
+            onChange={(value) => setCompanyId(value ?? undefined)}
+          />
+        </FilterBar>
+      )}
       <QueryState query={query}>
         {(onboarding) => (
           <ScrollContent gap="sm" onRefresh={refetch}>
-            {onboarding.person_count === 0 ? (
-              <EmptyState
-                icon="account-multiple-plus-outline"
-                title={t('users.emptyTitle')}
-                message={t('users.onboarding.emptyMessage')}
-              >
-                <Button
-                  label={t('users.import.title')}
-                  onPress={() => navigation.navigate('UserImport')}
-                />
-              </EmptyState>
-            ) : (
-              <>
-                <Invitations
-                  onboarding={onboarding}
-                  companyId={companyId}
-                  onOpenState={(status) =>
-                    navigation.push(
-                      'Users',
-                      companyId ? { status, company: companyId } : { status },
-                    )
-                  }
-                />
-                <Badges onboarding={onboarding} companyId={companyId} />
-              </>
-            )}
+            {renderContent(onboarding)}
           </ScrollContent>
         )}
       </QueryState>

@@ -7,6 +7,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { useMutation } from '../../hooks/useMutation';
 import { useServices } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
+import { countUpcomingShifts } from './accountOptions';
 import { PasswordSheet } from './PasswordSheet';
 import { useConfirmedAction } from './useConfirmedAction';
 
@@ -69,10 +70,9 @@ export function SignInActions({ user }) {
 export function AccountActions({ user }) {
   const { files } = useServices();
   const path = { id: user.id };
-  const count = user.memberships.reduce((sum, item) => sum + item.upcoming_shift_count, 0);
   const activationName = user.active ? 'deactivate' : 'reactivate';
   const activation = useConfirmedAction(activationName, {
-    values: { name: user.display_name, count },
+    values: { name: user.display_name, count: countUpcomingShifts(user) },
     send: (api) => api.patch('/users/{id}', { path, body: { active: !user.active } }),
     isDestructive: user.active,
   });

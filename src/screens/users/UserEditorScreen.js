@@ -23,7 +23,7 @@ import {
   createFormValues,
   createUserChanges,
   createUserInput,
-  getCompanyId,
+  findShiftLoss,
   userSchema,
 } from './userForm';
 
@@ -72,18 +72,20 @@ function UserForm({ user, navigation }) {
     },
   });
 
-  const confirmMove = (count) =>
-    askConfirmation({
-      title: t('users.editor.moveTitle'),
-      message: t('users.editor.moveMessage', { count, name: user.display_name }),
-      confirmLabel: t('users.editor.moveConfirm'),
-      isDestructive: true,
-    });
-
-  async function confirmAndSubmit() {
-    const isMove = membership && getCompanyId(values) !== (membership.company_id ?? null);
-    const lostShiftCount = isMove ? membership.upcoming_shift_count : 0;
-    if (lostShiftCount === 0 || (await confirmMove(lostShiftCount))) await submit();
+  async function confirmAndSubmit(validValues) {
+    const loss = user && findShiftLoss(user, membership, validValues);
+    const isConfirmed =
+      !loss ||
+      (await askConfirmation({
+        title: t(`users.editor.${loss.cause}.title`),
+        message: t(`users.editor.${loss.cause}.message`, {
+          count: loss.count,
+          name: user.display_name,
+        }),
+        confirmLabel: t(`users.editor.${loss.cause}.confirm`),
+        isDestructive: true,
+      }));
+    if (isConfirmed) await submit();
   }
 
   return (
@@ -92,7 +94,12 @@ function UserForm({ user, navigation }) {
       header={<ScreenHeader title={t(`users.editor.${user ? 'edit' : 'new'}Title`)} isForm />}
       errorMessage={errorMessage}
       footer={
-        <Button label={t('common.save')} isLoading={isPending} onPress={confirmAndSubmit} grow />
+        <Button
+          label={t('common.save')}
+          isLoading={isPending}
+          onPress={form.handleSubmit(confirmAndSubmit)}
+          grow
+        />
       }
     >
       <ScrollContent>

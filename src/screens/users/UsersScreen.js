@@ -9,6 +9,7 @@ import { Row } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { Skeleton } from '../../components/Skeleton';
 import { spacing } from '../../constants/theme';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
@@ -37,7 +38,7 @@ const STATUS_OPTIONS = [
 function createQueryParams({ company, role, status }, search, projectId) {
   return {
     project_id: projectId,
-    search: search.trim() || undefined,
+    search: search || undefined,
     company: projectId && company,
     app_role: role,
     active: status && status !== 'deactivated',
@@ -53,20 +54,24 @@ export function UsersScreen({ navigation, route }) {
   const [scope, setScope] = useState('project');
   const [filters, setFilters] = useState(route.params ?? {});
   const [search, setSearch] = useState('');
+  const sentSearch = useDebouncedValue(search.trim());
   const listedProject = scope === 'project' ? realProject : null;
   const query = usePagedQuery(
     '/users',
-    { query: createQueryParams(filters, useDebouncedValue(search), listedProject?.projectId) },
+    { query: createQueryParams(filters, sentSearch, listedProject?.projectId) },
     { topics: ['project'], keepsPreviousData: true },
   );
 
   const chips = [
-    listedProject && { name: 'company', options: listCompanyOptions(listedProject.companies) },
+    listedProject?.companies.length > 0 && {
+      name: 'company',
+      options: listCompanyOptions(listedProject.companies),
+    },
     { name: 'role', options: roleOptions },
     { name: 'status', options: STATUS_OPTIONS },
   ].filter(Boolean);
   const filterLabels = [
-    search.trim() && `“${search.trim()}”`,
+    sentSearch && `“${sentSearch}”`,
     ...chips.map(
       ({ name, options }) => options.find(({ value }) => value === filters[name])?.label,
     ),
@@ -139,28 +144,37 @@ export function UsersScreen({ navigation, route }) {
           items.length > 0 ? (
             <UserList query={query} companyById={listedProject?.companyById} />
           ) : (
-            <ScrollContent onRefresh={query.refetch}>
-              {filterLabels.length > 0 ? (
-                <NoMatchState filterLabels={filterLabels} onClear={clearFilters} />
-              ) : (
-                <EmptyState
-                  icon="account-multiple-plus-outline"
-                  title={t('users.emptyTitle')}
-                  message={t('users.emptyMessage')}
-                >
-                  {realProject && (
-                    <Button
-                      label={t('users.import.title')}
-                      onPress={() => navigation.navigate('UserImport')}
-                    />
-                  )}
-                </EmptyState>
-              )}
-            </ScrollContent>
+            <NoPeople query={query} filterLabels={filterLabels} onClear={clearFilters} />
           )
         }
       </QueryState>
     </Screen>
+  );
+}
+
+function NoPeople({ query, filterLabels, onClear }) {
+  const navigation = useNavigation();
+  const realProject = useRealProject();
+  if (query.isPreviousData) return <Skeleton />;
+  return (
+    <ScrollContent onRefresh={query.refetch}>
+      {filterLabels.length > 0 ? (
+        <NoMatchState filterLabels={filterLabels} onClear={onClear} />
+      ) : (
+        <EmptyState
+          icon="account-multiple-plus-outline"
+          title={t('users.emptyTitle')}
+          message={t('users.emptyMessage')}
+        >
+          {realProject && (
+            <Button
+              label={t('users.import.title')}
+              onPress={() => navigation.navigate('UserImport')}
+            />
+          )}
+        </EmptyState>
+      )}
+    </ScrollContent>
   );
 }
 

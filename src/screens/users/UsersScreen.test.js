@@ -54,6 +54,23 @@ describe('list', () => {
     expect(screen.getByText('Zoë Brandsma')).toBeOnTheScreen();
   });
 
+  test('clearing a search does not report an empty project while the list loads', async () => {
+    const { api } = await openScreen(
+      'Users',
+      { status: 'invited' },
+      { 'GET /users': createPage([]) },
+    );
+    await fillField('Name, e-mail or badge', 'nobody');
+    await advanceTime(300);
+    delete api.routes['GET /users'];
+
+    await pressControl('Clear filters');
+    await advanceTime(300);
+
+    expect(screen.queryByText('Nobody here yet')).toBeNull();
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
   test('the status filter asks for deactivated people', async () => {
     const { api } = await openScreen('Users');
 
@@ -114,6 +131,19 @@ describe('editor', () => {
     expect(body).not.toHaveProperty('company_id');
   });
 
+  test('a badge code that the kiosk role hides is not sent', async () => {
+    const { api } = await openScreen('UserEditor');
+    await fillField('Name', 'Gate kiosk');
+    await fillField('E-mail', 'kiosk@example.org');
+    await fillField('Badge code', '00418');
+    await chooseOption('Company', 'Tapline Crew');
+    await chooseOption('Role', 'Kiosk');
+
+    await pressControl('Save');
+
+    expect(listBodies(api, 'POST /users').map((body) => body.badge_code)).toEqual([undefined]);
+  });
+
   test('only changed fields are sent', async () => {
     const { api } = await openScreen('UserEditor', { userId: 'zoe' });
     await fillField('Phone', '06 5550 0101');
@@ -143,6 +173,28 @@ describe('editor', () => {
 
     expect(screen.getByText(/taken off 2 upcoming shifts/)).toBeOnTheScreen();
     expect(api.listRequests('PATCH /users/zoe')).toHaveLength(0);
+  });
+
+  test('an invalid form shows its error without asking about a company move', async () => {
+    await openScreen('UserEditor', { userId: 'zoe' });
+    await chooseOption('Company', 'Quayside Staff');
+    await fillField('E-mail', 'zoe');
+
+    await pressControl('Save');
+
+    expect(screen.getByText('Enter a valid e-mail address.')).toBeOnTheScreen();
+    expect(screen.queryByText('Move to another company?')).toBeNull();
+  });
+
+  test('a change to the kiosk role is sent after confirming the shifts that it frees', async () => {
+    const { api } = await openScreen('UserEditor', { userId: 'zoe' });
+    await chooseOption('Role', 'Kiosk');
+
+    await pressControl('Save');
+    expect(screen.getByText(/taken off 2 upcoming shifts/)).toBeOnTheScreen();
+    await pressControl('Make it a kiosk');
+
+    expect(listBodies(api, 'PATCH /users/zoe')).toMatchObject([{ app_role: 'kiosk' }]);
   });
 });
 
@@ -229,6 +281,18 @@ describe('invitations and badges', () => {
     expect(screen.getByText(/Last error: connection refused/)).toBeOnTheScreen();
   });
 
+  test('a company without people is named, and its filter can be cleared', async () => {
+    await openScreen('Onboarding', undefined, {
+      'GET /onboarding': ({ query }) => ({ ...onboarding, person_count: query.company ? 0 : 3 }),
+    });
+
+    await chooseOption('Company', 'Tapline Crew');
+    expect(screen.getByText('Filtered by Tapline Crew.')).toBeOnTheScreen();
+    await pressControl('Clear filters');
+
+    expect(screen.getByText('Invitations')).toBeOnTheScreen();
+  });
+
   test('a badge sheet has a QR code and shows markup as typed', async () => {
     const { services } = await openScreen('Onboarding', undefined, {
       'GET /onboarding': onboarding,
@@ -286,6 +350,15 @@ describe('import', () => {
     await advanceTime(600);
 
     expect(screen.getByLabelText('people imported')).toHaveAccessibilityValue({ now: 1, max: 2 });
+  });
+
+  test('a failure of the file picker is shown', async () => {
+    const { services } = await openScreen('UserImport');
+    services.files.pickDocument.mockRejectedValue(new Error('the document could not be copied'));
+
+    await pressControl('Choose file');
+
+    expect(screen.getByText('Something went wrong. Try again.')).toBeOnTheScreen();
   });
 
   test('an unreadable file shows the cause', async () => {

@@ -36,6 +36,10 @@ export function servesPosts(appRole) {
   return appRole === 'lead' || appRole === 'kiosk';
 }
 
+export function countUpcomingShifts(user) {
+  return user.memberships.reduce((total, membership) => total + membership.upcoming_shift_count, 0);
+}
+
 export function listCompanyOptions(companies) {
   return companies.map(({ id, name }) => ({ value: id, label: name }));
 }

@@ -2,7 +2,7 @@ import { array, object, string } from 'yup';
 import { t } from '../../i18n';
 import { nameSchema } from '../../utils/fieldSchemas';
 import { passwordSchema } from '../../utils/passwordSchema';
-import { servesPosts } from './accountOptions';
+import { countUpcomingShifts, servesPosts } from './accountOptions';
 
 // The values of `company_id` that name no company.
 export const OWN_STAFF = 'own_staff';
@@ -56,8 +56,18 @@ export function createFormValues(user, membership, hasProject) {
   };
 }
 
-export function getCompanyId({ company_id: value }) {
+function getCompanyId({ company_id: value }) {
   return [OWN_STAFF, ALL_COMPANIES].includes(value) ? null : value;
+}
+
+/** Returns `{cause, count}` when saving `values` takes `user` off upcoming shifts, or else null. */
+export function findShiftLoss(user, membership, values) {
+  const totalCount = countUpcomingShifts(user);
+  if (values.app_role === 'kiosk' && totalCount > 0)
+    return { cause: 'kioskRole', count: totalCount };
+  const count = membership?.upcoming_shift_count;
+  const isMove = count > 0 && getCompanyId(values) !== (membership.company_id ?? null);
+  return isMove ? { cause: 'companyMove', count } : null;
 }
 
 function createMembershipFields(values, projectId) {
@@ -71,14 +81,11 @@ function createMembershipFields(values, projectId) {
   };
 }
 
-const PROFILE_FIELDS = [
-  'display_name',
-  'email',
-  'app_role',
-  'phone',
-  'employee_number',
-  'badge_code',
-];
+/** The form hides the personal details of a kiosk, so what was typed in them is not sent. */
+function listProfileFields({ app_role: appRole }) {
+  const detailFields = appRole === 'kiosk' ? [] : ['phone', 'employee_number', 'badge_code'];
+  return ['display_name', 'email', 'app_role', ...detailFields];
+}
 
 const pickFields = (values, names) => Object.fromEntries(names.map((name) => [name, values[name]]));
 
@@ -87,7 +94,7 @@ export function createUserInput(values, projectId) {
   const method = values.email && values.sign_in_method;
   const membership = createMembershipFields(values, projectId);
   return {
-    ...pickFields(values, PROFILE_FIELDS),
+    ...pickFields(values, listProfileFields(values)),
     ...membership,
     company_id: membership.company_id ?? undefined,
     generate_badge_code: !values.badge_code && values.app_role !== 'kiosk',
@@ -100,7 +107,7 @@ export function createUserInput(values, projectId) {
 export function createUserChanges(values, initialValues, projectId) {
   const isChanged = (name) => String(values[name]) !== String(initialValues[name]);
   return {
-    ...pickFields(values, PROFILE_FIELDS.filter(isChanged)),
+    ...pickFields(values, listProfileFields(values).filter(isChanged)),
     ...(['company_id', 'post_ids', 'app_role'].some(isChanged) &&
       createMembershipFields(values, projectId)),
   };
