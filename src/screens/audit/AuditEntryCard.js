@@ -9,10 +9,11 @@ import { joinDetails } from '../../utils/joinDetails';
 import { formatTime } from '../../utils/projectTime';
 import { ActionBadge } from './ActionBadge';
 import { ChangeLines } from './ChangeLines';
-import { formatEntity, formatSubject, listChanges } from './describeEntry';
+import { formatEntity, formatSubject, listCardChanges } from './describeEntry';
 
 export function AuditEntryCard({ entry, timeZone, isFirst, isLast, onPress }) {
   const isLargeText = useIsLargeText();
+  const lines = listCardChanges(entry, timeZone);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={onPress} style={styles.content}>
@@ -32,9 +33,7 @@ export function AuditEntryCard({ entry, timeZone, isFirst, isLast, onPress }) {
             {joinDetails(formatEntity(entry.entity), formatSubject(entry))}
           </Text>
         </Column>
-        {entry.action === 'update' && (
-          <ChangeLines lines={listChanges(entry, timeZone)} maxTextLines={3} />
-        )}
+        {lines.length > 0 && <ChangeLines lines={lines} maxTextLines={3} />}
       </Touchable>
     </CardSegment>
   );

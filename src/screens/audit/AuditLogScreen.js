@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
+import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -59,27 +61,33 @@ export function AuditLogScreen() {
 
   const header = (
     <ScreenHeader title={t('audit.title')}>
-      {isWide && <IconButton icon="refresh" label={t('audit.refresh')} onPress={log.refetch} />}
-      <IconButton
-        icon={isSearching ? 'close' : 'magnify'}
-        label={t(isSearching ? 'audit.closeSearch' : 'common.search')}
-        onPress={() => setSearch(isSearching ? null : '')}
-      />
+      {isWide ? (
+        <IconButton icon="refresh" label={t('audit.refresh')} onPress={log.refetch} />
+      ) : (
+        <IconButton
+          icon={isSearching ? 'magnify-close' : 'magnify'}
+          label={t(isSearching ? 'audit.closeSearch' : 'common.search')}
+          onPress={() => setSearch(isSearching ? null : '')}
+        />
+      )}
     </ScreenHeader>
   );
+  const searchProps = { label: t('audit.searchLabel'), value: search ?? '', onChange: setSearch };
+  const filterChips = <AuditFilters filters={filters} today={today} onChange={setFilters} />;
 
   return (
     <Screen header={header} isFullWidth={isWide}>
-      {isSearching && (
-        <SearchField
-          label={t('audit.searchLabel')}
-          value={search}
-          onChange={setSearch}
-          autoFocus
-          style={styles.search}
-        />
+      {isWide ? (
+        <Row wrap style={styles.controls}>
+          <SearchField {...searchProps} style={styles.wideSearch} />
+          {filterChips}
+        </Row>
+      ) : (
+        <>
+          {isSearching && <SearchField {...searchProps} autoFocus style={styles.controls} />}
+          <FilterBar>{filterChips}</FilterBar>
+        </>
       )}
-      <AuditFilters filters={filters} today={today} onChange={setFilters} />
       <QueryState query={log}>
         {({ items }) =>
           items.length > 0 ? (
@@ -119,5 +127,6 @@ function NoEntries({ filterLabels, onClear, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  wideSearch: { width: 320 },
+  controls: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
 });

@@ -46,7 +46,7 @@ const getLastQuery = (api) => api.listRequests('GET /audit').at(-1).query;
 test('an update shows each field before and after, in words and project time', async () => {
   await renderAuditLog();
 
-  expect(screen.getByLabelText('Clock out: from Fri 9 07:04 to 23:10')).toBeVisible();
+  expect(screen.getByLabelText('Clock out: from Fri 9, 07:04 to 23:10')).toBeVisible();
   expect(screen.getByLabelText('Worked: from 17h 12m to 9h 18m')).toBeVisible();
   expect(screen.getByLabelText('Status: from In review to Corrected')).toBeVisible();
   expect(screen.getByLabelText('Reason: Forgot to clock out')).toBeVisible();
@@ -63,7 +63,15 @@ test('signing someone out everywhere shows only when it happened', async () => {
   const diff = { signed_out_at: { from: null, to: '2027-07-09T07:18:00+00:00' } };
   await renderAuditLog([{ ...correction, entity: 'user', subject: { names: ['Ivo'] }, diff }]);
 
-  expect(screen.getByLabelText('Signed out everywhere: Fri 9 09:18')).toBeVisible();
+  expect(screen.getByLabelText('Signed out everywhere: Fri 9, 09:18')).toBeVisible();
+});
+
+test('the first change of a permission shows that it was turned off', async () => {
+  const subject = { names: [], app_role: 'planner', permission: 'schedule.edit' };
+  const diff = { allowed: { from: null, to: false } };
+  await renderAuditLog([{ ...correction, entity: 'permission', action: 'create', subject, diff }]);
+
+  expect(screen.getByLabelText('Allowed: No')).toBeVisible();
 });
 
 test("entries stand under their day in the project's zone", async () => {

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { ScrollContent } from '../../components/Screen';
@@ -34,7 +35,7 @@ export function PersonFilterSheet({ value, onChange, onClose }) {
       'aria-checked': isSelected,
       isSelected,
       onPress,
-      trailing: null,
+      trailing: isSelected ? <Icon name="check" color="onPrimaryContainer" /> : null,
       style: styles.option,
     };
   }

@@ -2,7 +2,8 @@ import { statusByEntryStatus } from '../../constants/statuses';
 import { i18n, t } from '../../i18n';
 import { formatDuration } from '../../utils/duration';
 import { joinDetails } from '../../utils/joinDetails';
-import { formatDay, getWallTime } from '../../utils/projectTime';
+import { formatDay } from '../../utils/projectTime';
+import { formatInstant } from '../hours/formatting';
 
 // The labels' order is the order of the lines.
 const FIELD_ORDER = Object.keys(t('audit.fields', { returnObjects: true }));
@@ -22,9 +23,8 @@ function translatePermission(permission) {
   return t(key, { defaultValue: permission });
 }
 
-function formatInstant(instant, { subject }, timeZone) {
-  const { day, time } = getWallTime(instant, timeZone);
-  return day === subject.day ? time : `${formatDay(day, 'short')} ${time}`;
+function formatTimestamp(instant, { subject }, timeZone) {
+  return formatInstant(instant, timeZone, subject.day);
 }
 
 function formatStatus(status, { entity }) {
@@ -37,12 +37,12 @@ const formatImage = () => t('audit.image');
 
 /** Each takes `(value, entry, timeZone)`. */
 const FORMATTER_BY_FIELD = {
-  starts_at: formatInstant,
-  ends_at: formatInstant,
-  clock_in: formatInstant,
-  clock_out: formatInstant,
-  password_changed_at: formatInstant,
-  signed_out_at: formatInstant,
+  starts_at: formatTimestamp,
+  ends_at: formatTimestamp,
+  clock_in: formatTimestamp,
+  clock_out: formatTimestamp,
+  password_changed_at: formatTimestamp,
+  signed_out_at: formatTimestamp,
   day: formatDate,
   start_date: formatDate,
   end_date: formatDate,
@@ -96,6 +96,14 @@ export function listChanges(entry, timeZone) {
     .sort((first, second) => getRank(first) - getRank(second))
     .map((field) => describeChange(field, entry, timeZone))
     .filter((line) => line.isComparison || line.value !== null);
+}
+
+/** Returns the lines of listChanges that a card shows without being opened. */
+export function listCardChanges(entry, timeZone) {
+  if (entry.action === 'update') return listChanges(entry, timeZone);
+  // The first change of a permission creates its row, also when it turns the permission off.
+  if (entry.entity !== 'permission') return [];
+  return listChanges(entry, timeZone).filter(({ field }) => field === 'allowed');
 }
 
 export function formatEntity(entity) {
