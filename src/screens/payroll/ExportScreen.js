@@ -24,8 +24,8 @@ import { RecentExports } from './RecentExports';
 import { useExportSelection } from './useExportSelection';
 
 const DEFAULT_FILE_FORMAT = { format: 'csv', delimiter: 'comma' };
-// Below this width, at normal text size, the full label wraps beside the Print button.
-const FULL_LABEL_MIN_WIDTH = 350;
+// Below this width, at normal text size, the full texts do not fit the button and the date fields.
+const FULL_TEXT_MIN_WIDTH = 350;
 
 /** `route.params.day` is the last day to export at first. */
 export function ExportScreen({ route }) {
@@ -39,6 +39,8 @@ export function ExportScreen({ route }) {
   const { preview, totals, query } = selection;
   const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], now);
   const isDisabled = totals.row_count === 0 || preview.isPreviousData;
+  const isNarrow = width / fontScale < FULL_TEXT_MIN_WIDTH;
+  const dayStyle = isNarrow ? 'dayMonth' : 'compact';
 
   const confirmWarnings = (currentWarnings) =>
     askConfirmation({
@@ -65,9 +67,7 @@ export function ExportScreen({ route }) {
       />
       <Button
         icon="tray-arrow-up"
-        label={t(
-          width / fontScale < FULL_LABEL_MIN_WIDTH ? 'payroll.exportShort' : 'payroll.export',
-        )}
+        label={t(isNarrow ? 'payroll.exportShort' : 'payroll.export')}
         aria-label={t('payroll.export')}
         onPress={download.mutate}
         isLoading={download.isPending}
@@ -92,14 +92,14 @@ export function ExportScreen({ route }) {
                 label={t('payroll.from')}
                 value={selection.from}
                 onChange={selection.setFrom}
-                dayStyle="compact"
+                dayStyle={dayStyle}
                 grow
               />
               <DateField
                 label={t('payroll.to')}
                 value={selection.to}
                 onChange={selection.setTo}
-                dayStyle="compact"
+                dayStyle={dayStyle}
                 grow
               />
             </FieldRow>

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
@@ -11,6 +12,9 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { t } from '../../i18n';
 import { joinDetails } from '../../utils/joinDetails';
 import { getAccountAppearance, getRoleLabel } from './accountOptions';
+
+// Below this width, at normal text size, an avatar and a status leave too little for the name.
+const AVATAR_MIN_WIDTH = 350;
 
 const COLUMNS = [
   { name: 'display_name', style: { flex: 3 } },
@@ -70,10 +74,11 @@ function createCells(user, companyName) {
 
 /** An account that can sign in needs no attention, so its row has no status. */
 function UserRow({ user, companyName, onPress }) {
+  const { width, fontScale } = useWindowDimensions();
   const canSignIn = user.active && user.sign_in_state === 'has_password';
   return (
     <ListRow
-      leading={<Avatar name={user.display_name} />}
+      leading={width / fontScale >= AVATAR_MIN_WIDTH && <Avatar name={user.display_name} />}
       title={user.display_name}
       subtitle={joinDetails(getRoleLabel(user.app_role), companyName)}
       trailing={canSignIn ? undefined : <Badge {...getAccountAppearance(user)} />}

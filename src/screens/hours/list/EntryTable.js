@@ -22,7 +22,7 @@ const COLUMNS = [
     style: { width: 76, justifyContent: 'flex-end' },
     minimumWindowWidth: 1280,
   },
-  { name: 'source', style: { width: 124, paddingLeft: spacing.sm }, minimumWindowWidth: 1400 },
+  { name: 'source', style: { width: 132, paddingLeft: spacing.sm }, minimumWindowWidth: 1400 },
   { name: 'status', style: { width: 190 } },
 ].map((column) => ({ ...column, label: t(`hours.columns.${column.name}`) }));
 

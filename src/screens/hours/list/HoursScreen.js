@@ -50,12 +50,13 @@ export function HoursScreen() {
     setIsSearching(!isSearching);
   }
 
-  const selectionActions = canApprove && selection.readyCount + selection.count > 0 && (
+  const hasSelectableEntries = Boolean(entries.data) && selection.readyCount + selection.count > 0;
+  const selectionActions = canApprove && hasSelectableEntries && (
     <SelectionActions
       selection={selection}
       readyScope={{ ...entryQuery, snapshot: summary.data?.snapshot }}
       isWide={isWide}
-      isDisabled={summary.isPreviousData || entries.isPreviousData || !entries.data}
+      isDisabled={summary.isPreviousData || entries.isPreviousData}
     />
   );
   const overview = (

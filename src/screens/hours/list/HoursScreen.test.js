@@ -138,6 +138,13 @@ test('a failed read of refused taps is not hidden behind the entries', async () 
   expect(screen.getByText(/Couldn't refresh/)).toBeVisible();
 });
 
+test('a failed read of the entries shows no selection', async () => {
+  await renderHours({ routes: { 'GET /time-entries': createRefusal(500, 'internal', 'Failed') } });
+
+  expect(screen.getByText("This couldn't be loaded")).toBeVisible();
+  expect(screen.queryByText('250 selected')).toBeNull();
+});
+
 test('a project without hours offers to add them', async () => {
   await renderHours({ routes: createHoursRoutes([]) });
 

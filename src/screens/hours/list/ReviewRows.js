@@ -39,7 +39,7 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
             </Text>
             {badge && <Badge {...badge} />}
           </Row>
-          <Row justify="space-between" wrap={isLargeText} style={styles.details}>
+          <Row align="flex-end" justify="space-between" wrap={isLargeText} style={styles.details}>
             {details}
             {!hasDurationColumn && durationText}
           </Row>
@@ -53,18 +53,28 @@ function ReviewRow({ name, badge, details, duration, checkbox, onPress }) {
 
 function PostAndTime({ record, start, end, showsDay }) {
   const project = useProject();
+  const isLargeText = useIsLargeText();
   const { timeZone } = project;
   const { post, role } = getRecordNames(record, project);
   const prefix = joinDetails(showsDay && formatDay(record.day, 'short'), post ?? role);
+  const time = end ? (
+    <TimeRange {...{ start, end, timeZone }} {...DETAIL_TEXT} />
+  ) : (
+    <Text {...DETAIL_TEXT}>{t('hours.inAt', { time: formatTime(start, timeZone) })}</Text>
+  );
+  if (isLargeText) {
+    return (
+      <Column gap="none" style={styles.postAndTime}>
+        {prefix ? <Text {...DETAIL_TEXT}>{prefix}</Text> : null}
+        {time}
+      </Column>
+    );
+  }
   return (
     // Two texts, so that a line never breaks inside the time range.
     <Row gap="none" wrap style={styles.postAndTime}>
       {prefix ? <Text {...DETAIL_TEXT}>{`${prefix} · `}</Text> : null}
-      {end ? (
-        <TimeRange {...{ start, end, timeZone }} {...DETAIL_TEXT} />
-      ) : (
-        <Text {...DETAIL_TEXT}>{t('hours.inAt', { time: formatTime(start, timeZone) })}</Text>
-      )}
+      {time}
     </Row>
   );
 }

@@ -119,7 +119,12 @@ function WideTile({ icon, tone, label, figure, duration, isSelected, touchablePr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   strip: { flexDirection: 'row' },
-  compactTile: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
+  compactTile: {
+    flexGrow: 1,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
   rowTile: {
     flexDirection: 'row-reverse',
     justifyContent: 'space-between',
