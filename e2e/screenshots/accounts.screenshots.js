@@ -9,6 +9,14 @@ const {
 const { captureWithText, LONG_NAME, signInToDemo } = require('../support/screenshots');
 const { test, signIn } = require('../support/test');
 
+/** Replaces `fields` in the server's JSON responses to `urlPattern`. */
+function overrideFields(page, urlPattern, fields) {
+  return page.route(urlPattern, async (route) => {
+    const body = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...body, ...fields } });
+  });
+}
+
 test('people', async ({ page }) => {
   await signInToDemo(page, 'admin');
   await captureReadStates(page, 'users', {
@@ -59,6 +67,59 @@ test('a person', async ({ page, festival }) => {
     path: '/users/{id}',
     submit: () => pressButton(page, 'Save'),
   });
+});
+
+test('people who cannot sign in', async ({ page, festival }) => {
+  const company = await festival.createCompany('Tapline Crew');
+  const createCrew = (name, fields) =>
+    festival.admin.post('/users', {
+      project_id: festival.project.id,
+      company_id: company.id,
+      display_name: name,
+      app_role: 'crew',
+      ...fields,
+    });
+  await createCrew(LONG_NAME);
+  const leaver = await createCrew('Ivo Stam');
+  await festival.admin.patch(`/users/${leaver.id}`, { active: false });
+  const invitee = await createCrew('Zoë Brandsma', {
+    email: `zoe.${randomUUID().slice(0, 8)}@tapline.example`,
+  });
+  // The dev server prints mail, so its delivery never fails.
+  await overrideFields(page, `**/users/${invitee.id}`, {
+    sign_in_state: 'invitation_failed',
+    mail_error: '550 5.1.1 The mailbox does not exist',
+  });
+  const delayedOnboarding = {
+    person_count: 120,
+    badge_count: 112,
+    missing_badge_count: 8,
+    sign_in_counts: {
+      has_password: 41,
+      invited: 18,
+      invitation_queued: 34,
+      invitation_failed: 2,
+      not_invited: 10,
+      badge_only: 15,
+    },
+    is_mail_delayed: true,
+    mail_error: 'dial tcp: connection refused',
+  };
+  await page.route('**/onboarding?*', (route) => route.fulfill({ json: delayedOnboarding }));
+  await signIn(page, festival.admin);
+  await openMenuItem(page, /^People/);
+  await captureWithText(page, 'users-statuses', 'Not invited');
+
+  await pressButton(page, /Ivo Stam/);
+  await captureWithText(page, 'user-deactivated', 'Reactivate');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /Zoë Brandsma/);
+  await captureWithText(page, 'user-mail-error', "The last mail wasn't delivered");
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Invite and badge');
+  await captureWithText(page, 'onboarding-mail-delayed', 'Mail is waiting');
 });
 
 test('permissions', async ({ page, festival }) => {

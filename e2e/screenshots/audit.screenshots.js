@@ -49,3 +49,20 @@ test('audit log of a correction', async ({ page, festival }) => {
   await pressButton(page, /Created.*Time entry/);
   await captureWithText(page, 'audit-entry', "Show this record's history");
 });
+
+test('audit log of accounts and settings', async ({ page, festival }) => {
+  const { admin } = festival;
+  const person = await festival.createUser('Ruben Kok', 'crew');
+  await admin.put('/permissions', {
+    items: [{ app_role: 'planner', permission: 'schedule.edit', allowed: false }],
+  });
+  await admin.patch('/organization', { photo_retention_days: 30 });
+  await admin.delete(`/users/${person.id}/sessions`);
+  await signIn(page, admin);
+  await openMenuItem(page, 'Audit log');
+  await captureWithText(page, 'audit-organization', 'Signed out everywhere');
+
+  await pressButton(page, /Organization settings/);
+  await pressButton(page, "Show this record's history");
+  await captureWithText(page, 'audit-record', 'Clock photos kept for');
+});

@@ -4,6 +4,8 @@ const { captureOffline, captureReadStates } = require('../support/screenStates')
 const { captureWithText, signInToDemo } = require('../support/screenshots');
 const { test, expect, signIn } = require('../support/test');
 
+const HOUR_MS = 60 * 60 * 1000;
+
 test('export', async ({ page }) => {
   await signInToDemo(page, 'hours_checker');
   await captureReadStates(page, 'export', {
@@ -40,4 +42,22 @@ test('export without hours, and with warnings', async ({ page, festival }) => {
   await page.route(/\/export\?/, (route) => route.abort());
   await pressButton(page, 'Export anyway');
   await captureWithText(page, 'export-refused', "Can't reach server");
+});
+
+test('export to Excel with an unsynced kiosk and a changed entry', async ({ page }) => {
+  await page.route('**/export/preview?*', async (route) => {
+    const preview = await (await route.fetch()).json();
+    const lastSyncAt = new Date(Date.now() - 2 * HOUR_MS).toISOString();
+    preview.companies[0].changed_count = 1;
+    preview.unsynced_kiosks = [
+      { display_name: 'Crew Gate kiosk', last_sync_at: lastSyncAt, queue_length: 4 },
+    ];
+    await route.fulfill({ json: preview });
+  });
+  await signInToDemo(page, 'hours_checker');
+  await openMenuItem(page, 'Export hours');
+
+  await page.getByRole('radio', { name: 'Excel' }).click();
+  await page.getByText('4 taps waiting').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'export-warnings', "1 kiosk hasn't synced");
 });
