@@ -1,5 +1,5 @@
 import { Chip } from '../../components/Chip';
-import { FilterChip, SheetChip } from '../../components/FilterBar';
+import { FilterBar, FilterChip, SheetChip } from '../../components/FilterBar';
 import { useUser } from '../../hooks/useUser';
 import { t } from '../../i18n';
 import { formatDay } from '../../utils/projectTime';
@@ -47,7 +47,7 @@ export function AuditFilters({ filters, today, onChange }) {
   });
 
   return (
-    <>
+    <FilterBar>
       {filters.record && (
         <Chip
           label={filters.record.label}
@@ -81,6 +81,6 @@ export function AuditFilters({ filters, today, onChange }) {
         options={ACTION_OPTIONS}
         {...getFilterProps('action')}
       />
-    </>
+    </FilterBar>
   );
 }

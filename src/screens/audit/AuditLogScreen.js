@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState, NoMatchState } from '../../components/EmptyState';
-import { FilterBar } from '../../components/FilterBar';
 import { IconButton } from '../../components/IconButton';
-import { Row } from '../../components/Layout';
 import { QueryState } from '../../components/QueryState';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -65,29 +63,30 @@ export function AuditLogScreen() {
         <IconButton icon="refresh" label={t('audit.refresh')} onPress={log.refetch} />
       ) : (
         <IconButton
-          icon={isSearching ? 'magnify-close' : 'magnify'}
+          icon={isSearching ? 'close' : 'magnify'}
           label={t(isSearching ? 'audit.closeSearch' : 'common.search')}
           onPress={() => setSearch(isSearching ? null : '')}
         />
       )}
     </ScreenHeader>
   );
-  const searchProps = { label: t('audit.searchLabel'), value: search ?? '', onChange: setSearch };
-  const filterChips = <AuditFilters filters={filters} today={today} onChange={setFilters} />;
 
   return (
     <Screen header={header} isFullWidth={isWide}>
-      {isWide ? (
-        <Row wrap style={styles.controls}>
-          <SearchField {...searchProps} style={styles.wideSearch} />
-          {filterChips}
-        </Row>
-      ) : (
-        <>
-          {isSearching && <SearchField {...searchProps} autoFocus style={styles.controls} />}
-          <FilterBar>{filterChips}</FilterBar>
-        </>
-      )}
+      <View style={isWide && styles.wideControls}>
+        {(isWide || isSearching) && (
+          <SearchField
+            label={t('audit.searchLabel')}
+            value={search ?? ''}
+            onChange={setSearch}
+            autoFocus={!isWide}
+            style={[styles.search, isWide && styles.wideSearch]}
+          />
+        )}
+        <View style={isWide && styles.wideFilters}>
+          <AuditFilters filters={filters} today={today} onChange={setFilters} />
+        </View>
+      </View>
       <QueryState query={log}>
         {({ items }) =>
           items.length > 0 ? (
@@ -127,6 +126,8 @@ function NoEntries({ filterLabels, onClear, onRefresh }) {
 }
 
 const styles = StyleSheet.create({
-  wideSearch: { width: 320 },
-  controls: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  wideControls: { flexDirection: 'row', alignItems: 'center' },
+  wideSearch: { width: 320, marginRight: 0 },
+  wideFilters: { flex: 1 },
 });

@@ -40,7 +40,7 @@ export function ExportScreen({ route }) {
   const warnings = listExportWarnings(totals, preview.data?.unsynced_kiosks ?? [], now);
   const isDisabled = totals.row_count === 0 || preview.isPreviousData;
   const isNarrow = width / fontScale < FULL_TEXT_MIN_WIDTH;
-  const dayStyle = isNarrow ? 'dayMonth' : 'compact';
+  const dayStyle = width < FULL_TEXT_MIN_WIDTH ? 'dayMonth' : 'compact';
 
   const confirmWarnings = (currentWarnings) =>
     askConfirmation({
