@@ -128,7 +128,7 @@ export function CorrectionSheet({ query, event }) {
       {suggestion && !event && times.clock_out.instant !== suggestion.clock_out && (
         <SuggestionCard suggestion={suggestion} onAccept={acceptSuggestion} />
       )}
-      <EntryTimeFields entryForm={entryForm} />
+      <EntryTimeFields entryForm={entryForm} isSaved={!hasChangedTimes} />
       <ReasonField form={form} purpose="correct" />
       <EntryHistory detail={query.data} />
     </SheetFrame>

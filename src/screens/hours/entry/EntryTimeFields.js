@@ -16,13 +16,16 @@ import { changeClockOutTime } from './entryTimes';
 
 const FIELDS = ['clock_in', 'clock_out'];
 
-/** The clock-in and clock-out of useEntryForm's result, each with its day. */
-export function EntryTimeFields({ entryForm: { form, values, times, setTime } }) {
+/**
+ * The clock-in and clock-out of useEntryForm's result, each with its day. `isSaved` means that
+ * both are the stored times.
+ */
+export function EntryTimeFields({ entryForm: { form, values, times, setTime }, isSaved }) {
   const isLargeText = useIsLargeText();
   const { errors } = useFormState({ control: form.control });
   // The flags of a saved entry already explain its length.
   const isOverlong =
-    FIELDS.some((field) => values[field]) &&
+    !isSaved &&
     isOverlongEntry({ clock_in: times.clock_in.instant }, Date.parse(times.clock_out.instant));
   const changeValue = (field, changes) => setTime(field, { ...times[field].value, ...changes });
 

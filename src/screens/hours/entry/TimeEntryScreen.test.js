@@ -86,6 +86,24 @@ test.each([
   expect(screen.queryAllByText(/over 16 hours apart/)).toHaveLength(warningCount);
 });
 
+test('a tap that would make the entry longer than 16 hours shows the warning', async () => {
+  const detail = createDetail();
+  const event = {
+    id: 'tap',
+    clock_in: detail.entry.clock_in,
+    clock_out: getJulyInstant(9, '13:00'),
+  };
+
+  await renderApp({
+    appRole: 'hours_checker',
+    route: 'TimeEntry',
+    params: { entryId: 'ruben', eventId: 'tap' },
+    routes: { [DETAIL_ROUTE]: detail, 'GET /clock-events/tap': { event } },
+  });
+
+  expect(screen.getByText(/over 16 hours apart/)).toBeOnTheScreen();
+});
+
 test('a time inside the forward clock change is refused by name', async () => {
   const times = { clock_in: '2027-03-27T21:00:00Z', clock_out: '2027-03-28T04:00:00Z' };
   const { api } = await renderEntry(createDetail({ day: '2027-03-27', ...times }));
