@@ -13,7 +13,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
 import { ScreenHeader } from '../../navigation/ScreenHeader';
-import { pickChangedFields } from './pickChangedFields';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { useRemoveRecord } from './useRecordActions';
 
 /**

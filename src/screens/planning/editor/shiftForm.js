@@ -4,8 +4,8 @@ import { array, number, object, string } from 'yup';
 import { t } from '../../../i18n';
 import { countMinutes, formatDuration } from '../../../utils/duration';
 import { noteSchema } from '../../../utils/fieldSchemas';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { addDays, resolveWallTime, splitInstant } from '../../../utils/projectTime';
-import { pickChangedFields } from '../../setup/pickChangedFields';
 
 export const MAX_REQUIRED = 500;
 const MAX_LENGTH_MINUTES = 24 * 60;
