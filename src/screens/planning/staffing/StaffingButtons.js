@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Anchor } from '../../../components/Anchor';
 import { Button } from '../../../components/Button';
@@ -18,6 +19,14 @@ function AssignButtons({ shift, selection, actions }) {
   const becomesFull = count > 0 && shift.assigned_count + count >= shift.required;
   const offersFinalize =
     usePermission('schedule.finalize') && becomesFull && shift.status !== 'finalized';
+  const [isFinalizing, setIsFinalizing] = useState(false);
+
+  function assignPeople({ shouldFinalize }) {
+    if (actions.isPending) return;
+    setIsFinalizing(shouldFinalize);
+    actions.assignPeople(shouldFinalize);
+  }
+
   return (
     <>
       <Anchor name="assignButton" style={(!offersFinalize || isLargeText) && styles.grow}>
@@ -27,15 +36,15 @@ function AssignButtons({ shift, selection, actions }) {
             count,
           })}
           isDisabled={count === 0}
-          isLoading={actions.isPending && !offersFinalize}
-          onPress={actions.assignPeople}
+          isLoading={actions.isPending && !isFinalizing}
+          onPress={() => assignPeople({ shouldFinalize: false })}
         />
       </Anchor>
       {offersFinalize && (
         <Button
           label={t('planning.staffing.assignAndFinalize')}
-          isLoading={actions.isPending}
-          onPress={actions.assignAndFinalize}
+          isLoading={actions.isPending && isFinalizing}
+          onPress={() => assignPeople({ shouldFinalize: true })}
           style={styles.longLabel}
           grow
         />

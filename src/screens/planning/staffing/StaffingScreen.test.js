@@ -76,6 +76,17 @@ test('a candidate who works in another project shows the overlap', async () => {
   expect(screen.getByText('Overlaps 2h 00m with a shift in another project')).toBeOnTheScreen();
 });
 
+test('only the pressed button is busy while an assignment is saved', async () => {
+  const routes = { [ASSIGN_ROUTE]: () => new Promise(() => {}) };
+  await renderStaffing({ shift: createShift({ required: 1 }), routes });
+  await pressControl(/Tess/, 'checkbox');
+
+  await pressControl('Assign 1');
+
+  expect(screen.getByRole('button', { name: 'Assign 1' })).toBeBusy();
+  expect(screen.getByRole('button', { name: 'Assign and finalize' })).not.toBeBusy();
+});
+
 test("a selected person counts toward their company's quota", async () => {
   const quotas = [{ company_id: 'tapline', quota: 3, assigned_count: 1 }];
   await renderStaffing({ shift: createShift({ quotas }) });

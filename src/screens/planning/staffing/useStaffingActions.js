@@ -94,8 +94,7 @@ export function useStaffingActions(shift, selection, onDone) {
   return {
     isPending,
     errorMessage: selection.key === refusedSelectionKey ? errorMessage : null,
-    assignPeople: () => mutate((api) => assignPeople(api, false)),
-    assignAndFinalize: () => mutate((api) => assignPeople(api, true)),
+    assignPeople: (shouldFinalize) => mutate((api) => assignPeople(api, shouldFinalize)),
     replacePerson: () => mutate(replacePerson),
     removePerson: confirmRemoval,
     finalizeShift: () => mutate(finalizeShift),
