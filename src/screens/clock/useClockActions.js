@@ -3,8 +3,7 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../i18n';
 import { MINUTE_MS } from '../../utils/duration';
 import { useAttachPhoto } from './useAttachPhoto';
-import { useDoubleClockIn } from './useDoubleClockIn';
-import { useGuardedRecording } from './useGuardedRecording';
+import { useTapRecording } from './useTapRecording';
 
 const QUICK_CLOCK_OUT_MS = MINUTE_MS;
 
@@ -14,8 +13,7 @@ const getCurrentInstant = () => new Date().toISOString();
 export function useClockActions(clock) {
   const { openEntry, breakEntry, setBreakEntryId } = clock;
   const { askConfirmation, showSnackbar } = useFeedback();
-  const { saveRecord, lastRecord, ...recording } = useGuardedRecording();
-  const { showDoubleClockIn, ...refusal } = useDoubleClockIn(lastRecord, openEntry);
+  const { saveRecord, tapStore } = useTapRecording();
   const attachPhoto = useAttachPhoto();
   // The choices for the next clock-in.
   const [chosenPostId, setChosenPostId] = useState(null);
@@ -70,22 +68,20 @@ export function useClockActions(clock) {
   }
 
   return {
-    ...recording,
-    ...refusal,
+    tapStore,
     chosenPostId,
     photoUri,
 
     async clockIn() {
       if (!openEntry) return saveClockIn();
-      showDoubleClockIn();
+      tapStore.setState({ blockingEntryId: openEntry.id });
       // The message disappears when the entry turns out to have ended.
       return clock.query.refetch();
     },
 
     /** Clocks in past the double clock-in message, and ends the open entry when it is overdue. */
-    clockInAnyway() {
-      const id = refusal.doubleClockIn.refusedRecord?.payload.id;
-      refusal.dismissDoubleClockIn();
+    clockInAnyway(refusedRecord) {
+      const id = refusedRecord?.payload.id;
       return saveClockIn(clock.isOverdue ? { id, ends_open_entry: true } : {});
     },
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 import { useRecordAnswer } from '../../hooks/useAnsweredRecords';
 import { useServices } from '../../hooks/useRuntime';
 
@@ -6,10 +7,10 @@ import { useServices } from '../../hooks/useRuntime';
  * Returns the double clock-in to show, `{openClockIn, refusedRecord}`, or null. `refusedRecord` is
  * set when the server refused it, and absent when this device knew of the open entry.
  */
-export function useDoubleClockIn(lastRecord, openEntry) {
+export function useDoubleClockIn(tapStore, openEntry) {
   const { haptics } = useServices();
+  const { lastRecord, blockingEntryId } = useStore(tapStore);
   const answer = useRecordAnswer(lastRecord);
-  const [blockingEntryId, setBlockingEntryId] = useState(null);
   const [dismissedRecord, setDismissedRecord] = useState(null);
 
   let doubleClockIn = null;
@@ -26,9 +27,8 @@ export function useDoubleClockIn(lastRecord, openEntry) {
 
   return {
     doubleClockIn,
-    showDoubleClockIn: () => setBlockingEntryId(openEntry.id),
     dismissDoubleClockIn() {
-      setBlockingEntryId(null);
+      tapStore.setState({ blockingEntryId: null });
       if (answer) setDismissedRecord(lastRecord);
     },
   };
