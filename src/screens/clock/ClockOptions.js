@@ -17,7 +17,8 @@ export function ClockOptions({ clock, actions, postId }) {
   const { posts } = useProject();
   const isLargeText = useIsLargeText();
   const [openSheet, setOpenSheet] = useState(null);
-  if (clock.isInOtherProject) return null;
+  // The options would change an open entry that is not the work at hand.
+  if (clock.isInOtherProject || clock.hasMissedClockOut) return null;
 
   const Container = isLargeText ? Column : Row;
   const closeSheet = () => setOpenSheet(null);

@@ -26,7 +26,7 @@ const NOTICE_HEIGHT = 58;
  * have missed a tap at a kiosk. Each label is a key in clock.json, and each action one of
  * useClockActions.
  */
-function getChoices({ openEntry, breakEntry, isOverdue, isOverlong }) {
+function getChoices({ openEntry, breakEntry, hasMissedClockOut }) {
   if (breakEntry) {
     return {
       action: 'clockIn',
@@ -38,7 +38,7 @@ function getChoices({ openEntry, breakEntry, isOverdue, isOverlong }) {
   if (!openEntry) {
     return { action: 'clockIn', label: 'clockIn', hint: 'clockedInElsewhere', other: 'clockOut' };
   }
-  return isOverdue && isOverlong
+  return hasMissedClockOut
     ? { action: 'clockIn', label: 'clockIn', hint: 'stillWorking', other: 'clockOut' }
     : { action: 'clockOut', label: 'clockOut', hint: 'clockedOutElsewhere', other: 'clockIn' };
 }

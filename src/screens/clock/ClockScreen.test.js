@@ -173,6 +173,13 @@ test('an overdue entry can be ended with the new clock-in', async () => {
   expect(screen.getByText('Clocked in since 17:56')).toBeVisible();
 });
 
+test("after a missed clock-out, the post of yesterday's entry cannot be changed", async () => {
+  await renderClock({ entries: [createOpenEntry('2027-07-08T16:00:00Z')] });
+
+  expect(screen.getByText('Over 16 hours')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Choose post' })).toBeNull();
+});
+
 test('an offline break is a clock-out and a clock-in on the same shift', async () => {
   const entry = { ...createOpenEntry(), shift_id: 'shift', post_id: 'main-gate' };
   const { api, setOnline } = await renderClock({ entries: [entry] });

@@ -41,6 +41,9 @@ export function useClockState() {
     ? shifts.find(({ shift_id: shiftId }) => shiftId === activeEntry.shift_id)
     : findClockInShift(shifts, now);
   const nextShift = shifts.find(({ starts_at: startsAt }) => Date.parse(startsAt) > now);
+  const isOverlong = Boolean(openEntry) && isOverlongEntry(openEntry, now);
+  const isOverdue =
+    Boolean(openEntry) && isOverdueEntry(openEntry, { shift: plannedShift, project, now });
 
   return {
     query,
@@ -53,8 +56,8 @@ export function useClockState() {
     postId: (activeEntry ?? plannedShift)?.post_id,
     isInOtherProject: Boolean(openEntry?.project_id) && openEntry.project_id !== projectId,
     workedMinutes: openEntry && countWorkedMinutes(openEntry, entries, now),
-    isOverlong: Boolean(openEntry) && isOverlongEntry(openEntry, now),
-    isOverdue:
-      Boolean(openEntry) && isOverdueEntry(openEntry, { shift: plannedShift, project, now }),
+    isOverlong,
+    isOverdue,
+    hasMissedClockOut: isOverlong && isOverdue,
   };
 }
