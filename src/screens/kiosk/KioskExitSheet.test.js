@@ -6,8 +6,8 @@ import { advanceTime, fillField, pressControl } from '../../../test/renderApp';
 import { enterPin, renderKiosk, scanWithKeyboard } from '../../../test/renderKiosk';
 import { MINUTE_MS } from '../../utils/duration';
 
-async function startKioskAsLead() {
-  const app = await renderKiosk({ appRole: 'lead', route: 'StartKiosk' });
+async function startKioskAsLead(routes) {
+  const app = await renderKiosk({ appRole: 'lead', route: 'StartKiosk', routes });
   await enterPin('2580');
   await enterPin('2580');
   return app;
@@ -21,6 +21,20 @@ test("a lead's kiosk survives a restart, and the PIN ends it", async () => {
   await enterPin('2580');
 
   expect(screen.getByRole('tab', { name: 'More' })).toBeVisible();
+});
+
+test("the lead's roll call gives the company of a person whose scan is unsent", async () => {
+  const { setOnline, navigateTo } = await startKioskAsLead({
+    'GET /roll-call': { total_count: 0, groups: [] },
+  });
+  await setOnline(false);
+  await scanWithKeyboard('00417');
+  await pressControl('Exit');
+  await enterPin('2580');
+
+  await navigateTo('RollCall');
+
+  expect(screen.getByRole('checkbox', { name: /Zoë Smit/ })).toHaveTextContent(/Quayside Staff/);
 });
 
 test('a wrong PIN keeps the kiosk', async () => {

@@ -50,7 +50,7 @@ export function useKioskClock(roster) {
     const replacement = replacedRecord && { id: replacedRecord.payload.id, ends_open_entry: true };
     const tap = { person, action, time: fields.updated_at, isScan };
     try {
-      const details = { personName: person.display_name };
+      const details = { personName: person.display_name, companyId: person.company_id };
       const record = await recordClockEvent({ ...fields, ...replacement }, details);
       const earlierClockIn = replacedRecord ? null : state.clockIn;
       showResult({ ...tap, type: 'recorded', record, earlierClockIn });
