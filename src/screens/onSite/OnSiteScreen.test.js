@@ -98,6 +98,25 @@ describe('live updates', () => {
 });
 
 describe('site map', () => {
+  test('offline, the total gives the time of its data', async () => {
+    const { setOnline } = await renderOnSite();
+
+    await setOnline(false);
+
+    expect(screen.getByRole('button', { name: /^List of posts/ })).toHaveTextContent(/As of 17:56/);
+  });
+
+  test("a post's crew list that failed to load can be retried", async () => {
+    const unavailable = createRefusal(503, 'unavailable', 'The server is busy.');
+    const { api } = await renderOnSite({ routes: { 'GET /posts/{id}/crew': unavailable } });
+    await pressControl(/^Harbour Bar/);
+    api.routes['GET /posts/{id}/crew'] = createPage([createCrewMember('Lotte Smit')]);
+
+    await pressControl('Try again');
+
+    expect(screen.getByText('Lotte Smit')).toBeOnTheScreen();
+  });
+
   test('a pin opens the post with a call button for a late person', async () => {
     const latePerson = createCrewMember('Lotte Smit', {
       due_at: getInstant('17:30'),

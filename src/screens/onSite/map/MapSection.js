@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { QueryState, StaleDataNotice } from '../../../components/QueryState';
+import { QueryState } from '../../../components/QueryState';
 import { spacing } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
@@ -120,11 +120,7 @@ function MapContent({ query, isEditing, onEdit, selectedPostId, onSelect, onOpen
               : clearSelection
           }
         />
-        {/* Above the map, the notice would resize it, and reset its zoom at every gap in coverage. */}
-        <View pointerEvents="box-none" style={styles.overlay}>
-          <MapToolbar posts={posts} onSelect={onSelect} />
-          <StaleDataNotice query={query} />
-        </View>
+        <MapToolbar query={query} posts={posts} onSelect={onSelect} />
       </View>
       {panel && (
         <View
@@ -145,7 +141,6 @@ function MapContent({ query, isEditing, onEdit, selectedPostId, onSelect, onOpen
 
 const styles = StyleSheet.create({
   placeholder: { flex: 1, paddingTop: spacing.sm },
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
   content: { flex: 1, flexDirection: 'row', overflow: 'hidden' },
   map: { flex: 1 },
   sidePanel: { width: 360, borderLeftWidth: 1 },

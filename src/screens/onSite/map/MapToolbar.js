@@ -2,12 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { StaleDataNotice } from '../../../components/QueryState';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { radii, spacing } from '../../../constants/theme';
+import { radii, spacing, tones } from '../../../constants/theme';
 import { useColors } from '../../../hooks/useColors';
+import { useFetchTime } from '../../../hooks/useFetchTime';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
+import { useProject } from '../../../hooks/useProject';
 import { t } from '../../../i18n';
+import { formatRecentTime } from '../../../utils/formatRecentTime';
+import { joinDetails } from '../../../utils/joinDetails';
 import { formatPresence } from '../presenceText';
 import { sumField } from '../sumField';
 import { MAP_SHADOW } from './PinFaces';
@@ -15,7 +22,7 @@ import { PostList } from './PostList';
 import { isPositioned } from './usePostPositions';
 
 /** The buttons that float over the top of the map: the site's total, and the roll call. */
-export function MapToolbar({ posts, onSelect }) {
+export function MapToolbar({ query, posts, onSelect }) {
   const navigation = useNavigation();
   const [isListOpen, setIsListOpen] = useState(false);
   const total = formatPresence({
@@ -32,13 +39,7 @@ export function MapToolbar({ posts, onSelect }) {
 
   return (
     <View pointerEvents="box-none" style={styles.toolbar}>
-      <FloatingButton
-        icon="account-group"
-        label={total}
-        aria-label={t('common.labelledValue', { label: t('onSite.map.listPosts'), value: total })}
-        trailingIcon="menu-down"
-        onPress={openList}
-      />
+      <TotalButton query={query} total={total} onPress={openList} />
       <FloatingButton
         icon="exit-run"
         label={t('onSite.rollCall.title')}
@@ -59,6 +60,7 @@ export function MapToolbar({ posts, onSelect }) {
           isTall
           hasOwnScroll
         >
+          <StaleDataNotice query={query} />
           <PostList posts={posts} onSelect={selectPost} />
         </Sheet>
       )}
@@ -66,22 +68,69 @@ export function MapToolbar({ posts, onSelect }) {
   );
 }
 
-function FloatingButton({ icon, label, trailingIcon, ...props }) {
-  const colors = useColors();
+/** It gives the time of stale data, because a notice would cover pins or resize the map. */
+function TotalButton({ query, total, onPress }) {
+  const { timeZone } = useProject();
+  const now = useNow();
+  const isStale = !useIsOnline() || Boolean(query.error);
+  const fetchedAt = useFetchTime(query, { isEnabled: isStale });
+  const caption =
+    fetchedAt && t('onSite.map.asOf', { time: formatRecentTime(fetchedAt, now, timeZone) });
+
   return (
-    <Touchable {...props} hitSlop={6} style={[styles.button, { backgroundColor: colors.surface }]}>
-      <Icon name={icon} size={18} />
-      <Text variant="small" weight="semibold" tabular numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
-      {trailingIcon && <Icon name={trailingIcon} size={18} style={styles.trailingIcon} />}
+    <FloatingButton
+      icon={isStale ? 'cloud-off-outline' : 'account-group'}
+      tone={isStale ? tones.warning : undefined}
+      label={total}
+      caption={caption}
+      aria-label={t('common.labelledValue', {
+        label: t('onSite.map.listPosts'),
+        value: joinDetails(total, caption),
+      })}
+      trailingIcon="menu-down"
+      onPress={onPress}
+    />
+  );
+}
+
+function FloatingButton({ icon, label, caption, trailingIcon, tone, ...props }) {
+  const colors = useColors();
+  const textProps = {
+    color: tone?.text,
+    tabular: true,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.4,
+  };
+  return (
+    <Touchable
+      {...props}
+      hitSlop={6}
+      style={[styles.button, { backgroundColor: colors[tone?.fill ?? 'surface'] }]}
+    >
+      <Icon name={icon} size={18} color={tone?.text} />
+      <View>
+        <Text {...textProps} variant="small" weight="semibold">
+          {label}
+        </Text>
+        {caption && (
+          <Text {...textProps} variant="grid">
+            {caption}
+          </Text>
+        )}
+      </View>
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={18} color={tone?.text} style={styles.trailingIcon} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: {
-    margin: spacing.md,
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    right: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

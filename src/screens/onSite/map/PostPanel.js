@@ -1,11 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../../../api/ApiError';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
 import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
-import { QueryState } from '../../../components/QueryState';
 import { ScrollContent } from '../../../components/Screen';
+import { Skeleton } from '../../../components/Skeleton';
 import { StatusChip } from '../../../components/StatusChip';
 import { Text } from '../../../components/Text';
 import { TimeRange } from '../../../components/TimeRange';
@@ -58,11 +59,28 @@ export function PostPanel({ post, onOpenBar, onPosition, onClose }) {
         <CrewList post={post} query={query} summary={summary} />
       ) : (
         <ScrollContent tabIndex={0} style={styles.placeholder}>
-          <View style={styles.placeholderSummary}>{summary}</View>
-          <QueryState query={query} />
+          <Column style={styles.placeholderSummary}>
+            {query.error && <FailedCrewNotice query={query} />}
+            {summary}
+          </Column>
+          {!query.error && <Skeleton />}
         </ScrollContent>
       )}
     </>
+  );
+}
+
+/** The failed state of QueryState is taller than the panel, which would hide its retry. */
+function FailedCrewNotice({ query: { error, refetch } }) {
+  return (
+    <Notice
+      tone={error.isUnreachable ? 'warning' : 'error'}
+      icon={error.isUnreachable ? 'cloud-off-outline' : undefined}
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error)}
+      actionLabel={t('common.retry')}
+      onAction={refetch}
+    />
   );
 }
 
