@@ -89,11 +89,12 @@ function TotalButton({ query, total, onPress }) {
       })}
       trailingIcon="menu-down"
       onPress={onPress}
+      style={styles.total}
     />
   );
 }
 
-function FloatingButton({ icon, label, caption, trailingIcon, tone, ...props }) {
+function FloatingButton({ icon, label, caption, trailingIcon, tone, style, ...props }) {
   const colors = useColors();
   const textProps = {
     color: tone?.text,
@@ -105,7 +106,11 @@ function FloatingButton({ icon, label, caption, trailingIcon, tone, ...props }) 
     <Touchable
       {...props}
       hitSlop={6}
-      style={[styles.button, { backgroundColor: colors[tone?.fill ?? 'surface'] }]}
+      style={[
+        styles.button,
+        { backgroundColor: colors[tone?.fill ?? 'surface'], borderColor: colors.outlineVariant },
+        style,
+      ]}
     >
       <Icon name={icon} size={18} color={tone?.text} />
       <View>
@@ -133,7 +138,6 @@ const styles = StyleSheet.create({
     right: spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     gap: spacing.sm,
   },
   button: {
@@ -142,8 +146,10 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 36,
     paddingHorizontal: 10,
+    borderWidth: 1,
     borderRadius: radii.input,
     boxShadow: MAP_SHADOW,
   },
+  total: { marginRight: 'auto' },
   trailingIcon: { marginHorizontal: -4 },
 });

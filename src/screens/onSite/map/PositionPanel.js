@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
 import { ScrollContent } from '../../../components/Screen';
 import { SelectField } from '../../../components/SelectField';
 import { Text } from '../../../components/Text';
@@ -18,7 +18,6 @@ const NUDGE_DIRECTIONS = { left: [-1, 0], up: [0, -1], down: [0, 1], right: [1, 
 /** The controls for positioning a post without dragging, and for the map's image. */
 export function PositionPanel({ posts, selectedPost, onSelect, onMove, onNudge }) {
   const isLargeText = useIsLargeText();
-  const HintContainer = isLargeText ? Column : Row;
   const options = posts.map((post) => ({
     value: post.id,
     label: post.name,
@@ -35,14 +34,14 @@ export function PositionPanel({ posts, selectedPost, onSelect, onMove, onNudge }
         onChange={(postId) => onSelect(postId ?? undefined)}
       />
       {selectedPost && <PositionButtons post={selectedPost} onMove={onMove} onNudge={onNudge} />}
-      <HintContainer>
+      <Row style={isLargeText && styles.stacked}>
         <Text variant="small" color="onSurfaceVariant" style={!isLargeText && styles.hint}>
           {t(selectedPost ? 'onSite.map.editSelectedHint' : 'onSite.map.editHint', {
             name: selectedPost?.name,
           })}
         </Text>
         <MapImageButton />
-      </HintContainer>
+      </Row>
     </ScrollContent>
   );
 }
@@ -89,4 +88,8 @@ function PositionButtons({ post, onMove, onNudge }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingTop: spacing.lg }, hint: { flex: 1 } });
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.lg },
+  hint: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
+});

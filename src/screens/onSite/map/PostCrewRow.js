@@ -71,6 +71,6 @@ export function PostCrewRow({ member, now }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 46, paddingVertical: 2 },
+  row: { minHeight: 46, paddingVertical: spacing.xs },
   callButton: { marginRight: -spacing.md },
 });

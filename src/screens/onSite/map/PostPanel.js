@@ -89,21 +89,20 @@ function PostSummary({ post, onPosition }) {
   const shortage = countShortage(post);
   return (
     <Column>
-      <Row wrap>
+      <Row wrap style={styles.facts}>
         {shortage > 0 && <StatusChip status="short" count={shortage} />}
-        <Text variant="small" color="onSurfaceVariant" tabular>
+        <Text variant="small" weight="semibold" tabular>
           {formatPresence(post)}
-          {post.starts_at && ' · '}
-          {post.starts_at && (
-            <TimeRange
-              start={post.starts_at}
-              end={post.ends_at}
-              timeZone={timeZone}
-              variant="small"
-              color="onSurfaceVariant"
-            />
-          )}
         </Text>
+        {post.starts_at && (
+          <TimeRange
+            start={post.starts_at}
+            end={post.ends_at}
+            timeZone={timeZone}
+            variant="small"
+            color="onSurfaceVariant"
+          />
+        )}
       </Row>
       {shortage > 0 && <FindPeopleButton shortPosts={[post]} />}
       {!isPositioned(post) && (
@@ -148,8 +147,9 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: spacing.sm },
+  facts: { rowGap: 2 },
   placeholder: { paddingHorizontal: 0 },
   placeholderSummary: { paddingHorizontal: spacing.screen },
-  listHeader: { paddingBottom: spacing.xs },
+  listHeader: { paddingVertical: spacing.xs },
 });

@@ -16,6 +16,8 @@ import { layOutPins } from './pinLayout';
 // The picture is drawn larger than it is shown, so that it stays sharp when zoomed in.
 const OVERSAMPLING = 2;
 const ZOOM_STEP = 2;
+// In a lower strip of map above a panel, the zoom buttons would cover the selected pin.
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 340;
 
 /**
  * The map with a pin for each of `posts`. `coveredHeight` is the height of a panel over its bottom
@@ -87,7 +89,6 @@ function MapCanvas({
   onTap,
   children,
 }) {
-  const colors = useColors();
   const [camera] = useState(() => createMapCamera(viewport, aspectRatio));
   // The zoom for which the pins are laid out; it follows a pinch when that ends.
   const [layoutZoom, setLayoutZoom] = useState(1);
@@ -113,6 +114,8 @@ function MapCanvas({
     setLayoutZoom(camera.getZoom());
   }
 
+  const hasZoomButtons =
+    coveredHeight === 0 || viewport.height - coveredHeight >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
   const translation = [{ translateX: values.x }, { translateY: values.y }];
   const pictureTransform = [...translation, { scale: Animated.divide(values.zoom, OVERSAMPLING) }];
 
@@ -146,25 +149,34 @@ function MapCanvas({
           </Animated.View>
         </View>
       </GestureDetector>
-      <View
-        style={[
-          styles.zoomButtons,
-          { backgroundColor: colors.surface, bottom: coveredHeight + spacing.sm },
-        ]}
-      >
-        <IconButton
-          icon="minus"
-          label={t('onSite.map.zoomOut')}
-          onPress={() => stepZoom(1 / ZOOM_STEP)}
-        />
-        <IconButton
-          icon="plus"
-          label={t('onSite.map.zoomIn')}
-          isDisabled={layoutZoom >= MAX_ZOOM}
-          onPress={() => stepZoom(ZOOM_STEP)}
-        />
-      </View>
+      {hasZoomButtons && (
+        <ZoomButtons zoom={layoutZoom} bottom={coveredHeight + spacing.sm} onStep={stepZoom} />
+      )}
     </>
+  );
+}
+
+function ZoomButtons({ zoom, bottom, onStep }) {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.zoomButtons,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant, bottom },
+      ]}
+    >
+      <IconButton
+        icon="minus"
+        label={t('onSite.map.zoomOut')}
+        onPress={() => onStep(1 / ZOOM_STEP)}
+      />
+      <IconButton
+        icon="plus"
+        label={t('onSite.map.zoomIn')}
+        isDisabled={zoom >= MAX_ZOOM}
+        onPress={() => onStep(ZOOM_STEP)}
+      />
+    </View>
   );
 }
 
@@ -177,6 +189,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: spacing.md,
     flexDirection: 'row',
+    borderWidth: 1,
     borderRadius: radii.input,
     boxShadow: MAP_SHADOW,
   },

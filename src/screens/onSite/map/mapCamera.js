@@ -4,6 +4,8 @@ export const MAX_ZOOM = 8;
 const ANIMATION_MS = 180;
 // Leaves room above the map for the floating buttons and the labels of the topmost pins.
 const TOP_MARGIN = 56;
+// Leaves room below the map for the zoom buttons.
+const BOTTOM_MARGIN = 52;
 // The room that a revealed pin needs: its label and the floating buttons above, a gap below.
 const REVEAL_MARGIN = { top: 124, bottom: 20 };
 
@@ -14,7 +16,8 @@ export const clamp = (value, minimum, maximum) => Math.min(maximum, Math.max(min
  * `x` and `y` are its top left corner in the viewport, and a position is `{map_x, map_y}`.
  */
 export function createMapCamera(viewport, aspectRatio) {
-  const width = Math.min(viewport.width, (viewport.height - TOP_MARGIN) * aspectRatio);
+  const maxHeight = viewport.height - TOP_MARGIN - BOTTOM_MARGIN;
+  const width = Math.min(viewport.width, maxHeight * aspectRatio);
   const mapSize = { width, height: width / aspectRatio };
   const fittedView = {
     x: (viewport.width - mapSize.width) / 2,
