@@ -49,7 +49,7 @@ export function BarPickers({ bar, onSelectPost }) {
         value={bar.show?.id ?? null}
         options={[{ value: null, label: t('onSite.bar.wholeDay') }, ...showOptions]}
         onChange={bar.selectShow}
-        style={styles.wide}
+        style={[styles.wide, styles.showPicker]}
       />
     </Row>
   );
@@ -113,5 +113,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
   },
   wide: { flex: 1 },
+  // Fits the caption with the show's time.
+  showPicker: { minWidth: 106 },
   text: { flexShrink: 1 },
 });

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   wideContent: { flexDirection: 'row' },
   sidebar: { width: 440 },
-  wideList: { maxWidth: sizes.contentWidth + 2 * spacing.screen, paddingTop: spacing.xs },
+  wideList: { maxWidth: sizes.contentWidth + 2 * spacing.screen, paddingTop: spacing.md },
 });

@@ -213,6 +213,14 @@ describe('a long list', () => {
     expect(screen.getAllByRole('button', { name: /^Check in/ })).toHaveLength(1);
   });
 
+  test('a search hides the summary, to keep the matches above the keyboard', async () => {
+    await renderLongList();
+
+    await fillField('Search', 'person 12');
+
+    expect(screen.queryByRole('button', { name: 'Add walk-in' })).toBeNull();
+  });
+
   test('a double press does not check in the person who moves up', async () => {
     const { api } = await renderLongList();
 

@@ -116,7 +116,8 @@ export function CrewGroups({ bar, actions, header }) {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column>
-            {header}
+            {/* Below the header, the keyboard would cover the matches. */}
+            {search === '' && header}
             {hasSearchField && <SearchField value={search} onChange={setSearch} />}
           </Column>
         }

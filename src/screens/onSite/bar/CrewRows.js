@@ -78,27 +78,27 @@ export function SettledRow({ member, onOpenMenu }) {
 
   return (
     <Container onPress={onOpenMenu} style={styles.settledRow}>
-      <Column gap="none" grow>
-        <Row justify="space-between" wrap style={styles.nameLine}>
+      <Row gap="md">
+        <Row justify="space-between" wrap grow style={styles.nameLine}>
           <Text variant="denseTitle">{member.display_name}</Text>
           <Text variant="small" color="onSurfaceVariant" numberOfLines={1}>
             {details}
           </Text>
         </Row>
-        {member.isPending && <StatusChip status="pendingSync" isPlain />}
-      </Column>
-      {time && (
-        <Row gap="xs">
-          {isPresent && <Icon name="check" size={16} color="success" />}
-          <Text
-            weight="semibold"
-            color={isPresent ? 'onSuccessContainer' : 'onSurfaceVariant'}
-            tabular
-          >
-            {formatTime(time, project.timeZone)}
-          </Text>
-        </Row>
-      )}
+        {time && (
+          <Row gap="xs">
+            {isPresent && <Icon name="check" size={16} color="success" />}
+            <Text
+              weight="semibold"
+              color={isPresent ? 'onSuccessContainer' : 'onSurfaceVariant'}
+              tabular
+            >
+              {formatTime(time, project.timeZone)}
+            </Text>
+          </Row>
+        )}
+      </Row>
+      {member.isPending && <StatusChip status="pendingSync" isPlain />}
     </Container>
   );
 }
@@ -108,12 +108,10 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   person: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56 },
   settledRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.row,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   nameLine: { rowGap: 0 },
 });

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { QueryState } from '../../../components/QueryState';
 import { ScrollContent } from '../../../components/Screen';
 import { SearchField } from '../../../components/SearchField';
 import { Sheet } from '../../../components/Sheet';
 import { StatusChip } from '../../../components/StatusChip';
-import { Text } from '../../../components/Text';
 import { spacing } from '../../../constants/theme';
 import { useProject } from '../../../hooks/useProject';
 import { useRoster } from '../../../hooks/useRoster';
@@ -61,13 +61,19 @@ export function WalkInSheet({ isOpen, presentCrew, onCheckIn, onClose }) {
 }
 
 function Matches({ matches, hasSearch, onCheckIn }) {
+  if (matches.length === 0) {
+    const stateName = hasSearch ? 'walkInNoMatch' : 'walkInHint';
+    return (
+      <EmptyState
+        icon="account-search-outline"
+        tone={hasSearch ? 'neutral' : 'primary'}
+        title={t(`onSite.bar.${stateName}.title`)}
+        message={t(`onSite.bar.${stateName}.message`)}
+      />
+    );
+  }
   return (
     <ScrollContent gap="none">
-      {matches.length === 0 && (
-        <Text color="onSurfaceVariant" align="center" style={styles.hint}>
-          {t(hasSearch ? 'onSite.bar.walkInNoMatch' : 'onSite.bar.walkInHint')}
-        </Text>
-      )}
       {matches.map(({ person, companyName, isPresent }) => (
         <ListRow
           key={person.user_id}
@@ -94,6 +100,5 @@ function Matches({ matches, hasSearch, onCheckIn }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
-  hint: { padding: spacing.xl },
   row: { paddingHorizontal: 0 },
 });

@@ -13,7 +13,7 @@ const CHARACTER_WIDTH = 8;
 export function useSlotRange(totals) {
   const { width, fontScale } = useWindowDimensions();
   const layout = useIsWide() ? 'wide' : 'narrow';
-  const [chosenStart, setStart] = useState(null);
+  const [chosenStart, setChosenStart] = useState(null);
 
   const longestCount = Math.max(
     ...totals.map(({ present, required }) => `${present}/${required}`.length),
@@ -32,7 +32,7 @@ export function useSlotRange(totals) {
   return {
     nameWidth,
     sliceSlots: (items) => items.slice(start, start + count),
-    showEarlier: start > 0 ? () => setStart(start - count) : null,
-    showLater: start + count < totals.length ? () => setStart(start + count) : null,
+    showEarlier: start > 0 ? () => setChosenStart(start - count) : null,
+    showLater: start + count < totals.length ? () => setChosenStart(start + count) : null,
   };
 }

@@ -89,19 +89,34 @@ export function RollCallList({
       </Row>
     </>
   );
-  const emptyState =
-    groups.length > 0 ? (
+
+  function renderEmptyState() {
+    if (groups.length === 0) {
+      return (
+        <EmptyState
+          icon="account-group-outline"
+          title={t('onSite.rollCall.emptyTitle')}
+          message={t('onSite.rollCall.emptyMessage')}
+        />
+      );
+    }
+    if (searchText === '') {
+      return (
+        <EmptyState
+          icon="check-all"
+          tone="success"
+          title={t('onSite.rollCall.completeTitle')}
+          message={t('onSite.rollCall.completeMessage')}
+        />
+      );
+    }
+    return (
       <NoMatchState
         filterLabels={[search, isMissingOnly && missingOnlyLabel]}
         onClear={clearFilters}
       />
-    ) : (
-      <EmptyState
-        icon="account-group-outline"
-        title={t('onSite.rollCall.emptyTitle')}
-        message={t('onSite.rollCall.emptyMessage')}
-      />
     );
+  }
 
   return (
     <VirtualList
@@ -117,7 +132,7 @@ export function RollCallList({
           {filters}
         </Column>
       }
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={renderEmptyState()}
     />
   );
 }

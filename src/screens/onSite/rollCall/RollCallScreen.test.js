@@ -67,6 +67,16 @@ test('"Still to find" hides the people who are ticked', async () => {
   expect(screen.getByRole('checkbox', { name: /Hugo Bos/ })).toBeOnTheScreen();
 });
 
+test('"Still to find" says so when everybody is ticked', async () => {
+  await renderRollCall();
+  await pressControl(/Noor Visser/, 'checkbox');
+  await pressControl(/Hugo Bos/, 'checkbox');
+
+  await pressControl('Still to find', 'checkbox');
+
+  expect(screen.getByText('Nobody left to find')).toBeOnTheScreen();
+});
+
 test('a double press in "Still to find" does not tick the person who moves up', async () => {
   await renderRollCall();
   await pressControl('Still to find', 'checkbox');

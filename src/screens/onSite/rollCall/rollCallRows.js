@@ -35,10 +35,11 @@ export function listPeople(groups, records) {
  * gets the other of the two as `detail`, and is sorted by it.
  */
 export function groupPeople(people, grouping, projectValue) {
-  const getPostName = ({ postId }) => projectValue.postById.get(postId)?.name ?? t('common.noPost');
-  const getCompany = ({ companyId }) => getCompanyName(companyId, projectValue);
+  const getPostTitle = ({ postId }) =>
+    projectValue.postById.get(postId)?.name ?? t('common.noPost');
+  const getCompanyTitle = ({ companyId }) => getCompanyName(companyId, projectValue);
   const [getTitle, getDetail] =
-    grouping === 'company' ? [getCompany, getPostName] : [getPostName, getCompany];
+    grouping === 'company' ? [getCompanyTitle, getPostTitle] : [getPostTitle, getCompanyTitle];
 
   const peopleByTitle = new Map();
   for (const person of people) {
