@@ -2,16 +2,15 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { CardSegment } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
+import { Icon } from '../../components/Icon';
+import { Column, Row } from '../../components/Layout';
 import { PagedList } from '../../components/PagedList';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useNow } from '../../hooks/useNow';
 import { useFetchTime } from '../../hooks/useFetchTime';
+import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useProject } from '../../hooks/useProject';
 import { useRepeatedCall } from '../../hooks/useRepeatedCall';
@@ -71,7 +70,6 @@ export function DevicesScreen() {
 function DeviceRow({ device, fetchedAt }) {
   const { timeZone } = useProject();
   const now = useNow();
-  const isLargeText = useIsLargeText();
   const isSilent = fetchedAt - Date.parse(device.last_sync_at) > SILENT_AFTER_MS;
   const hasQueue = device.queue_length > 0;
   const lastSync = t('kiosk.devices.lastSync', {
@@ -84,12 +82,21 @@ function DeviceRow({ device, fetchedAt }) {
   );
 
   return (
-    <ListRow
-      icon={device.app_role === 'kiosk' ? 'tablet' : 'cellphone'}
-      title={device.display_name}
-      subtitle={`${identity}\n${lastSync}`}
-      trailing={
-        <Column gap="xs" align={isLargeText ? 'flex-start' : 'flex-end'}>
+    <Row gap="md" align="flex-start" style={styles.row}>
+      <Icon
+        name={device.app_role === 'kiosk' ? 'tablet' : 'cellphone'}
+        size={22}
+        color="primaryText"
+      />
+      <Column gap="none" grow>
+        <Text variant="denseTitle">{device.display_name}</Text>
+        <Text variant="small" color="onSurfaceVariant">
+          {identity}
+        </Text>
+        <Text variant="small" color="onSurfaceVariant">
+          {lastSync}
+        </Text>
+        <Row wrap style={styles.badges}>
           {isSilent ? (
             <Badge tone="error" icon="cloud-off-outline" label={t('kiosk.devices.silent')} />
           ) : (
@@ -101,10 +108,14 @@ function DeviceRow({ device, fetchedAt }) {
             icon={hasQueue ? 'cloud-upload-outline' : undefined}
             label={t('kiosk.devices.queueLength', { count: device.queue_length })}
           />
-        </Column>
-      }
-    />
+        </Row>
+      </Column>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ introduction: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  introduction: { paddingBottom: spacing.md },
+  row: { paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  badges: { marginTop: spacing.sm },
+});

@@ -54,7 +54,7 @@ export function KioskResult({ clock, shiftById, hasCameraAbove }) {
             onPress={() => clockPerson(person, 'clockIn', { replacedRecord: record })}
           />
         )}
-        {!hasFailed && (
+        {!hasFailed && !canEndOpenEntry && (
           <ShiftDirections
             shifts={person.shift_ids.flatMap((id) => shiftById?.get(id) ?? [])}
             isArriving={action === 'clockIn'}

@@ -186,6 +186,16 @@ describe('scan', () => {
     expect(replacement).toMatchObject({ id: refusedTap.id, ends_open_entry: true });
   });
 
+  test('the offer to end a forgotten entry sends nobody to a post yet', async () => {
+    const { setOnline } = await renderKiosk({ zoeClockIn: '2027-07-08T16:00:00Z' });
+    await setOnline(false);
+
+    await scanWithKeyboard('00417');
+
+    expect(screen.getByText('End that now and clock in')).toBeVisible();
+    expect(screen.queryByText('Go to Harbour Bar')).toBeNull();
+  });
+
   test('a failing sync is reported under the search field, with nothing to close', async () => {
     await renderKiosk({ routes: { [SYNC_ROUTE]: createRefusal(503, 'unavailable', 'Down.') } });
     await scanWithKeyboard('00417');

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -14,6 +14,8 @@ import { formatRecentTime } from '../../utils/formatRecentTime';
 import { getLikelyAction, getOtherAction } from '../../utils/kioskClocking';
 
 const ACTION_ICONS = { clockIn: 'login', clockOut: 'logout' };
+const MIN_WIDTH_FOR_LONG_NAME = 360;
+const MAX_SHORT_NAME_LENGTH = 20;
 
 /** A search result. Both actions are offered, because the device's `state` may be stale. */
 export function PersonCard({ person, state, onClock }) {
@@ -22,14 +24,16 @@ export function PersonCard({ person, state, onClock }) {
   const action = getLikelyAction(state, now);
   const otherAction = getOtherAction(action);
   const { gradient, label: labelColor } = fixedColors[action];
-  const isLargeText = useIsLargeText();
-  const Container = isLargeText ? Column : Row;
   const name = person.display_name;
+  const isNameCramped =
+    useWindowDimensions().width < MIN_WIDTH_FOR_LONG_NAME && name.length > MAX_SHORT_NAME_LENGTH;
+  const isStacked = useIsLargeText() || isNameCramped;
+  const Container = isStacked ? Column : Row;
 
   return (
     <Card style={styles.card}>
-      <Container gap={isLargeText ? 'none' : 'md'} align="stretch">
-        <Column gap="none" grow={!isLargeText} align="flex-start" style={styles.details}>
+      <Container gap={isStacked ? 'none' : 'md'} align="stretch">
+        <Column gap="none" grow={!isStacked} align="flex-start" style={styles.details}>
           <Text variant="headline" style={styles.name}>
             {name}
           </Text>
@@ -48,7 +52,7 @@ export function PersonCard({ person, state, onClock }) {
             style={styles.state}
           />
         </Column>
-        <Column gap="none" style={!isLargeText && styles.actions}>
+        <Column gap="none" style={!isStacked && styles.actions}>
           <Touchable
             aria-label={t(`kiosk.actionFor.${action}`, { name })}
             onPress={() => onClock(action)}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { maxFontScales } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { t } from '../../i18n';
 
@@ -46,7 +47,12 @@ export function ResetCountdown({ seconds, hasDial, onEnd }) {
           </Text>
         </View>
       )}
-      <Text color="onSurfaceVariant" align="center" tabular>
+      <Text
+        color="onSurfaceVariant"
+        align="center"
+        tabular
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
         {t('kiosk.resetsIn', { count: remainingSeconds })}
       </Text>
     </Column>
