@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { radii, spacing } from '../../constants/theme';
+import { maxFontScales, radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProject } from '../../hooks/useProject';
@@ -20,7 +20,6 @@ export function ClockOptions({ clock, actions, postId }) {
   // The options would change an open entry that is not the work at hand.
   if (clock.isInOtherProject || clock.hasMissedClockOut) return null;
 
-  const Container = isLargeText ? Column : Row;
   const closeSheet = () => setOpenSheet(null);
   const options = [
     clock.openEntry && {
@@ -41,7 +40,7 @@ export function ClockOptions({ clock, actions, postId }) {
   ].filter(Boolean);
 
   return (
-    <Container align="stretch">
+    <Row align="stretch" style={isLargeText && styles.column}>
       {options.map((option) => (
         <OptionButton
           key={option.icon}
@@ -70,7 +69,7 @@ export function ClockOptions({ clock, actions, postId }) {
           onClose={closeSheet}
         />
       )}
-    </Container>
+    </Row>
   );
 }
 
@@ -93,6 +92,7 @@ function OptionButton({ icon, label, onPress, isStacked, grow }) {
         weight="semibold"
         color="primaryText"
         align="center"
+        maxFontSizeMultiplier={maxFontScales.control}
       >
         {label}
       </Text>
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.button,
   },
+  column: { flexDirection: 'column' },
   grow: { flex: 1 },
   inline: { flexDirection: 'row', gap: spacing.sm },
 });

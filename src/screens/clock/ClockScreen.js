@@ -50,6 +50,8 @@ export function ClockScreen() {
   const { diameter, isTall, isShort } = useClockLayout();
   const { action, label, hint, other } = getChoices(clock);
   const postId = clock.openEntry ? clock.postId : (actions.chosenPostId ?? clock.postId);
+  // Either warning takes the reserved space, and a tap that removes it moves the button anyway.
+  const hasWarning = clock.isOverlong || (clock.shift && !clock.isPlanned);
   const shiftCard = <ClockShiftCard clock={clock} postId={postId} />;
 
   return (
@@ -89,7 +91,7 @@ export function ClockScreen() {
             />
           </Row>
         </Column>
-        <Column justify="flex-end" style={isTall && styles.noticeSlot}>
+        <Column justify="flex-end" style={isTall && !hasWarning && styles.noticeSlot}>
           <ClockNotice clock={clock} />
         </Column>
         <ClockOptions clock={clock} actions={actions} postId={postId} />

@@ -28,7 +28,8 @@ function Banner() {
   const navigation = useNavigation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const headerHeight = HEADER_HEIGHT[useIsLargeText() ? 'largeText' : 'regular'];
+  const isLargeText = useIsLargeText();
+  const headerHeight = HEADER_HEIGHT[isLargeText ? 'largeText' : 'regular'];
   const [isClosed, setIsClosed] = useState(false);
   if (isClosed) return null;
 
@@ -47,6 +48,7 @@ function Banner() {
         ]}
       >
         <SyncFailureNotice
+          hasMessage={!isLargeText}
           actionLabel={t('clock.sync.view')}
           onAction={openSyncStatus}
           style={styles.notice}
