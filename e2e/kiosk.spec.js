@@ -120,10 +120,10 @@ test('a running kiosk appears under Devices', async ({ page, openDevice, festiva
   await startKiosk(page, operator);
   const path = `/devices?project_id=${festival.project.id}`;
   await expect.poll(async () => (await festival.admin.get(path)).items).toHaveLength(1);
-  const office = await openDevice();
-  await signIn(office, festival.admin);
+  const adminPage = await openDevice();
+  await signIn(adminPage, festival.admin);
 
-  await office.goto('/app/devices');
+  await adminPage.goto('/app/devices');
 
-  await expect(office.getByText('In contact')).toBeVisible();
+  await expect(adminPage.getByText('In contact')).toBeVisible();
 });

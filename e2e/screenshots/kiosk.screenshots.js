@@ -1,4 +1,5 @@
 const accounts = require('../../dev/accounts.json');
+const { pressButton } = require('../support/controls');
 const {
   enterPin,
   getSearchField,
@@ -7,11 +8,9 @@ const {
   startKiosk,
 } = require('../support/kiosk');
 const { captureOffline, captureReadStates } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { createBar, fillStorage, getInstantIn, LONG_NAMES } = require('../support/siteScenario');
 const { test, expect, signIn, submitSignIn } = require('../support/test');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 // The result's countdown and the abandoned-search timer would end a state during its pictures.
 test.beforeEach(({ page }) =>
@@ -69,7 +68,9 @@ test('start kiosk', async ({ page }) => {
 });
 
 test('kiosk results', async ({ page, festival }) => {
-  const { createMember } = await createBar(festival);
+  const { createMember, createShift } = await createBar(festival);
+  const lotte = await createMember('Lotte Smit', 'crew');
+  await createShift({ starts_at: getInstantIn(20 * 60), assignees: [lotte] });
   const bram = await createMember('Bram Smeets', 'crew', { badge_code: '00418' });
   await festival.createTimeEntry(bram, { clock_in: getInstantIn(-25 * 60) });
   await startKiosk(page, await createMember('Crew Gate kiosk', 'kiosk'));
@@ -82,6 +83,10 @@ test('kiosk results', async ({ page, festival }) => {
   await captureResult(page, 'kiosk-already-clocked-in');
   await scanBadge(page, '00418');
   await captureResult(page, 'kiosk-overdue');
+  await getSearchField(page).fill('Lotte');
+  await pressButton(page, 'Clock out instead, Lotte');
+  await expect(page.getByText(/^No clock-in found/)).toBeVisible();
+  await captureResult(page, 'kiosk-unmatched');
 
   await page.context().setOffline(true);
   await getSearchField(page).fill('Noor');
@@ -92,6 +97,14 @@ test('kiosk results', async ({ page, festival }) => {
   await page.context().setOffline(false);
   await expect(page.getByText("Can't sync right now")).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'kiosk-sync-failure');
+
+  await pressButton(page, 'Exit');
+  await enterPin(page, '2580');
+  await captureWithText(page, 'kiosk-menu-unsent', 'Sync now');
+  await pressButton(page, 'Sign out');
+  await captureWithText(page, 'kiosk-sign-out', 'Sign out of this kiosk?');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Close');
 
   await fillStorage(page);
   await getSearchField(page).fill('Noor');
@@ -111,6 +124,10 @@ test('kiosk camera and long names', async ({ page, festival }) => {
 
   await pressButton(page, 'Scan a badge');
   await captureScreen(page, 'kiosk-camera');
+
+  await getSearchField(page).fill('Maria');
+  await pressButton(page, 'Clock out, Maria');
+  await captureWithText(page, 'kiosk-camera-result', 'Clocked out at');
 });
 
 test('leaving the kiosk', async ({ page, festival }) => {
@@ -121,6 +138,10 @@ test('leaving the kiosk', async ({ page, festival }) => {
   await captureScreen(page, 'kiosk-pin');
   await enterPin(page, '2580');
   await captureScreen(page, 'kiosk-menu');
+  await pressButton(page, 'Change PIN');
+  await captureWithText(page, 'kiosk-change-pin', 'Choose a 4-digit PIN');
+  await enterPin(page, '13571111');
+  await captureWithText(page, 'kiosk-change-pin-mismatch', /^The PINs differed/);
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Exit');
@@ -160,4 +181,9 @@ test('devices', async ({ page, festival }) => {
   await expect(page.getByText('Crew Gate kiosk')).toBeVisible();
   await captureScreen(page, 'devices');
   await captureOffline(page, 'devices');
+
+  await page.clock.setSystemTime(getInstantIn(10));
+  await pressButton(page, 'Back');
+  await openScreen();
+  await captureWithText(page, 'devices-silent', 'No contact');
 });

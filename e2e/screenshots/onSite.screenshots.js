@@ -1,18 +1,29 @@
+const path = require('node:path');
+const { pressButton } = require('../support/controls');
+const { ROOT_DIRECTORY } = require('../support/environment');
 const {
   captureOffline,
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { createBar, getInstantIn, LONG_NAMES } = require('../support/siteScenario');
 const { test, expect, signIn } = require('../support/test');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openSection(page, name) {
   await page.getByRole('tab', { name: 'On site' }).click();
   await page.getByRole('tab', { name, exact: true }).click();
   await expect(page.getByRole('status', { name: /^Live/ })).toBeVisible();
+}
+
+async function chooseNextDay(page) {
+  await pressButton(page, /^Day:/);
+  const dayOptions = page.getByRole('radio');
+  await expect(dayOptions.filter({ hasText: 'Today' })).toBeVisible();
+  const todayIndex = (await dayOptions.allTextContents()).findIndex((text) =>
+    text.includes('Today'),
+  );
+  await dayOptions.nth(todayIndex + 1).click();
 }
 
 test('site map', async ({ page }) => {
@@ -22,7 +33,7 @@ test('site map', async ({ page }) => {
     openScreen: () => openSection(page, 'Map'),
   });
   await captureScreen(page, 'site-map');
-  await captureOffline(page, 'site-map');
+  await captureOffline(page, 'site-map', /^As of/);
 
   await pressButton(page, /^List of posts/);
   await captureScreen(page, 'site-map-posts');
@@ -59,6 +70,15 @@ test('positioning posts', async ({ page, festival }) => {
 
   await pressButton(page, 'Map image');
   await captureScreen(page, 'site-map-image');
+
+  page.on('filechooser', (chooser) =>
+    chooser.setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png')),
+  );
+  await pressButton(page, /^Upload an image/);
+  await expect(page.getByRole('group', { name: 'Site map' }).locator('img')).toBeVisible();
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'site-map-uploaded');
 });
 
 test('headcount', async ({ page }) => {
@@ -69,6 +89,9 @@ test('headcount', async ({ page }) => {
   });
   await captureScreen(page, 'headcount');
   await captureOffline(page, 'headcount');
+
+  await chooseNextDay(page);
+  await captureWithText(page, 'headcount-later-day', 'requested at the peak');
 });
 
 test('roll call', async ({ page }) => {
@@ -101,10 +124,41 @@ test('bar view', async ({ page }) => {
   await pressButton(page, 'Close');
 
   await pressButton(page, 'Add walk-in');
+  await captureWithText(page, 'bar-view-walk-in-empty', 'Who turned up?');
   await page.getByRole('searchbox', { name: 'Name or badge code' }).fill('sm');
   await captureScreen(page, 'bar-view-walk-in');
   await page.getByRole('searchbox', { name: 'Name or badge code' }).fill('Qqq');
   await captureScreen(page, 'bar-view-walk-in-no-match');
+  await pressButton(page, 'Close');
+
+  await chooseNextDay(page);
+  await captureWithText(page, 'bar-view-later-day', /of \d+ assigned/);
+});
+
+test('a bar with a long list', async ({ page, festival }) => {
+  const { createMember, createShift } = await createBar(festival);
+  const firstNames = 'Amira Daan Elif Finn Imke Jonas Karim Lotte Milan Petra Roos'.split(' ');
+  const crew = await Promise.all(firstNames.map((name) => createMember(`${name} Smit`, 'crew')));
+  await createShift({ assignees: crew });
+  await festival.createTimeEntry(crew[0], { clock_in: getInstantIn(-58) });
+  await festival.createTimeEntry(crew[1], {
+    clock_in: getInstantIn(-58),
+    clock_out: getInstantIn(-5),
+  });
+  await signIn(page, await createMember('Sanne Koster', 'lead'));
+  await openSection(page, 'Bars');
+  await pressButton(page, /^Elif Smit/);
+  await pressButton(page, 'Mark as no-show');
+  await expect(page.getByRole('button', { name: 'Check in Elif Smit' })).toBeHidden();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+  await captureScreen(page, 'bar-view-long-list');
+
+  await page.getByRole('searchbox').fill('an smit');
+  await captureWithText(page, 'bar-view-search', 'Clocked out');
+  await page.getByRole('searchbox').fill('Elif');
+  await captureWithText(page, 'bar-view-no-show', 'No-show');
+  await page.getByRole('searchbox').fill('Qqq');
+  await captureWithText(page, 'bar-view-no-match', 'Nothing matches');
 });
 
 test("a lead's actions", async ({ page, festival }) => {
@@ -151,6 +205,10 @@ test('on site with long names', async ({ page, festival }) => {
   await pressButton(page, 'Roll call');
   await expect(page.getByRole('checkbox', { name: /^Alexa/ })).toBeVisible();
   await captureScreen(page, 'roll-call-long-names');
+
+  await page.getByRole('checkbox', { name: /^Alexa/ }).click();
+  await page.getByRole('checkbox', { name: 'Still to find' }).click();
+  await captureWithText(page, 'roll-call-complete', 'All safe');
 });
 
 test('on site without posts, and without shifts', async ({ page, festival }) => {
