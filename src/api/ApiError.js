@@ -15,6 +15,11 @@ export class ApiError extends Error {
   get isUnreachable() {
     return this.code === 'unreachable';
   }
+
+  /** Whether the API itself answered 403 or 404; a proxy or captive portal uses these too. */
+  get isAccessDenied() {
+    return !this.isUnreachable && [403, 404].includes(this.status);
+  }
 }
 
 /** Returns text for the user. The message of any other error is technical and stays hidden. */

@@ -52,7 +52,7 @@ function SignedInNavigator() {
   const [firstStackKey, setFirstStackKey] = useState(stackKey);
   if (firstStackKey !== null && stackKey !== firstStackKey) setFirstStackKey(null);
 
-  if (projectId && !detail && projectQuery.error?.status !== 404) {
+  if (projectId && !detail && projectQuery.error?.code !== 'not_found') {
     return <ProjectLoadingScreen query={projectQuery} onLeave={() => selectProject(null)} />;
   }
 

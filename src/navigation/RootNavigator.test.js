@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createRefusal } from '../../test/fakeApi';
+import { createRefusal, createResponse } from '../../test/fakeApi';
 import { pressControl, renderApp } from '../../test/renderApp';
 
 const deactivated = createRefusal(403, 'account_deactivated', 'Your account has been deactivated.');
@@ -34,4 +34,13 @@ test('a project that is no longer available returns to the project picker', asyn
   expect(
     await screen.findByText('No projects yet — your organization must add you.'),
   ).toBeVisible();
+});
+
+test.each([403, 404])('a %i from a proxy keeps the cached project open', async (status) => {
+  const { api, restartApp } = await renderApp({ appRole: 'crew' });
+  api.routes['GET /projects/{id}'] = createResponse(status, '<html>Blocked</html>');
+
+  await restartApp();
+
+  expect(screen.getByRole('tab', { name: 'Clock' })).toBeVisible();
 });

@@ -3,7 +3,6 @@ import { fetchAllPages } from '../api/fetchAllPages';
 import { createRosterStorage } from '../stores/rosterStorage';
 import { addSearchKey, indexPeople } from '../utils/rosterSearch';
 
-const ACCESS_DENIED_STATUSES = [403, 404];
 const EMPTY_STATE = { scope: null, directory: null, clockStates: null, errorByPart: {} };
 
 // A part is downloaded, stored and replaced as a whole. Its maximum age grows with its number of
@@ -79,7 +78,7 @@ export function createRoster({ api, storage, createId }) {
     } catch (error) {
       if (owner !== selection) return;
       setError(name, error);
-      if (ACCESS_DENIED_STATUSES.includes(error.status)) {
+      if (error.isAccessDenied) {
         store.setState({ directory: null, clockStates: null });
         await rosterStorage.removeSnapshots();
       }

@@ -2,7 +2,6 @@ import { createStore } from 'zustand/vanilla';
 import { createReadCacheStorage } from './readCacheStorage';
 
 const MAX_UNUSED_ENTRIES = 50;
-const ACCESS_DENIED_STATUSES = [403, 404];
 
 // The server has every cached read, so a failed cache read or write loses nothing.
 const ignoreStorageError = () => null;
@@ -39,7 +38,7 @@ export function createReadCache(storage) {
       cacheStorage.saveEntry(key, entry).catch(ignoreStorageError);
     } catch (error) {
       if (requestGeneration !== generation) return;
-      const isDenied = ACCESS_DENIED_STATUSES.includes(error.status);
+      const isDenied = error.isAccessDenied;
       updateEntry(key, isDenied ? { error, data: undefined, isDenied } : { error });
       if (isDenied) cacheStorage.removeEntries([key]).catch(ignoreStorageError);
     }
