@@ -21,14 +21,25 @@ export function useCachedRead(requestKey, load, options = {}) {
 
   useEffect(() => {
     if (!isEnabled) return undefined;
-    const fetchUnlessRunning = () => cache.isFetching(key) || refetch();
+    let hasMissedInvalidation = false;
+
+    function handleFocus() {
+      // A running request suffices, unless it may have started before the invalidating change.
+      if (hasMissedInvalidation || !cache.isFetching(key)) refetch();
+      hasMissedInvalidation = false;
+    }
+
+    function handleInvalidation(changedTopics) {
+      const isAffected = changedTopics?.some((topic) => topicList.split(',').includes(topic));
+      if (isAffected === false) return;
+      if (navigation?.isFocused() ?? true) refetch();
+      else hasMissedInvalidation = true;
+    }
+
     const stopFunctions = [
       cache.retainEntry(key),
-      navigation?.addListener('focus', fetchUnlessRunning),
-      cache.subscribeToInvalidation((changedTopics) => {
-        const isAffected = changedTopics?.some((topic) => topicList.split(',').includes(topic));
-        if ((isAffected ?? true) && (navigation?.isFocused() ?? true)) refetch();
-      }),
+      navigation?.addListener('focus', handleFocus),
+      cache.subscribeToInvalidation(handleInvalidation),
     ];
     refetch();
     return () => stopFunctions.forEach((stop) => stop?.());
