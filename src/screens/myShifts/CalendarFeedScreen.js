@@ -86,7 +86,7 @@ export function CalendarFeedScreen() {
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('myShifts.calendar.title')} />}>
+    <Screen header={<ScreenHeader isAccountWide title={t('myShifts.calendar.title')} />}>
       <QueryState query={query}>
         {(status) => (
           <ScrollContent onRefresh={query.refetch}>{renderStatus(status)}</ScrollContent>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createProjectDetail, project } from '../../../test/fixtures';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
 const url = 'https://tentpole.example/calendar-feeds/secret/shifts.ics';
@@ -31,4 +32,16 @@ test('revoking asks first', async () => {
   await pressControl('Revoke');
 
   expect(api.listRequests('DELETE /me/calendar-feed')).toHaveLength(1);
+});
+
+test('the feed is not marked as practice, because its address is real', async () => {
+  await renderApp({
+    appRole: 'crew',
+    projectDetail: createProjectDetail({ project: { ...project, is_practice: true } }),
+    route: 'CalendarFeed',
+    routes: { 'GET /me/calendar-feed': {} },
+  });
+
+  expect(screen.getByRole('heading', { name: 'Calendar feed' })).toBeVisible();
+  expect(screen.queryByText('Practice')).toBeNull();
 });
