@@ -5,6 +5,7 @@ import { Portal, useTheme } from 'react-native-paper';
 import { useServices } from '../hooks/useRuntime';
 import { t } from '../i18n';
 import { renderStackLayout } from './SceneLayout';
+import { extendStackRouter } from './stackRouter';
 
 const Stack = createStackNavigator();
 
@@ -42,7 +43,11 @@ export function StackContainer({ screens, linking, ignoresAddress, children }) {
       documentTitle={DOCUMENT_TITLE}
     >
       <Portal.Host>
-        <Stack.Navigator screenLayout={renderStackLayout} screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          UNSTABLE_router={extendStackRouter}
+          screenLayout={renderStackLayout}
+          screenOptions={SCREEN_OPTIONS}
+        >
           {screens.map(({ name, getComponent, isSheet }) => (
             <Stack.Screen
               key={name}
