@@ -85,7 +85,13 @@ export const maxFontScales = { display: 1.3, figure: 1.3, headline: 1.5, control
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 16, row: 14 };
 export const radii = { cell: 6, chip: 8, input: 12, button: 14, card: 16, sheet: 28, round: 999 };
-export const sizes = { touchTarget: 48, contentWidth: 720, sheetWidth: 560, wideWindow: 900 };
+export const sizes = {
+  touchTarget: 48,
+  header: 64,
+  contentWidth: 720,
+  sheetWidth: 560,
+  wideWindow: 900,
+};
 
 function createTheme(baseTheme, tokenIndex) {
   const colors = Object.fromEntries(

@@ -1,17 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
+import { Anchor } from '../components/Anchor';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Column, Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { maxFontScales, spacing } from '../constants/theme';
+import { maxFontScales, sizes, spacing } from '../constants/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
+import { useIsWide } from '../hooks/useIsWide';
 import { usePendingRecords } from '../hooks/usePendingRecords';
 import { useProject } from '../hooks/useProject';
+import { useUser } from '../hooks/useUser';
 import { t } from '../i18n';
+import { getAudience, hasPermission } from '../utils/permissions';
 
 /**
  * The title row of a screen, with `children` as its actions. A tab shows the project switcher and
@@ -56,13 +61,51 @@ export function ScreenHeader({ title, subtitle, isForm, isAccountWide, children 
           </Text>
         ) : null}
       </Column>
-      {project?.is_practice && !isAccountWide && (
-        <Badge tone="primary" icon="school" label={t('common.practice')} isPill />
-      )}
-      {isTab && <PendingSyncBadge />}
+      {isTab && <TabActions isPractice={project.is_practice} />}
+      {!isTab && project?.is_practice && !isAccountWide && <PracticeBadge />}
       {children}
     </Row>
   );
+}
+
+/** The badges of a tab, and on a phone's first staff tab the button that opens Clock. */
+function TabActions({ isPractice }) {
+  const navigation = useNavigation();
+  const routeName = useRoute().name;
+  const firstTabName = useNavigationState((state) => state.routeNames[0]);
+  const user = useUser();
+  const pendingCount = usePendingRecords().length;
+  const isWide = useIsWide();
+  const isNarrow = useIsNarrow();
+
+  // Staff tabs have up to three icon buttons, which leave a phone room for at most one badge.
+  const isStaffPhone = getAudience(user) === 'staff' && !isWide;
+  // The project's name below the title also marks a practice project.
+  const omitsPracticeBadge = isStaffPhone && (isNarrow || pendingCount > 0);
+  const hasClockButton =
+    isStaffPhone && routeName === firstTabName && hasPermission(user, 'clock.self');
+
+  return (
+    <>
+      {isPractice && !omitsPracticeBadge && <PracticeBadge />}
+      {pendingCount > 0 && (
+        <PendingSyncBadge count={pendingCount} isCountOnly={isStaffPhone && isNarrow} />
+      )}
+      {hasClockButton && (
+        <Anchor name="tab:Clock">
+          <IconButton
+            icon="clock-outline"
+            label={t('common.myClock')}
+            onPress={() => navigation.navigate('Clock')}
+          />
+        </Anchor>
+      )}
+    </>
+  );
+}
+
+function PracticeBadge() {
+  return <Badge tone="primary" icon="school" label={t('common.practice')} isPill />;
 }
 
 function ProjectSwitcher({ name }) {
@@ -87,16 +130,15 @@ function ProjectSwitcher({ name }) {
   );
 }
 
-function PendingSyncBadge() {
+function PendingSyncBadge({ count, isCountOnly }) {
   const navigation = useNavigation();
-  const count = usePendingRecords().length;
-  if (count === 0) return null;
+  const label = t('common.toSync', { count });
   return (
-    <Touchable hitSlop={9} onPress={() => navigation.navigate('SyncStatus')}>
+    <Touchable aria-label={label} hitSlop={9} onPress={() => navigation.navigate('SyncStatus')}>
       <Badge
         tone="warning"
         icon="cloud-upload-outline"
-        label={t('common.toSync', { count })}
+        label={isCountOnly ? String(count) : label}
         isPill
       />
     </Touchable>
@@ -105,7 +147,7 @@ function PendingSyncBadge() {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 64,
+    minHeight: sizes.header,
     paddingLeft: spacing.screen,
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,

@@ -14,7 +14,7 @@ import { settingsFeature } from '../screens/settings';
 import { setupFeature } from '../screens/setup';
 import { signInFeature } from '../screens/signIn';
 import { usersFeature } from '../screens/users';
-import { hasPermission } from '../utils/permissions';
+import { getAudience, hasPermission } from '../utils/permissions';
 
 /**
  * What each directory of src/screens/ adds to the app, in display order. Every key is optional.
@@ -47,10 +47,6 @@ const features = [
   practiceFeature,
   settingsFeature,
 ];
-
-export function getAudience(user) {
-  return user.app_role === 'crew' ? 'crew' : 'staff';
-}
 
 /** Returns every feature's entries under `key`. */
 export function listFeatureEntries(key) {

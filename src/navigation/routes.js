@@ -1,5 +1,6 @@
 import { t } from '../i18n';
-import { getAudience, listAllowedEntries, listFeatureEntries } from './features';
+import { getAudience } from '../utils/permissions';
+import { listAllowedEntries, listFeatureEntries } from './features';
 import { MoreScreen } from './MoreScreen';
 
 const MORE_TAB = {

@@ -2,3 +2,8 @@
 export function hasPermission(user, ...permissions) {
   return permissions.some((permission) => user.permissions.includes(permission));
 }
+
+/** Returns which set of tabs and menu items `user` gets. */
+export function getAudience(user) {
+  return user.app_role === 'crew' ? 'crew' : 'staff';
+}
