@@ -11,7 +11,7 @@ import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { maxFontScales, radii, sizes, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useIsWide } from '../hooks/useIsWide';
 import { useModalFocus } from '../hooks/useModalFocus';
 import { t } from '../i18n';
@@ -35,7 +35,7 @@ export function Sheet(frameProps) {
 /**
  * The backdrop and panel of a sheet; a centred dialog in a wide window. A route with `isSheet`
  * renders it directly. `hasOwnScroll` is for children that are a list, and `isTall` gives them the
- * full height. `badge` moves under the title in large text; `action` stays beside the close button.
+ * full height. `badge` moves under the title when narrow; `action` stays beside the close button.
  */
 export function SheetFrame({
   title,
@@ -52,9 +52,11 @@ export function SheetFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const panelRef = useModalFocus(onClose);
   const [translateY] = useState(() => new Animated.Value(ENTRANCE_DISTANCE));
+  // The header does not scroll, so long names must leave room for a tall sheet's list.
+  const headerLineCount = isTall ? 2 : undefined;
 
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -99,17 +101,21 @@ export function SheetFrame({
       >
         <Row gap="xs" style={styles.header}>
           <Column gap="none" grow>
-            <Text role="heading" aria-level={2} variant="headline">
+            <Text role="heading" aria-level={2} variant="headline" numberOfLines={headerLineCount}>
               {title}
             </Text>
             {subtitle ? (
-              <Text color="onSurfaceVariant" maxFontSizeMultiplier={maxFontScales.control}>
+              <Text
+                color="onSurfaceVariant"
+                numberOfLines={headerLineCount}
+                maxFontSizeMultiplier={maxFontScales.control}
+              >
                 {subtitle}
               </Text>
             ) : null}
-            {isLargeText && badge ? <Row style={styles.badgeLine}>{badge}</Row> : null}
+            {isNarrow && badge ? <Row style={styles.badgeLine}>{badge}</Row> : null}
           </Column>
-          {!isLargeText && badge}
+          {!isNarrow && badge}
           {action}
           <IconButton
             icon="close"
