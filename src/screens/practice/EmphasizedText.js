@@ -1,14 +1,20 @@
 import { Text } from '../../components/Text';
 
-/** Shows `text` with the parts between asterisks, the names of controls, in bold. */
+const NO_BREAK_SPACE = '\u00a0';
+
+/** Shows `text` with the parts between asterisks, the names of controls, in bold and unbroken. */
 export function EmphasizedText({ text, variant }) {
   return (
     <Text variant={variant}>
-      {text.split('*').map((part, index) => (
-        <Text key={index} variant={variant} weight={index % 2 === 1 ? 'bold' : undefined}>
-          {part}
-        </Text>
-      ))}
+      {text.split('*').map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <Text key={index} variant={variant} weight="bold">
+            {part.replaceAll(' ', NO_BREAK_SPACE)}
+          </Text>
+        ),
+      )}
     </Text>
   );
 }
