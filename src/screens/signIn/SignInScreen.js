@@ -6,13 +6,14 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmailField } from '../../components/CredentialFields';
 import { FormField } from '../../components/FormField';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { maxFontScales, spacing } from '../../constants/theme';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useRuntime } from '../../hooks/useRuntime';
 import { t } from '../../i18n';
 import { UnsentRecordsCard } from '../clock/UnsentRecordsCard';
@@ -44,20 +45,7 @@ export function SignInScreen({ navigation }) {
     <Screen background="surface">
       <ScrollContent gap="xl" style={styles.content}>
         <Column gap="lg" justify="center" style={styles.form}>
-          <Column align="center" style={styles.brand}>
-            <Logo size={96} />
-            <Text role="heading" aria-level={1} variant="figure" style={styles.name}>
-              {t('common.appName')}
-            </Text>
-            <Text
-              variant="input"
-              color="onSurfaceVariant"
-              align="center"
-              maxFontSizeMultiplier={maxFontScales.control}
-            >
-              {t('signIn.tagline')}
-            </Text>
-          </Column>
+          <Brand />
           <EmailField
             form={form}
             icon="email-outline"
@@ -96,6 +84,41 @@ export function SignInScreen({ navigation }) {
   );
 }
 
+/** In a short window it shrinks, so that the form fits above the keyboard. */
+function Brand() {
+  const isShort = useIsShort();
+  const name = (
+    <Text role="heading" aria-level={1} variant="figure">
+      {t('common.appName')}
+    </Text>
+  );
+
+  if (isShort) {
+    return (
+      <Row gap="md" justify="center" style={styles.shortBrand}>
+        <Logo size={48} />
+        {name}
+      </Row>
+    );
+  }
+  return (
+    <Column align="center" style={styles.brand}>
+      <Column gap="lg" align="center">
+        <Logo size={96} />
+        {name}
+      </Column>
+      <Text
+        variant="input"
+        color="onSurfaceVariant"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.control}
+      >
+        {t('signIn.tagline')}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   content: {
     width: '100%',
@@ -105,5 +128,5 @@ const styles = StyleSheet.create({
   },
   form: { flexGrow: 1 },
   brand: { marginVertical: spacing.xl },
-  name: { marginTop: spacing.sm },
+  shortBrand: { marginTop: spacing.lg },
 });
