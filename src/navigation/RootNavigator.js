@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../components/Button';
 import { QueryState } from '../components/QueryState';
-import { Screen, ScrollContent } from '../components/Screen';
+import { Screen } from '../components/Screen';
+import { sizes } from '../constants/theme';
 import { useIsKioskMode } from '../hooks/useIsKioskMode';
 import { usePreference } from '../hooks/usePreference';
 import { createProjectValue, ProjectContext, ProjectSelectionContext } from '../hooks/useProject';
@@ -88,10 +90,8 @@ function ProjectLoadingScreen({ query, onLeave }) {
     <Button mode="outlined" label={t('projects.chooseAnother')} onPress={onLeave} grow />
   );
   return (
-    <Screen footer={footer}>
-      <ScrollContent>
-        <QueryState query={query}>{() => null}</QueryState>
-      </ScrollContent>
+    <Screen header={<View style={{ height: sizes.header }} />} footer={footer}>
+      <QueryState query={query}>{() => null}</QueryState>
     </Screen>
   );
 }

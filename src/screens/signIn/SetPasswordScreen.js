@@ -34,13 +34,11 @@ export function SetPasswordScreen({ navigation }) {
   if (link.data) return <PasswordForm link={link.data} navigation={navigation} />;
   return (
     <Screen background="surface" header={header}>
-      <ScrollContent>
-        {link.error?.code === 'link_expired' ? (
-          <ExpiredLink navigation={navigation} />
-        ) : (
-          <QueryState query={link}>{() => null}</QueryState>
-        )}
-      </ScrollContent>
+      {link.error?.code === 'link_expired' ? (
+        <ExpiredLink navigation={navigation} />
+      ) : (
+        <QueryState query={link}>{() => null}</QueryState>
+      )}
     </Screen>
   );
 }
