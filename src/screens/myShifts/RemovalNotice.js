@@ -8,7 +8,8 @@ export function RemovalNotice({ changes: { removedPlans, dismissRemovals } }) {
   const { timeZone } = useProject();
   if (removedPlans.length === 0) return null;
   const lines = removedPlans.map(
-    ({ day, start, end }) => `${formatDay(day)}, ${formatTimeRange(start, end, timeZone)}`,
+    ({ day, start, end }) =>
+      `${formatDay(day, 'compact')}, ${formatTimeRange(start, end, timeZone)}`,
   );
   return (
     <Notice

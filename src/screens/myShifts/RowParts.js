@@ -52,7 +52,7 @@ export function RowDetails({ children }) {
 export function RowNote({ icon = 'note-text-outline', text, numberOfLines }) {
   const colors = useColors();
   return (
-    <Row align="flex-start" style={[styles.note, { backgroundColor: colors.background }]}>
+    <Row align="flex-start" style={[styles.note, { backgroundColor: colors.surfaceVariant }]}>
       <Icon name={icon} size={16} style={styles.noteIcon} />
       <Text variant="small" numberOfLines={numberOfLines}>
         {text}

@@ -31,10 +31,9 @@ export function ShiftSheet({ shift, change, now, confirmation, onClose }) {
 
   function describePlan(plan) {
     const times = formatTimeRange(plan.start, plan.end, timeZone);
-    const summary = joinDetails(formatDay(plan.day, 'short'), times, describeWork(plan));
-    return plan.note === shift.note
-      ? summary
-      : `${summary}\n${plan.note || t('myShifts.changes.noNote')}`;
+    const lines = [joinDetails(formatDay(plan.day, 'short'), times), describeWork(plan)];
+    if (plan.note !== shift.note) lines.push(plan.note || t('myShifts.changes.noNote'));
+    return lines.join('\n');
   }
 
   return (

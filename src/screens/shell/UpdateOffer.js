@@ -31,8 +31,15 @@ export function UpdateOffer() {
         <Icon name="update" color="onPrimaryContainer" />
         <Text color="onPrimaryContainer">{t('shell.updateReady')}</Text>
       </Row>
-      <Button size="compact" mode="text" label={t('shell.later')} onPress={() => setOffer(null)} />
-      <Button size="compact" label={t('shell.update')} onPress={offer.installUpdate} />
+      <Row>
+        <Button
+          size="compact"
+          mode="text"
+          label={t('shell.later')}
+          onPress={() => setOffer(null)}
+        />
+        <Button size="compact" label={t('shell.update')} onPress={offer.installUpdate} />
+      </Row>
     </Row>
   );
 }
