@@ -101,7 +101,6 @@ export function createSession({ apiUrl, fetch, storage, tokenStorage }) {
     api,
     publicApi,
     restoreSession,
-    acceptSession,
 
     async signIn({ email, password }) {
       const body = { email, password, use_cookie: tokenStorage.usesCookie };
