@@ -1,15 +1,14 @@
+const { pressButton } = require('../support/controls');
 const {
   captureOffline,
   captureReadStates,
   captureRefusedWrite,
 } = require('../support/screenStates');
-const { captureScreen, signInToDemo } = require('../support/screenshots');
+const { captureScreen, captureWithText, signInToDemo } = require('../support/screenshots');
 const { createBar, getInstantIn, LONG_NAMES } = require('../support/siteScenario');
 const { test, expect, signIn } = require('../support/test');
 
 const DAY_MINUTES = 24 * 60;
-
-const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 test('my shifts', async ({ page }) => {
   await captureReadStates(page, 'my-shifts', {
@@ -92,4 +91,7 @@ test('calendar feed', async ({ page, festival }) => {
   await openScreen();
   await expect(page.getByText(/^On since/)).toBeVisible();
   await captureOffline(page, 'calendar-feed');
+
+  await pressButton(page, 'Revoke address');
+  await captureWithText(page, 'calendar-feed-revoke', 'Revoke your address?');
 });

@@ -1,14 +1,12 @@
 const { getButton } = require('./controls');
-const { expect } = require('./test');
+const { enterPin } = require('./kiosk');
+const { expect, submitSignIn } = require('./test');
 
 const getTourCard = (page) => page.getByRole('region', { name: 'Practice tour' });
 
 /** Signs in for the first time, and waits for the offer of the tour. */
-async function signInToOffer(page, { email, password }) {
-  await page.goto('/app/');
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, 'Sign in').click();
+async function signInToOffer(page, account) {
+  await submitSignIn(page, account);
   await expect(getButton(page, 'Take the tour')).toBeVisible();
 }
 
@@ -32,10 +30,6 @@ async function skipStep(page, title) {
 async function openStepScreen(page, title) {
   await waitForCard(page, title);
   await getButton(getTourCard(page), 'Take me there').click();
-}
-
-async function enterPin(page, digits) {
-  for (const digit of digits) await getButton(page, digit).click();
 }
 
 /** Each step's task, done on the real screens while its card is showing. */
