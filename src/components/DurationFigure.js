@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { typeScale } from '../constants/theme';
 import { t } from '../i18n';
 import { formatDuration, splitDuration } from '../utils/duration';
@@ -7,8 +8,13 @@ import { Text } from './Text';
 export function DurationFigure({ minutes: totalMinutes, variant = 'figure' }) {
   const { hours, minutes } = splitDuration(totalMinutes);
   const { fontSize, lineHeight } = typeScale[variant];
+  // A phone applies a nested line height to the whole line; a browser adds it around the baseline.
+  const unitLineHeight = Platform.OS === 'web' ? 0 : lineHeight;
   const renderUnit = (unit) => (
-    <Text color="onSurfaceVariant" style={{ fontSize: fontSize / 2, lineHeight, letterSpacing: 0 }}>
+    <Text
+      color="onSurfaceVariant"
+      style={{ fontSize: fontSize / 2, lineHeight: unitLineHeight, letterSpacing: 0 }}
+    >
       {unit}
     </Text>
   );
