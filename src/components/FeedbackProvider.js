@@ -4,6 +4,7 @@ import { Dialog, Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, sizes, spacing } from '../constants/theme';
 import { FeedbackContext } from '../hooks/useFeedback';
+import { useIsWide } from '../hooks/useIsWide';
 import { useModalFocus } from '../hooks/useModalFocus';
 import { t } from '../i18n';
 import { Button } from './Button';
@@ -18,6 +19,7 @@ const DIALOG_TEXT_HEIGHT_RATIO = 0.55;
 /** Renders the snackbar and the confirmation dialog of useFeedback above every screen and sheet. */
 export function FeedbackProvider({ children }) {
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
   const [snackbar, setSnackbar] = useState(null);
   const [confirmation, setConfirmation] = useState(null);
   const feedback = useMemo(
@@ -54,7 +56,7 @@ export function FeedbackProvider({ children }) {
           // A snackbar without an action lets presses through to the controls that it covers.
           pointerEvents={snackbar.actionLabel ? 'box-none' : 'none'}
           wrapperStyle={[
-            styles.snackbarWrapper,
+            isWide ? styles.wideSnackbarWrapper : styles.snackbarWrapper,
             { paddingBottom: insets.bottom + SNACKBAR_OFFSET },
           ]}
           style={styles.snackbar}
@@ -110,6 +112,8 @@ function ConfirmationDialog({
 
 const styles = StyleSheet.create({
   snackbarWrapper: { alignSelf: 'center', maxWidth: sizes.sheetWidth },
+  // In the centre it would cover the buttons of a tall sheet.
+  wideSnackbarWrapper: { left: spacing.sm, maxWidth: 420 },
   snackbar: { borderRadius: radii.input },
   dialog: { alignSelf: 'center', width: '90%', maxWidth: 420 },
   dialogContent: {
