@@ -98,6 +98,28 @@ test('hours with taps to resolve', async ({ page, festival }) => {
   await captureWithText(page, 'hours-applying-tap', 'Saving applies the tap');
 });
 
+test('taps without an entry', async ({ page, festival }) => {
+  const { checker, createCrew, createMember, getTime } = await createHoursScenario(festival);
+  await festival.createTimeEntry(await createCrew('Tess Kuiper'), { clock_out: getTime('18:05') });
+  const formerMember = await createMember('Yusuf Demir', 'crew');
+  await festival.admin.delete(`/users/${formerMember.id}/memberships/${festival.project.id}`);
+  await festival.createTimeEntry(formerMember, {
+    clock_in: getTime('10:00'),
+    clock_out: getTime('16:00'),
+  });
+  await openHours(page, checker);
+
+  await pressButton(page, /^Tess Kuiper.*No clock-in/);
+  await captureWithText(page, 'hours-unmatched-tap', 'No clock-in was found');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, /^Yusuf Demir.*Refused tap/);
+  await captureWithText(page, 'hours-former-member-tap', 'Add as a separate entry');
+  await pressButton(page, 'Add as a separate entry');
+  await pressButton(page, 'Save hours');
+  await captureWithText(page, 'hours-former-member-refused', 'Ask an admin to add them');
+});
+
 test('an entry with a photo', async ({ page, festival, openDevice }) => {
   const scenario = await createHoursScenario(festival);
   const person = await scenario.createCrew('Noor Visser');

@@ -112,6 +112,28 @@ test('kiosk results', async ({ page, festival }) => {
   await captureResult(page, 'kiosk-storage-full');
 });
 
+test('kiosk results that the server refused', async ({ page, festival }) => {
+  const { createMember } = await createBar(festival);
+  await createMember('Bram Smeets', 'crew', { badge_code: '00418' });
+  await startKiosk(page, await createMember('Crew Gate kiosk', 'kiosk'));
+  const answerSyncWith = (outcome) =>
+    page.route('**/time-entries/sync', (route) => {
+      const { entries } = route.request().postDataJSON();
+      const results = entries.map(({ id }) => ({ id, outcome, needs_review: true }));
+      return route.fulfill({ json: { results } });
+    });
+
+  await answerSyncWith('invalid');
+  await scanBadge(page, '00417');
+  await expect(page.getByText(/^This kiosk can't clock you/)).toBeVisible();
+  await captureResult(page, 'kiosk-refused');
+
+  await answerSyncWith('conflict');
+  await scanBadge(page, '00418');
+  await expect(page.getByText(/^Your hours will be checked/)).toBeVisible();
+  await captureResult(page, 'kiosk-kept-for-review');
+});
+
 test('kiosk camera and long names', async ({ page, festival }) => {
   const { createMember } = await createBar(festival, { names: LONG_NAMES });
   await installBadgeCamera(page, []);
