@@ -6,19 +6,19 @@ CREATE INDEX audit_entries_former_member_index ON audit_entries ((subject_ids[1]
 
 -- +goose StatementBegin
 -- It has the caller's privileges, so it is complete only inside a SECURITY DEFINER function.
-CREATE FUNCTION has_left_project(target_project_id uuid, person_id uuid) RETURNS boolean LANGUAGE sql STABLE
-RETURN EXISTS (
-  SELECT FROM audit_entries
+CREATE FUNCTION list_member_removals(target_project_id uuid, person_id uuid) RETURNS SETOF audit_entries
+LANGUAGE sql STABLE AS $$
+  SELECT * FROM audit_entries
   WHERE entity = 'membership' AND action = 'delete' AND subject_ids[1] = person_id AND project_id = target_project_id
-);
+$$;
 
 CREATE FUNCTION viewer_has_left_project(target_project_id uuid) RETURNS boolean
 LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp
-RETURN has_left_project(target_project_id, viewer_id());
+RETURN EXISTS (SELECT FROM list_member_removals(target_project_id, viewer_id()));
 
 -- Whether the viewer has or had the permission clock.others, in their current role or an earlier
 -- one. A row in role_permissions means that the permission was changed, so it was on at some time.
--- It has the caller's privileges, like has_left_project.
+-- It has the caller's privileges, like list_member_removals.
 CREATE FUNCTION viewer_could_clock_others() RETURNS boolean LANGUAGE sql STABLE
 RETURN EXISTS (
   SELECT FROM permission_rules rule
@@ -32,12 +32,15 @@ RETURN EXISTS (
     )
 );
 
--- Names the person of a refused tap who has no membership any more.
-CREATE FUNCTION get_former_member_name(target_project_id uuid, person_id uuid) RETURNS text
-LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
-  SELECT display_name FROM users
-  WHERE id = person_id AND has_left_project(target_project_id, person_id)
+-- Describes the person of a refused tap by their last membership. It has no row for a member.
+CREATE FUNCTION find_former_member(target_project_id uuid, person_id uuid)
+RETURNS TABLE (display_name text, search_name text, company_id uuid)
+LANGUAGE sql STABLE SECURITY DEFINER SET search_path = public, pg_temp ROWS 1 AS $$
+  SELECT display_name, search_name, company_id FROM users, list_member_removals(target_project_id, person_id)
+  WHERE users.id = person_id
+    AND NOT EXISTS (SELECT FROM project_members WHERE user_id = person_id AND project_id = target_project_id)
     AND viewer_can('hours.view') AND target_project_id = ANY (viewer_unrestricted_project_ids())
+  ORDER BY at DESC LIMIT 1
 $$;
 
 -- Calls set_clock_subject, then returns everything that internal/timeclock needs to decide one
@@ -72,7 +75,7 @@ BEGIN
   );
   IF NOT is_allowed THEN
     RETURN state || jsonb_build_object('may_have_been_allowed',
-      (member.id IS NOT NULL OR has_left_project(project.id, subject_id))
+      (member.id IS NOT NULL OR EXISTS (SELECT FROM list_member_removals(project.id, subject_id)))
         AND (subject_id = viewer_id() OR viewer_could_clock_others()));
   END IF;
 

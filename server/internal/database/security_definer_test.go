@@ -36,7 +36,7 @@ var (
 		"list_spare_people(@project, @nil_id, @after_shifts)",
 		"list_employee_numbers(@project)",
 		"list_audit_record_names(@project)",
-		"get_former_member_name(@project, @former_member)",
+		"find_former_member(@project, @former_member)",
 	}
 	// crewReads return the shifts that a crew member can claim.
 	crewReads = []string{"list_claimable_shifts(@project, @now)"}

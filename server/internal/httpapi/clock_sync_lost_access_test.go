@@ -61,6 +61,29 @@ func TestSync_KioskTapOfAPersonWhoLeftTheProjectReachesTheChecker(t *testing.T) 
 	f.assertCheckerSeesOneTapOf(t, f.CrewA)
 }
 
+func TestListClockEvents_PersonWhoLeftTheProjectKeepsTheirCompany(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.removeFromProject(t, f.CrewA)
+	f.sendRecord(t, f.CrewA, f.createClockIn("10:00"))
+
+	events := f.listEventsOfChecker(t)
+
+	assert.Equal(t, &f.CompanyA.ID, events[0].CompanyID)
+}
+
+func TestListClockEvents_PersonWhoRejoinedHasTheirNewCompany(t *testing.T) {
+	t.Parallel()
+	f := newSyncFixture(t)
+	f.removeFromProject(t, f.CrewA)
+	f.sendRecord(t, f.CrewA, f.createClockIn("10:00"))
+	f.Exec(t, "INSERT INTO project_members (project_id, user_id, company_id) VALUES (?, ?, ?)", f.Project.ID, f.CrewA.User.ID, f.CompanyB.ID)
+
+	events := f.listEventsOfChecker(t)
+
+	assert.Equal(t, &f.CompanyB.ID, events[0].CompanyID)
+}
+
 func TestSync_CheckInOfALeadWhoBecameCrewReachesTheChecker(t *testing.T) {
 	t.Parallel()
 	f := newSyncFixture(t)

@@ -16,7 +16,7 @@ import (
 
 const (
 	eventRecordName     = "tap"
-	eventColumns        = "event.*, member.company_id, coalesce(member.display_name, get_former_member_name(event.project_id, event.user_id)) AS display_name"
+	eventColumns        = "event.*, member.display_name, member.company_id"
 	resolutionApplied   = "applied"
 	resolutionDismissed = "dismissed"
 )
@@ -37,9 +37,14 @@ var oldestEventFirst = database.Keyset[eventRow]{
 	},
 }
 
+// memberJoin finds the event's person, also when they have left the project.
+const memberJoin = `LEFT JOIN LATERAL (
+	SELECT display_name, search_name, company_id FROM project_members WHERE user_id = event.user_id AND project_id = event.project_id
+	UNION ALL SELECT * FROM find_former_member(event.project_id, event.user_id)
+) AS member ON true`
+
 func queryEvents(request Request) *gorm.DB {
-	return request.Tx.Table("unresolved_clock_events event").
-		Joins("LEFT JOIN project_members member ON member.user_id = event.user_id AND member.project_id = event.project_id")
+	return request.Tx.Table("unresolved_clock_events event").Joins(memberJoin)
 }
 
 // filterEvents keeps an event without a readable time on every day, so that it cannot be overlooked.
