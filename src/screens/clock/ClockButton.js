@@ -5,7 +5,6 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { fixedColors, radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
-import { useIsPressGuarded } from './useIsPressGuarded';
 
 const LOOKS = {
   clockIn: { ...fixedColors.clockIn, icon: 'login', halo: 'primaryContainer' },
@@ -13,9 +12,8 @@ const LOOKS = {
 };
 
 /** The round button with the likely action. `action` is 'clockIn' or 'clockOut'. */
-export function ClockButton({ action, label, diameter, tapStore, onPress }) {
+export function ClockButton({ action, label, diameter, isDisabled, onPress }) {
   const colors = useColors();
-  const isGuarded = useIsPressGuarded(tapStore);
   const look = LOOKS[action];
 
   return (
@@ -23,7 +21,7 @@ export function ClockButton({ action, label, diameter, tapStore, onPress }) {
       <Pressable
         role="button"
         aria-label={label}
-        disabled={isGuarded}
+        disabled={isDisabled}
         onPress={() => onPress()}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >

@@ -3,6 +3,7 @@ import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
 import { Notice } from '../../components/Notice';
 import { Screen, ScrollContent } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -14,7 +15,6 @@ import { ClockOptions } from './ClockOptions';
 import { ClockShiftCard } from './ClockShiftCard';
 import { ClockStatus } from './ClockStatus';
 import { DoubleClockInSheet } from './DoubleClockInSheet';
-import { StorageFullSheet } from './StorageFullSheet';
 import { useClockActions } from './useClockActions';
 import { useClockLayout } from './useClockLayout';
 import { useClockState } from './useClockState';
@@ -76,7 +76,7 @@ export function ClockScreen() {
             action={action}
             label={t(`clock.${label}`)}
             diameter={diameter}
-            tapStore={actions.tapStore}
+            isDisabled={actions.isGuarded}
             onPress={actions[action]}
           />
           <Row gap="none" justify="center" wrap>
@@ -97,12 +97,28 @@ export function ClockScreen() {
         <ClockOptions clock={clock} actions={actions} postId={postId} />
         {isShort && shiftCard}
       </ScrollContent>
-      <DoubleClockInSheet
-        clock={clock}
-        tapStore={actions.tapStore}
-        onClockIn={actions.clockInAnyway}
-      />
-      <StorageFullSheet tapStore={actions.tapStore} />
+      {actions.doubleClockIn && (
+        <DoubleClockInSheet
+          doubleClockIn={actions.doubleClockIn}
+          isOverdue={clock.isOverdue}
+          onClockIn={actions.clockInAnyway}
+          onClose={actions.dismissDoubleClockIn}
+        />
+      )}
+      {actions.isStorageFull && (
+        <Sheet title={t('clock.storageFullTitle')} onClose={actions.dismissStorageFull}>
+          <Notice
+            tone="error"
+            icon="database-alert-outline"
+            message={t('clock.storageFullMessage')}
+          />
+          <Button
+            size="large"
+            label={t('clock.acknowledge')}
+            onPress={actions.dismissStorageFull}
+          />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import { useFeedback } from '../../hooks/useFeedback';
 import { t } from '../../i18n';
 import { MINUTE_MS } from '../../utils/duration';
 import { useAttachPhoto } from './useAttachPhoto';
-import { useTapRecording } from './useTapRecording';
+import { useDoubleClockIn } from './useDoubleClockIn';
+import { useGuardedRecording } from './useGuardedRecording';
 
 const QUICK_CLOCK_OUT_MS = MINUTE_MS;
 
@@ -13,7 +14,8 @@ const getCurrentInstant = () => new Date().toISOString();
 export function useClockActions(clock) {
   const { openEntry, breakEntry, setBreakEntryId } = clock;
   const { askConfirmation, showSnackbar } = useFeedback();
-  const { saveRecord, tapStore } = useTapRecording();
+  const { saveRecord, lastRecord, ...recording } = useGuardedRecording();
+  const { showDoubleClockIn, ...refusal } = useDoubleClockIn(lastRecord, openEntry);
   const attachPhoto = useAttachPhoto();
   // The choices for the next clock-in.
   const [chosenPostId, setChosenPostId] = useState(null);
@@ -68,20 +70,22 @@ export function useClockActions(clock) {
   }
 
   return {
-    tapStore,
+    ...recording,
+    ...refusal,
     chosenPostId,
     photoUri,
 
     async clockIn() {
       if (!openEntry) return saveClockIn();
-      tapStore.setState({ blockingEntryId: openEntry.id });
+      showDoubleClockIn();
       // The message disappears when the entry turns out to have ended.
       return clock.query.refetch();
     },
 
     /** Clocks in past the double clock-in message, and ends the open entry when it is overdue. */
-    clockInAnyway(refusedRecord) {
-      const id = refusedRecord?.payload.id;
+    clockInAnyway() {
+      const id = refusal.doubleClockIn.refusedRecord?.payload.id;
+      refusal.dismissDoubleClockIn();
       return saveClockIn(clock.isOverdue ? { id, ends_open_entry: true } : {});
     },
 

@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 import { useRecordAnswer } from '../../hooks/useAnsweredRecords';
 import { useServices } from '../../hooks/useRuntime';
 
@@ -7,10 +6,10 @@ import { useServices } from '../../hooks/useRuntime';
  * Returns the double clock-in to show, `{openClockIn, refusedRecord}`, or null. `refusedRecord` is
  * set when the server refused it, and absent when this device knew of the open entry.
  */
-export function useDoubleClockIn(tapStore, openEntry) {
+export function useDoubleClockIn(lastRecord, openEntry) {
   const { haptics } = useServices();
-  const { lastRecord, blockingEntryId } = useStore(tapStore);
   const answer = useRecordAnswer(lastRecord);
+  const [blockingEntryId, setBlockingEntryId] = useState(null);
   const [dismissedRecord, setDismissedRecord] = useState(null);
 
   let doubleClockIn = null;
@@ -27,8 +26,9 @@ export function useDoubleClockIn(tapStore, openEntry) {
 
   return {
     doubleClockIn,
+    showDoubleClockIn: () => setBlockingEntryId(openEntry.id),
     dismissDoubleClockIn() {
-      tapStore.setState({ blockingEntryId: null });
+      setBlockingEntryId(null);
       if (answer) setDismissedRecord(lastRecord);
     },
   };
