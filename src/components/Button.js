@@ -34,10 +34,10 @@ export function Button({
   ...props
 }) {
   const colors = useColors();
-  const enabledLook = (isDestructive ? DESTRUCTIVE_MODES : MODES)[mode];
-  const look = isDisabled
-    ? { fill: enabledLook.fill && 'surfaceVariant', text: 'onSurfaceVariant' }
-    : enabledLook;
+  const enabledAppearance = (isDestructive ? DESTRUCTIVE_MODES : MODES)[mode];
+  const appearance = isDisabled
+    ? { fill: enabledAppearance.fill && 'surfaceVariant', text: 'onSurfaceVariant' }
+    : enabledAppearance;
   const isCompact = size === 'compact';
 
   return (
@@ -50,8 +50,8 @@ export function Button({
       hitSlop={Math.max(0, (sizes.touchTarget - HEIGHTS[size]) / 2)}
       style={[
         styles.button,
-        { minHeight: HEIGHTS[size], backgroundColor: colors[look.fill] },
-        look.border && { borderWidth: 1, borderColor: colors[look.border] },
+        { minHeight: HEIGHTS[size], backgroundColor: colors[appearance.fill] },
+        appearance.border && { borderWidth: 1, borderColor: colors[appearance.border] },
         isCompact && styles.compact,
         mode === 'text' && styles.text,
         grow && styles.grow,
@@ -59,14 +59,14 @@ export function Button({
       ]}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden size={20} color={colors[look.text]} />
+        <ActivityIndicator aria-hidden size={20} color={colors[appearance.text]} />
       ) : (
-        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={look.text} />
+        icon && <Icon name={icon} size={isCompact ? 18 : 20} color={appearance.text} />
       )}
       <Text
         variant={isCompact ? 'body' : 'title'}
         weight="semibold"
-        color={look.text}
+        color={appearance.text}
         align="center"
         maxFontSizeMultiplier={maxFontScales.control}
       >

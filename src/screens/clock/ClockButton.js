@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { fixedColors, radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
-const LOOKS = {
+const APPEARANCE_BY_ACTION = {
   clockIn: { ...fixedColors.clockIn, icon: 'login', halo: 'primaryContainer' },
   clockOut: { ...fixedColors.clockOut, icon: 'logout', halo: 'warningContainer' },
 };
@@ -14,10 +14,10 @@ const LOOKS = {
 /** The round button with the likely action. `action` is 'clockIn' or 'clockOut'. */
 export function ClockButton({ action, label, diameter, isDisabled, onPress }) {
   const colors = useColors();
-  const look = LOOKS[action];
+  const appearance = APPEARANCE_BY_ACTION[action];
 
   return (
-    <Anchor name="clockButton" style={[styles.halo, { backgroundColor: colors[look.halo] }]}>
+    <Anchor name="clockButton" style={[styles.halo, { backgroundColor: colors[appearance.halo] }]}>
       <Pressable
         role="button"
         aria-label={label}
@@ -26,15 +26,15 @@ export function ClockButton({ action, label, diameter, isDisabled, onPress }) {
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
         <LinearGradient
-          colors={look.gradient}
+          colors={appearance.gradient}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
           style={[styles.face, { width: diameter, height: diameter }]}
         >
-          <Icon name={look.icon} size={diameter / 4} color={look.label} />
+          <Icon name={appearance.icon} size={diameter / 4} color={appearance.label} />
           <Text
             variant="figure"
-            color={look.label}
+            color={appearance.label}
             align="center"
             maxFontSizeMultiplier={1.2}
             style={{ fontSize: diameter / 8 }}

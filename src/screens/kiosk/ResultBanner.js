@@ -24,7 +24,7 @@ const WARNING = {
   icon: 'exclamation-thick',
 };
 const FAILURE = { ...fixedColors.shortage, icon: 'close-thick' };
-const LOOKS = {
+const APPEARANCE_BY_RESULT = {
   clockedIn: SUCCESS,
   clockedOut: DEPARTURE,
   alreadyIn: WARNING,
@@ -36,14 +36,14 @@ const LOOKS = {
   unknownBadge: FAILURE,
 };
 
-export const isFailure = (name) => LOOKS[name] === FAILURE;
+export const isFailure = (name) => APPEARANCE_BY_RESULT[name] === FAILURE;
 
 /** `name` is a result of describeResult. */
 export function ResultBanner({ name, personName, time, hasIcon }) {
   const colors = useColors();
   const { timeZone } = useProject();
   const now = useNow();
-  const { fill, label, icon } = LOOKS[name];
+  const { fill, label, icon } = APPEARANCE_BY_RESULT[name];
   const title = personName ?? t('kiosk.unknownBadge');
   const message = t(`kiosk.results.${name}`);
   const timeText = time ? formatRecentTime(time, now, timeZone) : '';

@@ -101,8 +101,8 @@ function formatShortDuration(totalMinutes) {
 function DayCell({ day, status, minutes, isToday }) {
   const colors = useColors();
   const { icon = 'minus', tone } = statuses[status] ?? {};
-  const statusLook = tones[tone] ?? { fill: 'surface', text: 'onSurfaceVariant' };
-  const { fill, text } = isToday ? { fill: 'primary', text: 'onPrimary' } : statusLook;
+  const statusTone = tones[tone] ?? { fill: 'surface', text: 'onSurfaceVariant' };
+  const { fill, text } = isToday ? { fill: 'primary', text: 'onPrimary' } : statusTone;
   const borderColor = fill === 'surface' ? colors.outlineVariant : colors[fill];
   const textProps = { color: text, numberOfLines: 1, maxFontSizeMultiplier: GRID_MAX_FONT_SCALE };
   const description = status

@@ -4,7 +4,7 @@ import { Badge } from '../../components/Badge';
 import { t } from '../../i18n';
 import { liveStatusStore } from '../../stores/liveStatus';
 
-const LOOKS = {
+const APPEARANCE_BY_STATUS = {
   connecting: { tone: 'neutral', icon: 'sync' },
   live: { tone: 'success', icon: 'access-point' },
   delayed: { tone: 'warning', icon: 'timer-sand' },
@@ -16,7 +16,7 @@ export function LiveBadge() {
   const status = useStore(liveStatusStore, (state) => state.status);
   return (
     <View accessible role="status" aria-label={t(`onSite.live.${status}Description`)}>
-      <Badge {...LOOKS[status]} label={t(`onSite.live.${status}`)} isPill />
+      <Badge {...APPEARANCE_BY_STATUS[status]} label={t(`onSite.live.${status}`)} isPill />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useMutation } from '../../hooks/useMutation';
 import { useProject } from '../../hooks/useProject';
 import { t } from '../../i18n';
-import { OFFER_LOOKS } from './OfferStatusBadge';
+import { APPEARANCE_BY_OFFER_STATUS } from './OfferStatusBadge';
 import { useOwnOfferStatuses } from './useOpenShifts';
 
 const OFFER_ROUTE = '/me/assignments/{id}/offer';
@@ -28,7 +28,7 @@ export function ShiftOffer({ shift, now }) {
     <>
       {status && (
         <Notice
-          {...OFFER_LOOKS[status]}
+          {...APPEARANCE_BY_OFFER_STATUS[status]}
           title={t(`openShifts.offer.titles.${status}`)}
           message={t(`openShifts.offer.messages.${status}`)}
         />

@@ -129,7 +129,7 @@ export function TotalRow({ cells, times, nameWidth }) {
   );
 }
 
-function getCellLook(cell, colors) {
+function getCellAppearance(cell, colors) {
   if (isEmptyCell(cell)) return { label: colors.onSurfaceVariant };
   if (cell.shortage > 0) {
     return cell.phase === 'current'
@@ -142,7 +142,7 @@ function getCellLook(cell, colors) {
 }
 
 function Cell({ cell }) {
-  const { fill, label, icon } = getCellLook(cell, useColors());
+  const { fill, label, icon } = getCellAppearance(cell, useColors());
   return (
     <View style={[styles.cell, { backgroundColor: fill }]}>
       <GridText

@@ -13,7 +13,7 @@ export const MAP_SHADOW = '0 1px 4px rgba(14, 19, 25, 0.28)';
 // A pin has a computed size. The post's panel shows the same facts in scalable text.
 const FIXED_TEXT = { numberOfLines: 1, allowFontScaling: false };
 
-function useCountLook(post) {
+function useCountAppearance(post) {
   const colors = useColors();
   if (countShortage(post) > 0) return { ...fixedColors.shortage, icon: 'account-alert' };
   return post.required > 0
@@ -23,7 +23,7 @@ function useCountLook(post) {
 
 /** Shows "6/8" in the colour of the post's state. `isScalable` follows the device's text size. */
 export function PostCount({ post, isScalable = false, style }) {
-  const { fill, label, icon } = useCountLook(post);
+  const { fill, label, icon } = useCountAppearance(post);
   return (
     <View style={[styles.count, { backgroundColor: fill }, style]}>
       <Icon name={icon} size={12} color={label} />
@@ -46,7 +46,7 @@ function CountFace({ post }) {
 }
 
 function DotFace({ post }) {
-  const { fill, label, icon } = useCountLook(post);
+  const { fill, label, icon } = useCountAppearance(post);
   return (
     <View style={[styles.dot, styles.raised, { backgroundColor: fill }]}>
       <Icon name={countShortage(post) > 0 ? 'exclamation-thick' : icon} size={11} color={label} />

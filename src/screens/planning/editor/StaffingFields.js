@@ -95,7 +95,7 @@ export function StaffingFields({ form, shift }) {
   );
 }
 
-function getAllocationLook(allocated, required) {
+function getAllocationAppearance(allocated, required) {
   if (allocated > required) return { tone: 'error', icon: 'alert-circle' };
   return allocated === required ? { tone: 'success', icon: 'check' } : { tone: 'neutral' };
 }
@@ -112,7 +112,7 @@ function QuotaHeading({ allocated, required }) {
         {t('planning.editor.quotas')}
       </Text>
       <Badge
-        {...getAllocationLook(allocated, required)}
+        {...getAllocationAppearance(allocated, required)}
         label={t('planning.editor.allocated', { allocated, required })}
         isPlain
       />
