@@ -1,7 +1,13 @@
 const { readFile } = require('node:fs/promises');
 const { formatInTimeZone, fromZonedTime } = require('date-fns-tz');
 const { chooseCrewList, waitForPasswordLink } = require('./support/accounts');
-const { chooseOption, findButton, findText, openMenuItem } = require('./support/controls');
+const {
+  chooseOption,
+  findButton,
+  findText,
+  getButton,
+  openMenuItem,
+} = require('./support/controls');
 const { createCredentials, createOrganization } = require('./support/festival');
 const { scanBadge, startKiosk } = require('./support/kiosk');
 const { test, expect, signIn, submitSignIn } = require('./support/test');
@@ -16,7 +22,7 @@ const TIME_ZONES = [
   'Pacific/Honolulu',
 ];
 
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+const pressButton = (page, name) => getButton(page, name).last().click();
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const getShiftLine = (page) => findButton(page, /^Bartender, Harbour Bar, 10:00–18:00/);
 
